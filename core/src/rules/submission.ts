@@ -1,0 +1,39 @@
+import type {Answer} from '../schemas/audit';
+import type {LocationType} from '../schemas/fields';
+import type {Category, QuestionSet} from '../schemas/questionSet';
+import {needsFixing} from '../scoring/fixes';
+import type {ValueOf} from '../scoring/score';
+
+export function defaultCategoryKeys(set: QuestionSet, type: LocationType): string[] {
+  return set.categories
+    .filter(category => category.appliesTo.includes(type))
+    .map(category => category.key);
+}
+
+/** The chosen categories, in the set's order. */
+export function selectCategories(set: QuestionSet, keys: readonly string[]): Category[] {
+  return set.categories.filter(category => keys.includes(category.key));
+}
+
+export function unansweredKeys(selected: readonly Category[], valueOf: ValueOf): string[] {
+  return selected.flatMap(category =>
+    category.questions.filter(({key}) => !valueOf(key)).map(({key}) => key),
+  );
+}
+
+/** A draft's answer as it is submitted: no empty fields, and a suggestion only where something needs fixing. */
+export function submittedAnswer({
+  note,
+  suggestion,
+  photoIds,
+  measurement,
+  ...answer
+}: Answer): Answer {
+  return {
+    ...answer,
+    ...(note?.trim() && {note}),
+    ...(suggestion?.trim() && needsFixing(answer.value) && {suggestion}),
+    ...(photoIds?.length && {photoIds}),
+    ...(measurement !== undefined && answer.value !== 'na' && {measurement}),
+  };
+}

@@ -1,0 +1,100 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {
+  idSchema,
+  keySchema,
+  locationTypeSchema,
+  nameSchema,
+  noteSchema,
+  phoneSchema,
+  scoreSchema,
+  timeSchema,
+} from './fields';
+import {versionSchema} from './questionSet';
+
+export const ANSWER_VALUES = ['yes', 'partial', 'no', 'na'] as const;
+export type AnswerValue = (typeof ANSWER_VALUES)[number];
+
+export const MAX_MEASUREMENT = 1_000_000;
+const lengthSchema = z.number().min(0).max(MAX_MEASUREMENT);
+
+/** A number in the question's unit, or a slope's rise and run in millimetres. */
+export const measurementSchema = z.union([
+  lengthSchema,
+  z.object({rise: lengthSchema, run: lengthSchema.positive()}),
+]);
+export type Measurement = z.infer<typeof measurementSchema>;
+
+export const answerSchema = z.object({
+  questionKey: keySchema,
+  categoryKey: keySchema,
+  value: z.enum(ANSWER_VALUES).nullable(),
+  note: noteSchema.optional(),
+  suggestion: noteSchema.optional(),
+  photoIds: z.array(idSchema).max(LIMITS.photosPerQuestion).optional(),
+  measurement: measurementSchema.optional(),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+/** A device's clock may say anything, including a year of six digits, and an audit is never refused for that. */
+const deviceTimeSchema = z
+  .string()
+  .max(40)
+  .refine(
+    time =>
+      /^[+-]?\d{4,6}-\d\d-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(time) && !Number.isNaN(Date.parse(time)),
+    'Use an ISO 8601 time with its zone',
+  );
+
+export const auditSubmissionSchema = z.object({
+  id: idSchema,
+  locationId: idSchema,
+  questionSetVersion: versionSchema,
+  categoryKeys: z.array(keySchema).min(1).max(LIMITS.categories),
+  answers: z.array(answerSchema).max(LIMITS.questions),
+  startedAt: deviceTimeSchema,
+  submittedAt: deviceTimeSchema,
+  notBefore: deviceTimeSchema.optional(),
+  auditorName: nameSchema.optional(),
+  /** Absent: the profile's number. Null: no number. */
+  auditorPhone: phoneSchema.nullish(),
+});
+export type AuditSubmission = z.infer<typeof auditSubmissionSchema>;
+
+export const coverageSchema = z.object({scored: z.int(), applicable: z.int()});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+export const FORMER_AUDITOR = 'Former auditor';
+
+export const auditSummarySchema = z.object({
+  id: idSchema,
+  locationId: idSchema,
+  locationName: z.string(),
+  locationType: locationTypeSchema,
+  questionSetVersion: versionSchema,
+  /** Null once the account is deleted. */
+  auditorId: idSchema.nullable(),
+  auditorName: z.string(),
+  auditorPhone: z.string().nullish(),
+  previousAuditId: idSchema.nullable(),
+  isReaudit: z.boolean(),
+  status: z.enum(['submitted', 'void']),
+  categoryKeys: z.array(z.string()),
+  categoryScores: z.record(z.string(), scoreSchema),
+  overallScore: scoreSchema,
+  coverage: coverageSchema,
+  criticalBarriers: z.int(),
+  points: z.int(),
+  startedAt: timeSchema,
+  submittedAt: timeSchema,
+  receivedAt: timeSchema,
+});
+export type AuditSummary = z.infer<typeof auditSummarySchema>;
+
+export const auditSchema = auditSummarySchema.extend({answers: z.array(answerSchema)});
+export type Audit = z.infer<typeof auditSchema>;
+
+export const auditReceiptSchema = auditSummarySchema.extend({missingPhotoIds: z.array(idSchema)});
+export type AuditReceipt = z.infer<typeof auditReceiptSchema>;
+
+export const voidRequestSchema = z.object({reason: noteSchema.optional()});

@@ -1,0 +1,44 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {idSchema, keySchema, localizedSchema, locationTypeSchema, timeSchema} from './fields';
+
+const titleSchema = localizedSchema(LIMITS.name);
+const bodySchema = localizedSchema(LIMITS.articleBody);
+
+/** A body is plain text. A blank line ends a paragraph; a line may start with `## ` or `- `. */
+export const articleInputSchema = z.object({
+  category: keySchema,
+  title: titleSchema,
+  body: bodySchema,
+});
+export const articleSchema = articleInputSchema.extend({id: idSchema, updatedAt: timeSchema});
+export type ArticleInput = z.infer<typeof articleInputSchema>;
+export type Article = z.infer<typeof articleSchema>;
+
+export const newsInputSchema = z.object({title: titleSchema, body: bodySchema});
+export const newsItemSchema = newsInputSchema.extend({id: idSchema, publishedAt: timeSchema});
+export type NewsInput = z.infer<typeof newsInputSchema>;
+export type NewsItem = z.infer<typeof newsItemSchema>;
+
+const challengeFields = z.object({
+  title: titleSchema,
+  startsAt: timeSchema,
+  endsAt: timeSchema,
+  goalCount: z.int().min(1).max(100_000),
+  locationType: locationTypeSchema.nullish(),
+});
+
+export const challengeInputSchema = challengeFields.refine(
+  ({startsAt, endsAt}) => Date.parse(startsAt) < Date.parse(endsAt),
+  {path: ['endsAt'], message: 'A challenge ends after it starts'},
+);
+export type ChallengeInput = z.infer<typeof challengeInputSchema>;
+
+/** `joinedAt` and `progress` are the caller's own. */
+export const challengeSchema = challengeFields.extend({
+  id: idSchema,
+  participantCount: z.int(),
+  joinedAt: timeSchema.nullable(),
+  progress: z.int(),
+});
+export type Challenge = z.infer<typeof challengeSchema>;

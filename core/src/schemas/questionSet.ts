@@ -1,0 +1,110 @@
+import {z} from 'zod';
+import {LIMITS} from '../limits';
+import {
+  FEATURES,
+  idSchema,
+  keySchema,
+  localizedSchema,
+  locationTypeSchema,
+  textSchema,
+} from './fields';
+
+export const NEEDS = ['mobility', 'vision', 'hearing', 'cognitive'] as const;
+export type Need = (typeof NEEDS)[number];
+
+export const MEASURE_UNITS = ['mm', 'm', 'seconds', 'slope'] as const;
+export const MEASURE_GUIDES = ['ramp_slope', 'door_width', 'turning_space', 'grab_bars'] as const;
+export type MeasureGuideName = (typeof MEASURE_GUIDES)[number];
+
+/** Both ends are included. */
+const rangeSchema = z
+  .object({min: z.number().nonnegative().optional(), max: z.number().nonnegative().optional()})
+  .refine(
+    ({min, max}) => min !== undefined || max !== undefined,
+    'Give a minimum, a maximum or both',
+  )
+  .refine(({min = 0, max = Infinity}) => min <= max, 'The minimum is above the maximum');
+export type MeasureRange = z.infer<typeof rangeSchema>;
+
+/** A slope is measured as rise and run, and its ranges are the n of 1:n. */
+export const measureSchema = z.object({
+  unit: z.enum(MEASURE_UNITS),
+  yes: rangeSchema,
+  partial: rangeSchema.optional(),
+  guide: z.enum(MEASURE_GUIDES).optional(),
+});
+export type Measure = z.infer<typeof measureSchema>;
+
+const sentenceSchema = localizedSchema(1000);
+
+export const questionSchema = z.object({
+  key: keySchema,
+  text: sentenceSchema,
+  weight: z.int().min(1).max(3),
+  featureTags: z.array(z.enum(FEATURES)).max(FEATURES.length),
+  articleId: idSchema.nullish(),
+  criteria: z.object({yes: sentenceSchema, partial: sentenceSchema}).optional(),
+  fix: sentenceSchema.optional(),
+  critical: z.boolean().optional(),
+  needs: z.array(z.enum(NEEDS)).max(NEEDS.length).optional(),
+  source: textSchema(LIMITS.address).optional(),
+  measure: measureSchema.optional(),
+  /** An earlier question of the same category, and the answer this one is offered when that is No. */
+  dependsOn: z.object({questionKey: keySchema, whenNo: z.enum(['no', 'na'])}).optional(),
+});
+export type Question = z.infer<typeof questionSchema>;
+
+export const categorySchema = z.object({
+  key: keySchema,
+  title: localizedSchema(LIMITS.name),
+  appliesTo: z.array(locationTypeSchema).max(locationTypeSchema.options.length),
+  weight: z
+    .number()
+    .positive()
+    .max(1000)
+    .refine(weight => Number(weight.toFixed(2)) === weight, 'A weight has at most two decimals'),
+  questions: z.array(questionSchema).min(1).max(LIMITS.questions),
+});
+export type Category = z.infer<typeof categorySchema>;
+
+function checkLinks(categories: Category[], context: z.RefinementCtx): void {
+  const report = (path: (string | number)[], message: string): void =>
+    context.addIssue({code: 'custom', path, message});
+  const categoryKeys = new Set<string>();
+  const categoryOf = new Map<string, Category>();
+  let total = 0;
+
+  categories.forEach((category, c) => {
+    if (categoryKeys.has(category.key)) report([c, 'key'], 'Another category has this key');
+    categoryKeys.add(category.key);
+    total += category.questions.length;
+    category.questions.forEach(({key, dependsOn}, q) => {
+      if (dependsOn && categoryOf.get(dependsOn.questionKey) !== category) {
+        report(
+          [c, 'questions', q, 'dependsOn'],
+          'A follow-up depends on an earlier question of its category',
+        );
+      }
+      if (categoryOf.has(key)) report([c, 'questions', q, 'key'], 'Another question has this key');
+      categoryOf.set(key, category);
+    });
+  });
+  if (total > LIMITS.questions)
+    report([], `A question set has at most ${LIMITS.questions} questions`);
+}
+
+export const categoriesSchema = z
+  .array(categorySchema)
+  .min(1)
+  .max(LIMITS.categories)
+  .superRefine(checkLinks);
+
+export const versionSchema = z.int32().positive();
+
+export const questionSetSchema = z.object({
+  id: idSchema,
+  version: versionSchema,
+  active: z.boolean(),
+  categories: categoriesSchema,
+});
+export type QuestionSet = z.infer<typeof questionSetSchema>;
