@@ -1,0 +1,1 @@
+export {oneAtATime as exclusive} from './oneAtATime';

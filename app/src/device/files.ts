@@ -1,0 +1,54 @@
+import RNFS from 'react-native-fs';
+import type {Files} from './types';
+
+function absolute(path: string): string {
+  return `${RNFS.DocumentDirectoryPath}/${path}`;
+}
+
+async function fileUri(path: string): Promise<string | null> {
+  return (await RNFS.exists(absolute(path))) ? encodeURI(`file://${absolute(path)}`) : null;
+}
+
+async function remove(path: string): Promise<void> {
+  try {
+    await RNFS.unlink(absolute(path));
+  } catch (error) {
+    if (await RNFS.exists(absolute(path))) throw error;
+  }
+}
+
+/** Writes beside `path` and then renames, so that a kill or a full disk never leaves half a file there. */
+async function create(path: string, write: (target: string) => Promise<void>): Promise<void> {
+  const target = absolute(path);
+  const partial = `${path}.part`;
+  await RNFS.mkdir(target.slice(0, target.lastIndexOf('/')));
+  try {
+    // On iOS, neither a copy nor a move replaces a file.
+    await remove(partial);
+    await write(absolute(partial));
+    await remove(path);
+    await RNFS.moveFile(absolute(partial), target);
+  } catch (error) {
+    await remove(partial);
+    throw error;
+  }
+}
+
+export function writeBase64(path: string, contents: string): Promise<void> {
+  return create(path, target => RNFS.writeFile(target, contents, 'base64'));
+}
+
+export const files: Files = {
+  async uploadPart(path) {
+    const uri = await fileUri(path);
+    return uri === null ? null : {uri, name: 'photo.jpg', type: 'image/jpeg'};
+  },
+  displayUri: fileUri,
+  copy: (from, to) => create(to, target => RNFS.copyFile(absolute(from), target)),
+  remove,
+  async list(folder) {
+    if (!(await RNFS.exists(absolute(folder)))) return [];
+    const entries = await RNFS.readDir(absolute(folder));
+    return entries.filter(entry => entry.isFile()).map(entry => `${folder}/${entry.name}`);
+  },
+};

@@ -1,0 +1,32 @@
+import {Linking, Platform} from 'react-native';
+import Config from 'react-native-config';
+
+function configuredServer(): string {
+  const address = (Config.SERVER_URL ?? '').trim().replace(/\/+$/, '');
+  const allowed = __DEV__ ? /^https?:\/\/\S+$/ : /^https:\/\/\S+$/;
+  if (!allowed.test(address)) {
+    throw new Error(
+      `SERVER_URL in app/.env must be the server's address, with https:// in a release build. It is "${address}".`,
+    );
+  }
+  return address;
+}
+
+/** The server's address, without a trailing slash. */
+export const serverUrl: string = configuredServer();
+
+/** Opens this app's page in the system settings. Null where there is no such page. */
+export const openSettings: (() => void) | null = () => void Linking.openSettings();
+
+/** Android's map crashes without a Google key. Apple's needs none. */
+export const hasMapKey: boolean = Platform.OS === 'ios' || !!Config.GOOGLE_MAPS_API_KEY?.trim();
+
+/** Whether stored work is safe from automatic clean-up. On a phone it always is. */
+export async function requestPersistence(): Promise<boolean> {
+  return true;
+}
+
+/** A bare language code, such as `ml`. */
+export function deviceLanguage(): string {
+  return Intl.DateTimeFormat().resolvedOptions().locale.replace(/-.*/, '');
+}
