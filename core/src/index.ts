@@ -17,3 +17,8 @@ export * from './scoring/score';
 export * from './text/digits';
 export * from './text/localize';
 export * from './text/searchKey';
+export * from './rules/measure';
+export * from './rules/followUps';
+export * from './scoring/comparison';
+export * from './schemas/report';
+export * from './text/dates';
