@@ -2,63 +2,63 @@
 
 @font-face {
   font-family: 'Pretendard-Regular';
-  src: url('../../assets/web-fonts/Pretendard-Regular.woff2') format('woff2');
+  src: url('./fonts/Pretendard-Regular.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'Pretendard-SemiBold';
-  src: url('../../assets/web-fonts/Pretendard-SemiBold.woff2') format('woff2');
+  src: url('./fonts/Pretendard-SemiBold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'Pretendard-Bold';
-  src: url('../../assets/web-fonts/Pretendard-Bold.woff2') format('woff2');
+  src: url('./fonts/Pretendard-Bold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansDevanagari-Regular';
-  src: url('../../assets/web-fonts/NotoSansDevanagari-Regular.woff2') format('woff2');
+  src: url('./fonts/NotoSansDevanagari-Regular.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansDevanagari-SemiBold';
-  src: url('../../assets/web-fonts/NotoSansDevanagari-SemiBold.woff2') format('woff2');
+  src: url('./fonts/NotoSansDevanagari-SemiBold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansDevanagari-Bold';
-  src: url('../../assets/web-fonts/NotoSansDevanagari-Bold.woff2') format('woff2');
+  src: url('./fonts/NotoSansDevanagari-Bold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansMalayalam-Regular';
-  src: url('../../assets/web-fonts/NotoSansMalayalam-Regular.woff2') format('woff2');
+  src: url('./fonts/NotoSansMalayalam-Regular.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansMalayalam-SemiBold';
-  src: url('../../assets/web-fonts/NotoSansMalayalam-SemiBold.woff2') format('woff2');
+  src: url('./fonts/NotoSansMalayalam-SemiBold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }
 
 @font-face {
   font-family: 'NotoSansMalayalam-Bold';
-  src: url('../../assets/web-fonts/NotoSansMalayalam-Bold.woff2') format('woff2');
+  src: url('./fonts/NotoSansMalayalam-Bold.woff2') format('woff2');
   font-weight: 100 900;
   font-display: swap;
 }

@@ -1,0 +1,41 @@
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** Drawn before the title, such as a score badge. Put what it says into `spoken`. */
+  lead?: ReactNode;
+  spoken?: string;
+  /** A control of its own after the row, in place of the chevron. */
+  action?: ReactNode;
+  onPress: () => void;
+}
+
+export function ListRow({title, detail, lead, spoken, action, onPress}: Props): ReactElement {
+  return (
+    <View className="flex-row items-center border-b border-hairline">
+      <Touchable
+        role="button"
+        label={[title, detail, spoken].filter(Boolean).join(', ')}
+        onPress={onPress}
+        className="flex-1 flex-row items-center gap-3 py-4"
+      >
+        {lead}
+        <View className="min-h-8 flex-1 justify-center gap-0.5">
+          <Text variant={detail ? 'strong' : 'body'}>{title}</Text>
+          {!!detail && (
+            <Text variant="hint" color="secondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+        {!action && <Icon name="forward" color="muted" size={20} />}
+      </Touchable>
+      {action}
+    </View>
+  );
+}

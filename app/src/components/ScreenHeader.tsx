@@ -1,0 +1,49 @@
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {clsx} from 'clsx';
+import {useCallback, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View, type Text} from 'react-native';
+import {moveFocusTo} from '@/device/screenReader';
+import {Heading} from './Heading';
+import {IconButton} from './IconButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** True on the four tabs and on sign-in, which have nothing to go back to. */
+  root?: boolean;
+  /** At the right of the title. */
+  action?: ReactNode;
+  /** True when the screen moves the focus itself. Otherwise it lands on the title. */
+  placesFocus?: boolean;
+}
+
+export function ScreenHeader({title, root, action, placesFocus}: ScreenHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const heading = useRef<Text>(null);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!placesFocus) moveFocusTo(heading.current);
+    }, [placesFocus]),
+  );
+  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+
+  return (
+    <View
+      className={clsx('min-h-control flex-row items-center gap-1 pr-2', root ? 'pl-5' : 'pl-1')}
+    >
+      {!root && <IconButton icon="back" label={t('goBack')} onPress={() => navigation.goBack()} />}
+      <Heading
+        ref={heading}
+        level={1}
+        variant={root ? 'title' : 'heading'}
+        numberOfLines={2}
+        className="flex-1 py-1"
+      >
+        {title}
+      </Heading>
+      {action}
+    </View>
+  );
+}
