@@ -1,0 +1,2 @@
+/** Stands in for a stylesheet: class names become styles in Metro, not in Jest. */
+export {};
