@@ -1,0 +1,10 @@
+export {useApi, useOnline, usePublicRequest} from './services';
+export * from './useAudits';
+export * from './useCachedQuery';
+export * from './useDraftEditor';
+export * from './useDrafts';
+export * from './useOutbox';
+export * from './usePhotos';
+export * from './useQuestionSet';
+export * from './useSession';
+export * from './useUnsentLocations';

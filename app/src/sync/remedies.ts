@@ -1,0 +1,100 @@
+import type {NewLocation} from '@audit/core';
+import type {Draft, QueuedAudit} from './format';
+import {forgetPhotos, photoLock} from './housekeeping';
+import {photoIdsOf} from './photoProgress';
+import type {Workspace} from './Sender';
+import type {Store} from './Store';
+import {WorkError} from './WorkError';
+
+/** Only an audit that the server is known not to hold may be copied or discarded. */
+function refusedAudit(store: Store, id: string): QueuedAudit | undefined {
+  const audit = store.audits.read(id);
+  if (audit?.stage !== 'queued' || audit.receipt) return undefined;
+  return (audit.refusal ?? store.locations.read(audit.location.id)?.refusal) ? audit : undefined;
+}
+
+/** Puts a refused location or audit, with its photos, back in the queue unchanged. */
+export function clearRefusal({store}: Workspace, id: string): void {
+  const audit = store.audits.read(id);
+  const locationId = audit?.stage === 'queued' ? audit.location.id : id;
+  const location = store.locations.read(locationId);
+  if (location?.refusal) store.locations.put(locationId, {...location, refusal: undefined});
+  if (audit?.stage !== 'queued') return;
+  if (audit.refusal) store.audits.put(id, {...audit, refusal: undefined});
+  for (const photoId of photoIdsOf(audit))
+    if (store.photo(photoId).refusal) store.changePhoto(photoId, {refusal: undefined});
+}
+
+/** The location for a copy: queued again if the server lacks it, and under a new id if its own was refused. */
+function locationForCopy({store, clock, platform}: Workspace, audit: QueuedAudit): NewLocation {
+  const refused = store.locations.read(audit.location.id)?.refusal;
+  if (!refused && audit.refusal?.code !== 'unknown_location') return audit.location;
+  const location = refused ? {...audit.location, id: platform.newId()} : audit.location;
+  store.locations.put(location.id, {location, queued: clock.stamp()});
+  return location;
+}
+
+/** Replaces a refused audit with a draft that has the same content under new ids. Returns the draft's id. */
+export function makeEditableCopy(workspace: Workspace, id: string): Promise<string> {
+  const {store, clock, platform} = workspace;
+  return platform.exclusive(photoLock(store), async () => {
+    const audit = refusedAudit(store, id);
+    if (!audit) throw new WorkError('gone');
+    const {submission, queued} = audit;
+
+    const answers: Draft['answers'] = {};
+    for (const {questionKey, value, note, suggestion, measurement, ...rest} of submission.answers) {
+      const photoIds: string[] = [];
+      for (const from of (rest.photoIds ?? []).map(photoId => store.photoPath(photoId))) {
+        const photoId = platform.newId();
+        photoIds.push(photoId);
+        // A lost file keeps its place, where the survey asks for a retake.
+        if (!(await platform.files.uploadPart(from))) continue;
+        await platform.files.copy(from, store.photoPath(photoId)).catch((cause: unknown) => {
+          throw new WorkError('storage_full', cause);
+        });
+      }
+      answers[questionKey] = {value, note, suggestion, measurement, photoIds};
+    }
+
+    if (!refusedAudit(store, id)) throw new WorkError('gone');
+    const copy: Draft = {
+      stage: 'draft',
+      id: platform.newId(),
+      location: locationForCopy(workspace, audit),
+      questionSetVersion: submission.questionSetVersion,
+      categoryKeys: submission.categoryKeys,
+      previousAuditId: audit.previousAuditId,
+      started: {...queued, at: Date.parse(submission.startedAt)},
+      edited: clock.stamp(),
+      progress: {answered: submission.answers.length, total: submission.answers.length},
+      currentKey: null,
+      cameraKey: null,
+      replaces: id,
+      answers,
+    };
+    store.audits.put(copy.id, copy);
+    store.audits.remove(id);
+    await forgetPhotos(workspace, photoIdsOf(audit));
+    return copy.id;
+  });
+}
+
+export function hasWorkAt(store: Store, locationId: string): boolean {
+  return store.audits
+    .all()
+    .some(audit => audit.stage !== 'sent' && audit.location.id === locationId);
+}
+
+/** Deletes a refused audit or location from the device. */
+export async function discardRefused(workspace: Workspace, id: string): Promise<void> {
+  const {store} = workspace;
+  if (store.locations.read(id)?.refusal) {
+    if (hasWorkAt(store, id)) throw new WorkError('location_has_work');
+    store.locations.remove(id);
+  }
+  const audit = refusedAudit(store, id);
+  if (!audit) return;
+  store.audits.remove(id);
+  await forgetPhotos(workspace, photoIdsOf(audit));
+}
