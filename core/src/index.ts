@@ -22,3 +22,5 @@ export * from './rules/followUps';
 export * from './scoring/comparison';
 export * from './schemas/report';
 export * from './text/dates';
+export * from './schemas/problems';
+export * from './schemas/questionSetAdmin';

@@ -1,0 +1,51 @@
+import {randomInt} from 'node:crypto';
+import type {ResetConfirm} from '@audit/core';
+import {hash} from '@node-rs/argon2';
+import type {Context} from '../context';
+import {write} from '../db/write';
+import {digest} from '../digest';
+import {Refusal} from '../http/errors';
+import {HOUR} from '../time';
+
+/** No letter or digit that is easily taken for another when read aloud or from paper. */
+const ALPHABET = 'ACDEFGHJKLMNPQRTUVWXY34679';
+const CODE_LENGTH = 8;
+
+export interface ResetCode {
+  code: string;
+  language: string;
+}
+
+/** Replaces any earlier code. Undefined if no account has this address. */
+export async function issueResetCode(
+  {db, now}: Pick<Context, 'db' | 'now'>,
+  email: string,
+): Promise<ResetCode | undefined> {
+  const code = Array.from({length: CODE_LENGTH}, () => ALPHABET[randomInt(ALPHABET.length)]).join(
+    '',
+  );
+  const user = await db
+    .updateTable('users')
+    .set({resetCodeHash: digest(email, code), resetExpiresAt: now() + HOUR})
+    .where('email', '=', email)
+    .returning('language')
+    .executeTakeFirst();
+  return user && {code: `${code.slice(0, 4)}-${code.slice(4)}`, language: user.language};
+}
+
+export async function resetPassword(
+  context: Context,
+  {email, code, password}: ResetConfirm,
+): Promise<void> {
+  const passwordHash = await hash(password, context.hashOptions);
+  await write(context, async trx => {
+    const {id} = await trx
+      .updateTable('users')
+      .set({passwordHash, resetCodeHash: null, resetExpiresAt: null})
+      .where(where => where.and({email, resetCodeHash: digest(email, code)}))
+      .where('resetExpiresAt', '>', context.now())
+      .returning('id')
+      .executeTakeFirstOrThrow(() => new Refusal('invalid_reset_code'));
+    await trx.deleteFrom('sessions').where('userId', '=', id).execute();
+  });
+}

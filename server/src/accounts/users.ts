@@ -1,0 +1,115 @@
+import {randomUUID} from 'node:crypto';
+import {FORMER_AUDITOR, type ProfileChange, type SignIn, type SignUp, type User} from '@audit/core';
+import {hash, verify} from '@node-rs/argon2';
+import {sql} from 'kysely';
+import type {Context} from '../context';
+import type {Database, UserRow} from '../db/tables';
+import {write} from '../db/write';
+import {Refusal} from '../http/errors';
+import {iso} from '../time';
+
+export async function createUser(
+  {db, now, hashOptions}: Context,
+  {password, phone, ...profile}: SignUp,
+): Promise<UserRow> {
+  const passwordHash = await hash(password, hashOptions);
+  return db
+    .insertInto('users')
+    .values({
+      ...profile,
+      id: randomUUID(),
+      phone: phone || null,
+      passwordHash,
+      role: 'auditor',
+      createdAt: now(),
+    })
+    .onConflict(conflict => conflict.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(() => new Refusal('email_taken'));
+}
+
+export async function checkPassword(
+  {db, hashOptions}: Context,
+  {email, password}: SignIn,
+): Promise<UserRow> {
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+  // An unknown address costs the same time as a wrong password.
+  if (!user) await hash(password, hashOptions);
+  if (!user || !(await verify(user.passwordHash, password))) throw new Refusal('wrong_credentials');
+  return user;
+}
+
+/** Points and the count are summed from the audits, so they cannot drift from them. */
+export async function readUser(db: Database, id: string): Promise<User> {
+  const totals = db
+    .selectFrom('audits')
+    .select([
+      sql<number>`coalesce(sum(points), 0)`.as('points'),
+      sql<number>`count(*)`.as('auditCount'),
+    ])
+    .where(where => where.and({auditorId: id, status: 'submitted'}))
+    .as('totals');
+  const user = await db
+    .selectFrom(['users', totals])
+    .select([
+      'id',
+      'displayName',
+      'phone',
+      'email',
+      'role',
+      'language',
+      'createdAt',
+      'points',
+      'auditCount',
+    ])
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
+  return {...user, createdAt: iso(user.createdAt)};
+}
+
+export async function changeProfile(
+  db: Database,
+  id: string,
+  change: ProfileChange,
+): Promise<void> {
+  if (Object.keys(change).length === 0) return;
+  const phone = change.phone === '' ? null : change.phone;
+  await db
+    .updateTable('users')
+    .set({...change, phone})
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function makeAdmin(db: Database, email: string): Promise<boolean> {
+  const {numUpdatedRows} = await db
+    .updateTable('users')
+    .set({role: 'admin'})
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+/** The audits stay, without anything that names their author. Foreign keys clear the rest. */
+export function deleteUser(context: Context, id: string): Promise<void> {
+  return write(context, async (trx, change) => {
+    const admins = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('role', '=', 'admin')
+      .limit(2)
+      .execute();
+    if (admins.length === 1 && admins[0]?.id === id) throw new Refusal('last_admin');
+    await trx
+      .updateTable('audits')
+      .set({auditorName: FORMER_AUDITOR, auditorPhone: null, contentHash: ''})
+      .where('auditorId', '=', id)
+      .execute();
+    await trx.updateTable('locations').set({change}).where('createdBy', '=', id).execute();
+    await trx.deleteFrom('users').where('id', '=', id).execute();
+  });
+}

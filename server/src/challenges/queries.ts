@@ -1,0 +1,99 @@
+import type {Challenge, ChallengeInput, LocalizedText, Page} from '@audit/core';
+import {sql, type SelectQueryBuilder} from 'kysely';
+import type {Context} from '../context';
+import type {ChallengeRow, Database, Tables} from '../db/tables';
+import {found, Refusal} from '../http/errors';
+import {positionText, toPage, type PageQuery} from '../http/paging';
+import {iso} from '../time';
+
+type Row = ChallengeRow & {joinedAt: number | null; participantCount: number; progress: number};
+
+/** Counted from the audits at each read, so a void, a late sync or an edited challenge needs no repair. */
+const progress = sql<number>`(
+  select count(*) from audits join locations on locations.id = audits."locationId"
+  where audits."auditorId" = participants."userId" and audits.status = 'submitted'
+    and audits."submittedAt" between challenges."startsAt" and challenges."endsAt"
+    and audits."submittedAt" >= participants."joinedAt"
+    and (challenges."locationType" is null or challenges."locationType" = locations.type))`;
+
+const participantCount = sql<number>`(
+  select count(*) from participants as everyone where everyone."challengeId" = challenges.id)`;
+
+function selectChallenges(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, 'challenges', Row> {
+  return db
+    .selectFrom('challenges')
+    .leftJoin('participants', join =>
+      join.onRef('challengeId', '=', 'challenges.id').on('userId', '=', userId),
+    )
+    .selectAll('challenges')
+    .select(['joinedAt', progress.as('progress'), participantCount.as('participantCount')]);
+}
+
+function toChallenge(row: Row): Challenge {
+  return {
+    ...row,
+    title: JSON.parse(row.title) as LocalizedText,
+    startsAt: iso(row.startsAt),
+    endsAt: iso(row.endsAt),
+    joinedAt: row.joinedAt === null ? null : iso(row.joinedAt),
+  };
+}
+
+export function challengeColumns({
+  title,
+  startsAt,
+  endsAt,
+  goalCount,
+  locationType,
+}: ChallengeInput): Omit<ChallengeRow, 'id'> {
+  return {
+    title: JSON.stringify(title),
+    startsAt: Date.parse(startsAt),
+    endsAt: Date.parse(endsAt),
+    goalCount,
+    locationType: locationType ?? null,
+  };
+}
+
+/** The last to end comes first, so those still open lead the list. */
+export async function listChallenges(
+  db: Database,
+  userId: string,
+  {cursor, limit}: PageQuery,
+): Promise<Page<Challenge>> {
+  let query = selectChallenges(db, userId);
+  if (cursor)
+    query = query.where(sql<boolean>`("endsAt", challenges.id) < (${cursor.rank}, ${cursor.id})`);
+  const rows = await query
+    .orderBy('endsAt', 'desc')
+    .orderBy('challenges.id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, row => positionText(row.endsAt, row.id), toChallenge);
+}
+
+export async function readChallenge(db: Database, userId: string, id: string): Promise<Challenge> {
+  return toChallenge(
+    found(await selectChallenges(db, userId).where('challenges.id', '=', id).executeTakeFirst()),
+  );
+}
+
+/** Joining again keeps the first time. */
+export async function joinChallenge(
+  {db, now}: Context,
+  userId: string,
+  id: string,
+): Promise<Challenge> {
+  const challenge = await readChallenge(db, userId, id);
+  if (challenge.joinedAt) return challenge;
+  if (now() > Date.parse(challenge.endsAt)) throw new Refusal('challenge_ended');
+  await db
+    .insertInto('participants')
+    .values({challengeId: id, userId, joinedAt: now()})
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return readChallenge(db, userId, id);
+}

@@ -1,0 +1,53 @@
+import type {AddressInfo} from 'node:net';
+import {loggable} from '../http/errors';
+import type {Analyser} from '../photos/analyser';
+import {createServer, type Server} from '../server';
+import {OperatorError, type Settings} from '../settings';
+import {sweep} from '../sweep';
+import {HOUR} from '../time';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+
+async function listen({api, context: {settings}}: Server): Promise<string> {
+  const {HOST: host, PORT: port, TLS_CERT_FILE} = settings;
+  try {
+    await api.listen({host, port});
+  } catch (error) {
+    const {code, message} = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is already in use. Stop what is using it, or set PORT to another.`
+        : `Cannot listen on HOST ${host} and PORT ${port}: ${message}`,
+    );
+  }
+  const bound = api.server.address() as AddressInfo;
+  return `${TLS_CERT_FILE ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${bound.port}`;
+}
+
+export async function serve(settings: Settings): Promise<void> {
+  const analyser: Analyser = {
+    state: () => 'off',
+    analyse: () => Promise.reject(new Error('Photo analysis is off')),
+    close: () => Promise.resolve(),
+  };
+  const server = await createServer({settings, analyser});
+  const {api, context} = server;
+  const address = await listen(server);
+
+  const tidy = (): Promise<void> =>
+    sweep(context).catch((error: unknown) =>
+      api.log.error({error: loggable(error)}, 'sweep failed'),
+    );
+  let tidying = tidy();
+  const timer = setInterval(() => void (tidying = tidy()), HOUR);
+
+  async function stop(): Promise<void> {
+    clearInterval(timer);
+    setTimeout(() => api.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+    await tidying;
+    await api.close();
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stop());
+
+  console.log(`Accessibility Audit is running at ${address}/app/`);
+}

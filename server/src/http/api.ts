@@ -1,0 +1,22 @@
+import {idSchema} from '@audit/core';
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type {ZodTypeProvider} from 'fastify-type-provider-zod';
+import {z} from 'zod';
+
+/** Fastify, with each route's types taken from its zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export const idParams = z.object({id: idSchema});
+export const noContent = {204: z.undefined()};

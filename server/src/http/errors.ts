@@ -1,0 +1,86 @@
+import {ERRORS, LIMITS, type ErrorBody, type ErrorCode, type Problem} from '@audit/core';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The code for a body that fails its schema, where the catalogue has a closer one. */
+    invalidBody?: ErrorCode;
+  }
+}
+
+const MAX_PROBLEMS = 100;
+
+interface Particulars {
+  message?: string;
+  problems?: Problem[];
+  retryAfterSeconds?: number;
+}
+
+/** An answer from the error catalogue. Anything else that is thrown becomes a 500. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    readonly particulars: Particulars = {},
+  ) {
+    super(particulars.message ?? ERRORS[code].message);
+  }
+}
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Refusal('not_found');
+  return row;
+}
+
+export function tooLarge(what: string, limit: string): Refusal {
+  return new Refusal('too_large', {message: `${what} is over the limit of ${limit}.`});
+}
+
+function megabytes(bytes: number): string {
+  return `${bytes / 2 ** 20} MB`;
+}
+
+function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
+  if (error instanceof Refusal) return error;
+  if (error.validation) {
+    const problems = error.validation.slice(0, MAX_PROBLEMS).map(({instancePath, message}) => ({
+      path: instancePath.slice(1).replaceAll('/', '.'),
+      message: message ?? 'Invalid value',
+    }));
+    const closer = error.validationContext === 'body' && request.routeOptions.config.invalidBody;
+    const code = closer || 'invalid_request';
+    const first = `${problems[0]?.path || error.validationContext}: ${problems[0]?.message}`;
+    return new Refusal(code, {message: `${ERRORS[code].message} ${first}`, problems});
+  }
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
+    return tooLarge('The body', megabytes(LIMITS.jsonBytes));
+  if (error.code === 'FST_REQ_FILE_TOO_LARGE')
+    return tooLarge('The photo', megabytes(LIMITS.photoBytes));
+  if (error.statusCode === 415) return new Refusal('unsupported_media');
+  if (error.statusCode && error.statusCode < 500) {
+    return new Refusal('invalid_request', {message: error.message});
+  }
+  return undefined;
+}
+
+/** Drivers put a query's values or a recipient in their messages, so a log gets only the kind and place. */
+export function loggable(error: unknown): {kind: string; code?: unknown; at?: string[]} {
+  if (!(error instanceof Error)) return {kind: typeof error};
+  const frames = error.stack?.slice(error.stack.indexOf(error.message) + error.message.length);
+  return {
+    kind: error.constructor.name,
+    code: 'code' in error ? error.code : undefined,
+    at: frames?.match(/(?<=^ {4}at ).+/gm) ?? [],
+  };
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = toRefusal(error, request);
+  if (!refusal) {
+    const route = `${request.method} ${request.routeOptions.url}`;
+    request.log.error({route, error: loggable(error)}, 'request failed');
+  }
+  const {code, message, particulars} = refusal ?? new Refusal('internal');
+  if (particulars.retryAfterSeconds) reply.header('retry-after', particulars.retryAfterSeconds);
+  const body: ErrorBody = {code, message, details: particulars.problems?.slice(0, MAX_PROBLEMS)};
+  void reply.code(ERRORS[code].status).type('application/json').send(body);
+}

@@ -1,0 +1,76 @@
+import {
+  managedQuestionSetSchema,
+  pageSchema,
+  questionSetInputSchema,
+  questionSetSchema,
+  questionSetSummarySchema,
+  versionSchema,
+  type QuestionSet,
+} from '@audit/core';
+import {z} from 'zod';
+import type {Context} from '../context';
+import {idParams, noContent, type Api} from '../http/api';
+import {found} from '../http/errors';
+import {pageQuery} from '../http/paging';
+import {activeVersion} from './publishedSets';
+import {copyActiveSet, editSet, listSets, publishSet, readSet, removeSet} from './queries';
+
+export function questionSetRoutes(api: Api, context: Context): void {
+  const {db, questionSets} = context;
+
+  async function published(wanted?: number): Promise<QuestionSet> {
+    const active = await activeVersion(db);
+    const {id, version, categories} = found(await questionSets.get(wanted ?? active));
+    return {id, version, active: version === active, categories};
+  }
+
+  api.get('/question-sets/active', {schema: {response: {200: questionSetSchema}}}, () =>
+    published(),
+  );
+
+  api.get(
+    '/question-sets/:version',
+    {
+      schema: {
+        params: z.object({version: z.coerce.number().pipe(versionSchema)}),
+        response: {200: questionSetSchema},
+      },
+    },
+    ({params}) => published(params.version),
+  );
+
+  const one = {params: idParams, response: {200: managedQuestionSetSchema}};
+
+  api.get(
+    '/admin/question-sets',
+    {schema: {querystring: pageQuery, response: {200: pageSchema(questionSetSummarySchema)}}},
+    ({query}) => listSets(db, query),
+  );
+
+  api.post(
+    '/admin/question-sets',
+    {schema: {response: {201: managedQuestionSetSchema}}},
+    async (_, reply) => reply.code(201).send(await copyActiveSet(context)),
+  );
+
+  api.get('/admin/question-sets/:id', {schema: one}, ({params}) => readSet(db, params.id));
+
+  api.put(
+    '/admin/question-sets/:id',
+    {config: {invalidBody: 'invalid_question_set'}, schema: {...one, body: questionSetInputSchema}},
+    ({params, body}) => editSet(context, params.id, body.categories),
+  );
+
+  api.post('/admin/question-sets/:id/publish', {schema: one}, ({params}) =>
+    publishSet(context, params.id),
+  );
+
+  api.delete(
+    '/admin/question-sets/:id',
+    {schema: {params: idParams, response: noContent}},
+    async ({params}, reply) => {
+      await removeSet(context, params.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,85 @@
+import {randomUUID} from 'node:crypto';
+import type {AnswerValue, AuditSubmission, Category, NewLocation, SignUp} from '@audit/core';
+import {builtInQuestionSet} from '@audit/core/content';
+import sharp from 'sharp';
+
+export const PASSWORD = 'correct horse battery';
+
+export function signUpBody(fields: Partial<SignUp> = {}): SignUp {
+  return {
+    email: `${randomUUID()}@example.org`,
+    password: PASSWORD,
+    displayName: 'Asha',
+    language: 'en',
+    ...fields,
+  };
+}
+
+export function locationBody(fields: Partial<NewLocation> = {}): NewLocation {
+  return {
+    id: randomUUID(),
+    name: 'General Hospital',
+    type: 'hospital',
+    address: '',
+    lat: 9.98,
+    lng: 76.28,
+    ...fields,
+  };
+}
+
+export interface AuditFields extends Partial<AuditSubmission> {
+  /** The answer to every question. */
+  value?: AnswerValue;
+  categories?: Category[];
+  /** Spread over the first questions, five to each. */
+  photoIds?: string[];
+  at?: number;
+}
+
+/** A complete audit, by default of the built-in set's first category. */
+export function auditBody(
+  locationId: string,
+  {
+    value = 'yes',
+    categories = builtInQuestionSet.categories.slice(0, 1),
+    photoIds = [],
+    at = Date.now(),
+    ...fields
+  }: AuditFields = {},
+): AuditSubmission {
+  const answers = categories
+    .flatMap(category =>
+      category.questions.map(({key}) => ({questionKey: key, categoryKey: category.key, value})),
+    )
+    .map((answer, index) => {
+      const own = photoIds.slice(index * 5, index * 5 + 5);
+      return own.length > 0 ? {...answer, photoIds: own} : answer;
+    });
+  return {
+    id: randomUUID(),
+    locationId,
+    questionSetVersion: 1,
+    categoryKeys: categories.map(({key}) => key),
+    answers,
+    startedAt: new Date(at).toISOString(),
+    submittedAt: new Date(at).toISOString(),
+    ...fields,
+  };
+}
+
+export function plainJpeg(width = 64, height = 48, background = 'teal'): Promise<Buffer> {
+  return sharp({create: {width, height, channels: 3, background}})
+    .jpeg()
+    .toBuffer();
+}
+
+export function photoForm(
+  fields: {id: string; auditId: string; questionKey?: string},
+  file: Buffer,
+): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({questionKey: 'ramp', ...fields}))
+    form.set(name, value);
+  form.set('file', new Blob([new Uint8Array(file)], {type: 'image/jpeg'}), 'photo.jpg');
+  return form;
+}
