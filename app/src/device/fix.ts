@@ -3,6 +3,9 @@ import type {PositionResult} from './types';
 /** Without a network, a first satellite fix often takes this long. */
 export const FIX_TIMEOUT_MS = 30_000;
 
+/** Nobody walks far in this time. */
+export const OLDEST_FIX_MS = 5000;
+
 /** The error codes of the W3C Geolocation API, which the phone's library follows. */
 export const PERMISSION_DENIED = 1;
 export const POSITION_UNAVAILABLE = 2;

@@ -1,11 +1,15 @@
 import Geolocation from '@react-native-community/geolocation';
 import {Platform} from 'react-native';
 import {PERMISSIONS, request, requestMultiple, RESULTS} from 'react-native-permissions';
-import {FIX_TIMEOUT_MS, freshFix, PERMISSION_DENIED, POSITION_UNAVAILABLE} from './fix';
+import {
+  FIX_TIMEOUT_MS,
+  freshFix,
+  OLDEST_FIX_MS,
+  PERMISSION_DENIED,
+  POSITION_UNAVAILABLE,
+} from './fix';
 import {oneAtATime} from './oneAtATime';
 import type {CurrentPosition, PositionResult} from './types';
-
-const OLDEST_FIX_MS = 5000;
 
 type Access = 'precise' | 'approximate' | 'none';
 
