@@ -1,4 +1,3 @@
-import {createRequire} from 'node:module';
 import {Worker, type WorkerOptions} from 'node:worker_threads';
 
 /**
@@ -9,7 +8,6 @@ export function startWorker(source: URL, options: WorkerOptions = {}): Worker {
   if (import.meta.url.endsWith('.js')) {
     return new Worker(new URL(source.href.replace(/\.ts$/, '.js')), options);
   }
-  const tsx = createRequire(import.meta.url).resolve('tsx/esm/api');
-  const boot = `require(${JSON.stringify(tsx)}).register(); import(${JSON.stringify(source.href)});`;
+  const boot = `import('tsx/esm/api').then(tsx => (tsx.register(), import(${JSON.stringify(source.href)})));`;
   return new Worker(boot, {...options, eval: true, execArgv: []});
 }

@@ -1,10 +1,10 @@
 import type {AddressInfo} from 'node:net';
 import {loggable} from '../http/errors';
-import type {Analyser} from '../photos/analyser';
 import {createServer, type Server} from '../server';
 import {OperatorError, type Settings} from '../settings';
 import {sweep} from '../sweep';
 import {HOUR} from '../time';
+import {startAnalyser} from '../vision';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
@@ -25,11 +25,11 @@ async function listen({api, context: {settings}}: Server): Promise<string> {
 }
 
 export async function serve(settings: Settings): Promise<void> {
-  const analyser: Analyser = {
-    state: () => 'off',
-    analyse: () => Promise.reject(new Error('Photo analysis is off')),
-    close: () => Promise.resolve(),
-  };
+  const analyser = startAnalyser({
+    model: settings.VISION_MODEL,
+    dataDir: settings.DATA_DIR,
+    log: console.log,
+  });
   const server = await createServer({settings, analyser});
   const {api, context} = server;
   const address = await listen(server);
