@@ -19,6 +19,7 @@ import {photoStoreFor, type PhotoStore} from './photos/store';
 import {cachePublishedSets} from './questionSets/publishedSets';
 import {seedQuestionSet} from './questionSets/queries';
 import {questionSetRoutes} from './questionSets/routes';
+import {reportRoutes} from './reports/routes';
 import type {Settings} from './settings';
 
 export interface ServerOptions {
@@ -50,6 +51,7 @@ const FEATURES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   newsRoutes,
   articleRoutes,
   challengeRoutes,
+  reportRoutes,
   webRoutes,
 ];
 
