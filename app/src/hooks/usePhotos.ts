@@ -85,6 +85,6 @@ export function usePhotoSource(photoId: string, size: 'full' | 'thumbnail' = 'fu
     const source = file.data ? {uri: file.data} : undefined;
     return {source, loading: file.isPending, missing: !source && !file.isPending};
   }
-  const uri = `${platform.serverUrl}/photos/${photoId}${size === 'thumbnail' ? '?size=thumbnail' : ''}`;
+  const uri = `${platform.serverUrl}/photos/${photoId}${size === 'thumbnail' ? '?size=thumb' : ''}`;
   return {source: headers && {uri, headers}, loading: isPending, missing: false};
 }

@@ -31,6 +31,8 @@ export class Clock {
 
   /** Looks for a jump, and returns the sum of all those seen. */
   observe(): number {
+    const unstoredDrift = this.unstored.get(DRIFT_KEY);
+    if (unstoredDrift !== undefined) this.save(DRIFT_KEY, unstoredDrift);
     if (!this.sample) return this.load(DRIFT_KEY) ?? 0;
     const gap = this.gap();
     const jump = gap - this.sample.gap;

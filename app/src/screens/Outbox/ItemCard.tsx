@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Badge} from '@/components/Badge';
+import {Button} from '@/components/Button';
+import {Card} from '@/components/Card';
+import {Heading} from '@/components/Heading';
+import {ProgressBar} from '@/components/ProgressBar';
+import {Text} from '@/components/Text';
+import {useOnline} from '@/hooks/data';
+import {useFormat} from '@/i18n/useFormat';
+import type {OutboxItem} from '@/sync';
+import {Remedies} from './Remedies';
+
+const LOOKS = {
+  waiting: {tone: 'grey', icon: 'clock'},
+  sending: {tone: 'primary', icon: 'send'},
+  sent: {tone: 'green', icon: 'check'},
+  attention: {tone: 'amber', icon: 'warning'},
+} as const;
+
+export function ItemCard({item, now}: {item: OutboxItem; now: number}): ReactElement {
+  const {t} = useTranslation('sync');
+  const navigation = useNavigation();
+  const {ago} = useFormat();
+  const online = useOnline();
+  const {id, kind, name, state, photos, waitReason} = item;
+  const uploading = item.received && photos.sent < photos.total;
+  const facts = [
+    t(`kind.${kind}`),
+    photos.total > 0 && t('photoCount', {count: photos.total}),
+    ago(now - item.queuedAt),
+  ];
+
+  return (
+    <Card role="group" aria-label={`${t(`kind.${kind}`)}: ${name}`}>
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-start justify-between gap-x-3 gap-y-1">
+          <Heading level={3} className="max-w-full">
+            {name}
+          </Heading>
+          <Badge label={t(`state.${state}`)} {...LOOKS[state]} />
+        </View>
+        <Text variant="meta" color="secondary">
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </View>
+      {uploading && (
+        <View className="gap-1.5">
+          <ProgressBar label={null} value={photos.sent} max={photos.total} />
+          <Text variant="hint">{t('photos', photos)}</Text>
+        </View>
+      )}
+      {waitReason && (
+        <Text variant="hint">
+          {t(`wait.${online || waitReason === 'signed_out' ? waitReason : 'offline'}`)}
+        </Text>
+      )}
+      {(item.refusal || item.photoProblems.length > 0) && <Remedies item={item} />}
+      {kind === 'audit' && (
+        <Button
+          kind="link"
+          label={t('viewResult')}
+          about={name}
+          className="-my-3 self-start"
+          onPress={() => navigation.navigate('AuditResult', {auditId: id})}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,90 @@
+import {ERRORS, isErrorCode} from '@audit/core';
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '@/components/Button';
+import {ButtonRow} from '@/components/ButtonRow';
+import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
+import {useOutboxActions} from '@/hooks/data';
+import {useErrorText} from '@/i18n/useErrorText';
+import type {OutboxItem} from '@/sync';
+import {FILE_MISSING, type Refusal} from '@/sync/format';
+import {DiscardButton} from './DiscardButton';
+
+/** Why an item needs attention, and what can be done about it. */
+export function Remedies({item}: {item: OutboxItem}): ReactElement {
+  const {t} = useTranslation(['sync', 'common', 'errors']);
+  const navigation = useNavigation();
+  const errorText = useErrorText();
+  const actions = useOutboxActions();
+  const {
+    mutate: attempt,
+    error,
+    isPending,
+  } = useMutation({
+    mutationFn: async (action: () => unknown) => action(),
+  });
+  const {id, name, refusal} = item;
+
+  const reasonOf = ({code, message}: Refusal): string =>
+    isErrorCode(code) ? t(`errors:${code}`) : message;
+  const editCopy = async (): Promise<void> =>
+    navigation.navigate('Survey', {draftId: await actions.editableCopy(id)});
+  const retry = (
+    <Button
+      kind="outline"
+      label={t('common:retry')}
+      about={name}
+      onPress={() => attempt(() => actions.tryAgain(id))}
+    />
+  );
+
+  return (
+    <View className="gap-2">
+      {refusal && (
+        <Notice kind="warning" message={t('refused', {reason: reasonOf(refusal)})}>
+          {isErrorCode(refusal.code) && refusal.message !== ERRORS[refusal.code].message && (
+            <Text variant="meta">{t('serverSaid', {message: refusal.message})}</Text>
+          )}
+          <ButtonRow>
+            {item.kind === 'audit' && (
+              <Button
+                kind="outline"
+                label={t('editCopy')}
+                about={name}
+                busy={isPending}
+                onPress={() => attempt(editCopy)}
+              />
+            )}
+            {retry}
+          </ButtonRow>
+          <DiscardButton about={name} onDiscard={() => attempt(() => actions.discard(id))} />
+        </Notice>
+      )}
+      {item.photoProblems.map(problem => {
+        const lost = problem.code === FILE_MISSING.code;
+        return (
+          <Notice
+            key={problem.photoId}
+            kind="warning"
+            message={lost ? t('photoMissing') : t('photoRefused', {reason: reasonOf(problem)})}
+          >
+            <ButtonRow>
+              <Button
+                kind="outline"
+                label={t('sendWithout')}
+                about={name}
+                onPress={() => attempt(() => actions.sendWithout(problem.photoId))}
+              />
+              {retry}
+            </ButtonRow>
+          </Notice>
+        );
+      })}
+      {error && <Notice kind="error" message={errorText(error)} />}
+    </View>
+  );
+}
