@@ -51,7 +51,7 @@ export const emergencyExits: Category = {
         yes: {
           en: 'At least 1200 mm clear. Measure the step-free exit or, if there is none, the main one.',
           hi: 'कम से कम 1200 मिमी खाली जगह। बिना सीढ़ी वाला निकास नापें; वह न हो तो मुख्य निकास।',
-          ml: '1200 മി.മീ. തുറവിയെങ്കിലും. പടിയില്ലാത്ത രക്ഷാവാതിൽ അളക്കുക; അതില്ലെങ്കിൽ പ്രധാന വാതിൽ.',
+          ml: '1200 മി.മീ. വീതിയെങ്കിലും. പടിയില്ലാത്ത രക്ഷാവാതിൽ അളക്കുക; അതില്ലെങ്കിൽ പ്രധാന വാതിൽ.',
         },
         partial: {
           en: 'At least 900 mm, but under 1200 mm.',

@@ -13,7 +13,7 @@ export const hospital: Category = {
       text: {
         en: 'Are there wheelchairs to borrow at the entrance?',
         hi: 'क्या प्रवेश द्वार पर इस्तेमाल के लिए व्हीलचेयर मिलती हैं?',
-        ml: 'കവാടത്തിൽ ഉപയോഗിക്കാൻ വീൽചെയറുകൾ ലഭ്യമായി ഉണ്ടോ?',
+        ml: 'രോഗികൾക്ക് ഉപയോഗിക്കാൻ കവാടത്തിൽ വീൽചെയറുകൾ ഉണ്ടോ?',
       },
       criteria: {
         yes: {

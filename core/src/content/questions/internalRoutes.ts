@@ -82,7 +82,7 @@ export const internalRoutes: Category = {
         yes: {
           en: 'At least 900 mm clear at the narrowest door on the way into the room most visitors need.',
           hi: 'जिस कमरे में ज़्यादातर लोग जाते हैं, उसके अंदर तक के सबसे सँकरे दरवाज़े में कम से कम 900 मिमी खाली जगह।',
-          ml: 'മിക്കവർക്കും പോകേണ്ട മുറിക്കകത്തേക്കുള്ള വഴിയിലെ ഏറ്റവും ഇടുങ്ങിയ വാതിലിന് 900 മി.മീ. തുറവിയെങ്കിലും.',
+          ml: 'മിക്കവർക്കും പോകേണ്ട മുറിക്കകത്തേക്കുള്ള വഴിയിലെ ഏറ്റവും ഇടുങ്ങിയ വാതിലിന് 900 മി.മീ. വീതിയെങ്കിലും.',
         },
         partial: {
           en: 'At least 750 mm, but under 900 mm. Choose Not applicable if visitors pass no inside door.',
@@ -93,13 +93,12 @@ export const internalRoutes: Category = {
       fix: {
         en: 'Give doors to public rooms a clear opening of 900 mm, and move whatever stops them opening fully.',
         hi: 'सार्वजनिक कमरों के दरवाज़ों में 900 मिमी खाली जगह दें और उन्हें पूरा खुलने से रोकने वाला सामान हटाएँ।',
-        ml: 'പൊതുമുറികളുടെ വാതിലുകൾക്ക് 900 മി.മീ. തുറവി നൽകുക. മുഴുവനായി തുറക്കാൻ തടസ്സമായവ മാറ്റുക.',
+        ml: 'പൊതുമുറികളുടെ വാതിലുകൾക്ക് 900 മി.മീ. വീതി നൽകുക. മുഴുവനായി തുറക്കാൻ തടസ്സമായവ മാറ്റുക.',
       },
       weight: 2,
       needs: ['mobility'],
       featureTags: [],
       articleId: ARTICLE_IDS.internalRoutes,
-      source: ada('404.2.3'),
       measure: {unit: 'mm', yes: {min: 900}, partial: {min: 750}, guide: 'door_width'},
     },
     {
@@ -111,7 +110,7 @@ export const internalRoutes: Category = {
       },
       criteria: {
         yes: {
-          en: 'Nothing hangs lower than 2200 mm or juts over 100 mm from a wall, unless a cane would find it at floor level. Leave out door frames.',
+          en: 'Nothing hangs lower than 2200 mm or juts more than 100 mm from a wall, unless a cane would find it at floor level. Leave out door frames.',
           hi: 'कोई चीज़ 2200 मिमी से नीचे नहीं लटकती और दीवार से 100 मिमी से ज़्यादा बाहर नहीं है, सिवाय उसके जिसे छड़ी फ़र्श पर पहचान ले। चौखटें न गिनें।',
           ml: '2200 മി.മീ. ഉയരത്തിനു താഴെ തൂങ്ങുന്നതോ ഭിത്തിയിൽനിന്ന് 100 മി.മീ. കവിഞ്ഞ് തള്ളിനിൽക്കുന്നതോ ഒന്നുമില്ല; വടികൊണ്ട് തറയിൽ തിരിച്ചറിയാവുന്നവ ആകാം. കട്ടിളകൾ കണക്കാക്കേണ്ട.',
         },

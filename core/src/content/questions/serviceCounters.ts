@@ -61,7 +61,7 @@ export const serviceCounters: Category = {
       },
       fix: {
         en: 'Open up the front of the low counter to a height of 680 mm, and store nothing under it.',
-        hi: 'नीचे काउंटर का सामने का हिस्सा 680 मिमी ऊँचाई तक खोल दें और उसके नीचे कुछ न रखें।',
+        hi: 'कम ऊँचाई वाले काउंटर का सामने का हिस्सा 680 मिमी ऊँचाई तक खोल दें और उसके नीचे कुछ न रखें।',
         ml: 'താഴ്ന്ന കൗണ്ടറിന്റെ മുൻവശം 680 മി.മീ. ഉയരം വരെ തുറന്നതാക്കുക. അടിയിൽ ഒന്നും വയ്ക്കരുത്.',
       },
       weight: 1,

@@ -1,0 +1,126 @@
+import {createHash} from 'node:crypto';
+import {expect, test} from 'vitest';
+import {LOCATION_TYPES} from '../schemas/fields';
+import {MEASURE_GUIDES, NEEDS, questionSetSchema} from '../schemas/questionSet';
+import {scoreAudit} from '../scoring/score';
+import {builtInQuestionSet} from './index';
+
+const {categories} = builtInQuestionSet;
+const questions = categories.flatMap(category => category.questions);
+const measured = questions.filter(question => question.measure);
+const keysOf = items => items.map(item => item.key);
+const categoriesFor = type => categories.filter(category => category.appliesTo.includes(type));
+const numbersIn = text => text.match(/\d+/g).map(Number);
+
+test('the built-in set passes the schema unchanged', () => {
+  expect(questionSetSchema.parse(builtInQuestionSet)).toEqual(builtInQuestionSet);
+});
+
+test('it has at least 65 questions, and starts with the nine general categories', () => {
+  expect(questions.length).toBeGreaterThanOrEqual(65);
+  expect(keysOf(categories).slice(0, 9)).toEqual([
+    'entrances',
+    'parking',
+    'pathways',
+    'restrooms',
+    'internal_routes',
+    'lifts',
+    'signage',
+    'service_counters',
+    'emergency_exits',
+  ]);
+});
+
+test.each(LOCATION_TYPES)('%s gets at most 60 questions, which serve every need', type => {
+  const asked = categoriesFor(type).flatMap(category => category.questions);
+  expect(asked.length).toBeLessThanOrEqual(60);
+  expect(new Set(asked.flatMap(question => question.needs))).toEqual(new Set(NEEDS));
+});
+
+test('a park is not asked about the inside of a building', () => {
+  expect(keysOf(categoriesFor('park'))).toEqual([
+    'entrances',
+    'parking',
+    'pathways',
+    'restrooms',
+    'signage',
+    'park',
+  ]);
+});
+
+test('every question is keyed under its category, and has criteria, a fix and a need', () => {
+  const incomplete = categories.flatMap(category =>
+    category.questions.filter(
+      ({key, criteria, fix, needs}) =>
+        !key.startsWith(`${category.key}.`) || !criteria || !fix || !needs?.length,
+    ),
+  );
+  expect(keysOf(incomplete)).toEqual([]);
+});
+
+test.each(measured)(
+  'the criteria of $key state the bounds that it measures',
+  ({measure, criteria}) => {
+    for (const answer of ['yes', 'partial']) {
+      expect(numbersIn(criteria[answer].en)).toEqual(
+        expect.arrayContaining(Object.values(measure[answer])),
+      );
+    }
+  },
+);
+
+test('no measurement falls between a Partial range and its Yes range', () => {
+  const gapped = measured.filter(
+    ({measure: {yes, partial}}) =>
+      (partial.min ?? 0) > (yes.min ?? 0) || (partial.max ?? Infinity) < (yes.max ?? Infinity),
+  );
+  expect(keysOf(gapped)).toEqual([]);
+});
+
+test('no measured question has a feature tag, since a photo cannot show a size', () => {
+  expect(keysOf(measured.filter(question => question.featureTags.length > 0))).toEqual([]);
+});
+
+test('every measuring guide is used', () => {
+  expect(measured.map(question => question.measure.guide)).toEqual(
+    expect.arrayContaining([...MEASURE_GUIDES]),
+  );
+});
+
+test('no follow-up is critical, so one missing thing is not counted as several barriers', () => {
+  expect(keysOf(questions.filter(({critical, dependsOn}) => critical && dependsOn))).toEqual([]);
+});
+
+test('a level, one-storey office scores 100 with no ramp and no lift', () => {
+  const unneeded = ['entrances.ramp', 'lifts.provided'];
+  const skipped = questions.filter(
+    ({key, dependsOn}) => unneeded.includes(key) || unneeded.includes(dependsOn?.questionKey),
+  );
+  for (const key of unneeded) {
+    expect(skipped.find(question => question.key === key).criteria.partial.en).toContain(
+      'Not applicable',
+    );
+  }
+  expect(keysOf(questions).filter(key => /ramp|^lifts/.test(key))).toEqual(keysOf(skipped));
+
+  const score = scoreAudit(categoriesFor('government_office'), key =>
+    keysOf(skipped).includes(key) ? 'na' : 'yes',
+  );
+  expect(score).toMatchObject({
+    overallScore: 100,
+    criticalBarriers: 0,
+    categoryScores: {entrances: 100, lifts: null},
+  });
+});
+
+// Stored audits are scored against this text. To change a question, publish the next version.
+test('version 1 never changes', () => {
+  const canonical = JSON.stringify(builtInQuestionSet, (_, value) =>
+    value?.constructor === Object
+      ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+      : value,
+  );
+  expect(createHash('sha256').update(canonical).digest('hex')).toBe(
+    '759e0a9b1838fab0fcf6518b2066be33072030240bca16c775f0f4272668099a',
+  );
+});
