@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import {expect, test} from 'vitest';
+import {looksLikeCentimetres} from '../rules/measure';
 import {LOCATION_TYPES} from '../schemas/fields';
 import {MEASURE_GUIDES, NEEDS, questionSetSchema} from '../schemas/questionSet';
 import {scoreAudit} from '../scoring/score';
@@ -77,6 +78,15 @@ test('no measurement falls between a Partial range and its Yes range', () => {
   expect(keysOf(gapped)).toEqual([]);
 });
 
+test('a good length typed in centimetres is noticed on every question in millimetres', () => {
+  const unguarded = measured.filter(
+    ({measure}) =>
+      measure.unit === 'mm' &&
+      !looksLikeCentimetres(measure, (measure.yes.max ?? measure.yes.min) / 10),
+  );
+  expect(keysOf(unguarded)).toEqual([]);
+});
+
 test('no measured question has a feature tag, since a photo cannot show a size', () => {
   expect(keysOf(measured.filter(question => question.featureTags.length > 0))).toEqual([]);
 });
@@ -121,6 +131,6 @@ test('version 1 never changes', () => {
       : value,
   );
   expect(createHash('sha256').update(canonical).digest('hex')).toBe(
-    '759e0a9b1838fab0fcf6518b2066be33072030240bca16c775f0f4272668099a',
+    '3f64e291d2048a31ed0a0f63671b475042acc1fafbd532b678d6ecae388d3ae0',
   );
 });

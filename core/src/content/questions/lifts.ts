@@ -112,14 +112,14 @@ export const lifts: Category = {
       },
       criteria: {
         yes: {
-          en: 'The highest button, inside or outside, is no more than 1200 mm above the floor. With two panels, measure the lower one.',
-          hi: 'अंदर या बाहर का सबसे ऊँचा बटन फ़र्श से अधिकतम 1200 मिमी ऊपर है। दो पैनल हों तो नीचे वाला नापें।',
-          ml: 'അകത്തോ പുറത്തോ ഉള്ള ഏറ്റവും മുകളിലെ ബട്ടൺ തറയിൽനിന്ന് പരമാവധി 1200 മി.മീ. ഉയരത്തിലാണ്. രണ്ടു പാനലുണ്ടെങ്കിൽ താഴത്തേത് അളക്കുക.',
+          en: 'The highest button, inside or outside, is 900 to 1200 mm above the floor. With two panels, measure the lower one.',
+          hi: 'अंदर या बाहर का सबसे ऊँचा बटन फ़र्श से 900 से 1200 मिमी ऊपर है। दो पैनल हों तो नीचे वाला नापें।',
+          ml: 'അകത്തോ പുറത്തോ ഉള്ള ഏറ്റവും മുകളിലെ ബട്ടൺ തറയിൽനിന്ന് 900 മുതൽ 1200 മി.മീ. വരെ ഉയരത്തിലാണ്. രണ്ടു പാനലുണ്ടെങ്കിൽ താഴത്തേത് അളക്കുക.',
         },
         partial: {
-          en: 'Higher than 1200 mm, but no more than 1400 mm.',
-          hi: '1200 मिमी से ऊँचा, पर 1400 मिमी से अधिक नहीं।',
-          ml: '1200 മി.മീ. കവിയുന്നു, എന്നാൽ 1400 മി.മീ. കവിയുന്നില്ല.',
+          en: 'Outside that range, but within 750 to 1400 mm.',
+          hi: 'उस सीमा से बाहर, पर 750 से 1400 मिमी के भीतर।',
+          ml: 'ആ പരിധിക്കു പുറത്താണ്, എന്നാൽ 750 മുതൽ 1400 മി.മീ. വരെ.',
         },
       },
       fix: {
@@ -132,7 +132,7 @@ export const lifts: Category = {
       featureTags: [],
       articleId: ARTICLE_IDS.lifts,
       source: CHECKLIST,
-      measure: {unit: 'mm', yes: {max: 1200}, partial: {max: 1400}},
+      measure: {unit: 'mm', yes: {min: 900, max: 1200}, partial: {min: 750, max: 1400}},
       dependsOn: {questionKey: 'lifts.provided', whenNo: 'no'},
     },
     {
