@@ -38,7 +38,8 @@ function selected(db: Database, {type, first, last}: Selection): Selected {
   let query = db
     .selectFrom('locations')
     .leftJoin('audits as latest', 'latest.id', 'locations.latestAuditId')
-    .where('hidden', '=', 0);
+    // Until it has statistics PostgreSQL takes `= 0` for rare, and sorts the whole table for each page.
+    .where('hidden', '!=', 1);
   if (type) query = query.where('type', '=', type);
   if (first !== undefined) query = query.where('latest.submittedAt', '>=', first);
   if (last !== undefined) query = query.where('latest.submittedAt', '<=', last);

@@ -19,6 +19,8 @@ export const TEMPLATE = `
 #let report = json(bytes(sys.inputs.report))
 #let title = "Accessibility audit report"
 #let quiet = text.with(fill: rgb("#555562"))
+// A zero-width space at the end of a line would collapse the Indic syllable before it.
+#let wrapping(words) = words.split(str(sym.zws)).join(box())
 
 #set document(title: title)
 #set text(
@@ -45,7 +47,6 @@ export const TEMPLATE = `
 ]
 
 #if report.rows.len() == 0 [No location matches these filters.] else {
-  set table.cell(breakable: false)
   table(
     columns: (3fr, 22mm, 21mm, 17mm, 18mm, 17mm, 3fr, 2fr),
     inset: (x: 5pt, y: 6pt),
@@ -56,9 +57,11 @@ export const TEMPLATE = `
       [*Category scores*], [*Re-audit*],
     ),
     ..report.rows.map(row => (
-      [#strong(row.name) #if row.address != "" [\\ #quiet(row.address)]],
+      [#strong(wrapping(row.name)) #if row.address != "" [\\ #quiet(wrapping(row.address))]],
       row.type, row.date, strong(row.score), row.coverage, row.barriers,
-      quiet(row.categories), row.reaudit,
+      // A row stays on one page, unless it may be taller than one.
+      table.cell(quiet[#wrapping(row.categories)], breakable: row.categories.len() > 1000),
+      [#wrapping(row.reaudit)],
     )).flatten(),
   )
 }

@@ -4,7 +4,7 @@ import {mkdir, open, rename} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 
-export const DEFAULT_MODEL = 'google/siglip-base-patch16-224';
+export const DEFAULT_MODEL = 'google/siglip2-base-patch16-224';
 export const HUB_URL = 'https://huggingface.co';
 
 const MODEL_FILES = [
@@ -17,7 +17,7 @@ const MODEL_FILES = [
 export type ModelFile = (typeof MODEL_FILES)[number];
 
 export interface ModelSource {
-  /** A folder, or a name such as `google/siglip-base-patch16-224`. */
+  /** A folder, or a name such as `google/siglip2-base-patch16-224`. */
   model: string;
   dataDir: string;
   hubUrl: string;

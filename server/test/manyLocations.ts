@@ -1,0 +1,50 @@
+import {randomUUID} from 'node:crypto';
+import {builtInQuestionSet} from '@audit/core/content';
+import type {Database} from '../src/db/tables';
+
+const CATEGORY_KEYS = builtInQuestionSet.categories.slice(0, 8).map(({key}) => key);
+
+/** Writes audited locations straight into the database. Every other one is a re-audited hospital. */
+export async function addManyLocations(db: Database, count: number, at = Date.parse('2027-02-01')) {
+  for (let first = 0; first < count; first += 500) {
+    const locations = Array.from({length: Math.min(500, count - first)}, (_, n) => ({
+      id: randomUUID(),
+      name: `Place ${first + n}`,
+      type: n % 2 ? ('hospital' as const) : ('school' as const),
+      address: 'Market Road, Ernakulam',
+      lat: 9.98,
+      lng: 76.28,
+      createdAt: at,
+      hidden: 0 as const,
+      auditCount: 1 + (n % 2),
+      latestAuditId: randomUUID(),
+      change: 1,
+    }));
+    const audits = locations.flatMap(({id, auditCount, latestAuditId}) =>
+      [latestAuditId, randomUUID()].slice(0, auditCount).map((auditId, age) => ({
+        id: auditId,
+        locationId: id,
+        auditorName: 'Binu',
+        auditorPhone: '+919800000002',
+        questionSetVersion: 1,
+        status: 'submitted' as const,
+        overallScore: 75,
+        scoredCategories: 8,
+        applicableCategories: 9,
+        criticalBarriers: 1,
+        points: 10,
+        startedAt: at,
+        submittedAt: at - age,
+        stampedAt: at - age,
+        receivedAt: at,
+        contentHash: '',
+        categoryKeys: JSON.stringify(CATEGORY_KEYS),
+        categoryScores: JSON.stringify(Object.fromEntries(CATEGORY_KEYS.map(key => [key, 75]))),
+        photoIds: '[]',
+        answers: '[]',
+      })),
+    );
+    await db.insertInto('locations').values(locations).execute();
+    await db.insertInto('audits').values(audits).execute();
+  }
+}
