@@ -1,22 +1,45 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {use, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
+import {clsx} from 'clsx';
+import {use, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useWindowDimensions, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {textScale} from '@/device/textScale';
 import {FormScroll} from './FormScroll';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {OfflineBanner} from './sync/OfflineBanner';
 
 interface Props extends ScreenHeaderProps {
   /** False for a list or a map, which then fills the screen with no gutter. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** Fixed above the content. */
+  pinned?: ReactNode;
   /** Fixed under the content: the screen's main actions. */
   footer?: ReactNode;
+  /** A grey ground with a narrower gutter, for a page of cards. */
+  cards?: boolean;
   children: ReactNode;
 }
 
+/** Under this height, at the user's text size, fixed bars would leave no room for the content. */
+const ROOMY = 460;
+
 /** The frame of every screen: safe areas, header, keyboard and footer. */
-export function Screen({scroll = true, footer, children, ...header}: Props): ReactElement {
+export function Screen({
+  scroll = true,
+  scrollRef,
+  pinned,
+  footer,
+  cards,
+  children,
+  ...header
+}: Props): ReactElement {
   const {top, bottom, left, right} = useSafeAreaInsets();
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const barsScroll = useWindowDimensions().height / textScale() < ROOMY && scroll;
+  const actions = !!footer && (
+    <View className="gap-2 border-t border-hairline bg-white px-5 py-3">{footer}</View>
+  );
   return (
     <View
       className="flex-1 bg-white"
@@ -28,14 +51,22 @@ export function Screen({scroll = true, footer, children, ...header}: Props): Rea
       }}
     >
       <ScreenHeader {...header} />
-      {scroll ? (
-        <FormScroll>
-          <View className="gap-5 px-5 pb-8 pt-3">{children}</View>
-        </FormScroll>
-      ) : (
-        <View className="flex-1">{children}</View>
-      )}
-      {!!footer && <View className="gap-2 border-t border-hairline px-5 py-3">{footer}</View>}
+      <OfflineBanner />
+      {!barsScroll && pinned}
+      <View className={clsx('flex-1', cards && 'bg-fill')}>
+        {scroll ? (
+          <FormScroll ref={scrollRef}>
+            {barsScroll && pinned}
+            <View className={clsx('pb-8 pt-3', cards ? 'gap-3 px-3' : 'gap-5 px-5')}>
+              {children}
+            </View>
+            {barsScroll && actions}
+          </FormScroll>
+        ) : (
+          children
+        )}
+      </View>
+      {!barsScroll && actions}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {useErrorText} from './useErrorText';
+import {useErrorText} from '@/i18n/useErrorText';
 
 export interface Action<Args extends unknown[]> {
   /** Ignored while an earlier call is still running. */

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Findings} from '@/hooks/useAuditFindings';
+import {CategoryBars} from '../CategoryBars';
+import {ScoreSummary} from '../ScoreSummary';
+import {Section} from '../Section';
+import {Changes} from './Changes';
+import {FixList} from './FixList';
+import {NeedList} from './NeedList';
+import {OtherEvidence} from './OtherEvidence';
+import {Working} from './Working';
+
+/** Everything that an audit found, for its result and for its location's detail. */
+export function AuditFindings({findings}: {findings: Findings}): ReactElement {
+  const {t} = useTranslation('result');
+  const {audit, categories, fixes} = findings;
+  return (
+    <>
+      <ScoreSummary
+        score={audit.overallScore}
+        coverage={audit.coverage}
+        criticalBarriers={audit.criticalBarriers}
+      />
+      <Section banded title={t('categories')}>
+        <CategoryBars categories={categories} scores={audit.categoryScores} />
+      </Section>
+      <FixList findings={findings} />
+      {!!audit.previousAuditId && <Changes findings={findings} />}
+      {fixes.length > 0 && <NeedList fixes={fixes} />}
+      <OtherEvidence findings={findings} />
+      <Working findings={findings} />
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Home' | 'Map' | 'Learn' | 'Profile', undefined>;
+
+/** Parameters are plain strings, since in a browser they are the address. */
+export type Routes = {
+  SignIn: undefined;
+  SignUp: undefined;
+  ResetPassword: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  NewLocation: undefined;
+  LocationDetail: {locationId: string};
+  AuditSetup: {locationId: string};
+  /** `missing` is the key of an unanswered question to point out. */
+  Survey: {draftId: string; missing?: string};
+  Review: {draftId: string};
+  AuditResult: {auditId: string; fresh?: 'yes'};
+  Article: {articleId: string};
+  Outbox: undefined;
+  Challenges: undefined;
+  EditProfile: undefined;
+  Admin: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+export type Navigation = NativeStackNavigationProp<Routes>;

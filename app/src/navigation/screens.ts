@@ -1,0 +1,38 @@
+import {lazy, type ComponentType} from 'react';
+import {ArticleScreen} from '@/screens/Article/ArticleScreen';
+import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
+import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
+import {OutboxScreen} from '@/screens/Outbox/OutboxScreen';
+import {ReviewScreen} from '@/screens/Review/ReviewScreen';
+import {SignInScreen} from '@/screens/SignIn/SignInScreen';
+import {SignUpScreen} from '@/screens/SignUp/SignUpScreen';
+import {SurveyScreen} from '@/screens/Survey/SurveyScreen';
+import type {Routes, ScreenProps, TabRoutes} from './routes';
+
+export type ScreenTable = {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
+
+/** Keeps a screen out of the browser's first load. */
+export function onDemand<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
+  return lazy(async () => ({default: await load()}));
+}
+
+export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {};
+
+/** Also open to a signed-in user whose session has ended. */
+export const ENTRY_SCREENS: ScreenTable = {
+  SignIn: SignInScreen,
+  SignUp: SignUpScreen,
+};
+
+export const AUDITOR_SCREENS: ScreenTable = {
+  AuditSetup: AuditSetupScreen,
+  Survey: SurveyScreen,
+  Review: ReviewScreen,
+  AuditResult: AuditResultScreen,
+  Article: ArticleScreen,
+  Outbox: OutboxScreen,
+};
+
+export const ADMIN_SCREENS: ScreenTable = {};

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Loaded} from '@/components/Loaded';
+import {Screen} from '@/components/Screen';
+import {useActiveQuestionSet} from '@/hooks/data';
+import {useLocation} from '@/hooks/useLocation';
+import type {ScreenProps} from '@/navigation/routes';
+import {SetupForm} from './SetupForm';
+
+export function AuditSetupScreen({route}: ScreenProps<'AuditSetup'>): ReactElement {
+  const {t} = useTranslation('survey');
+  const location = useLocation(route.params.locationId);
+  const {set, ...setRead} = useActiveQuestionSet();
+  if (location.data && set)
+    return <SetupForm key={set.version} location={location.data} set={set} />;
+  return (
+    <Screen title={t('setup.title')}>
+      <Loaded read={{...(set ? location : setRead), data: undefined}}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import {expect, type Page} from '@playwright/test';
+import {SurveyPage} from './SurveyPage';
+import {PASSWORD} from './site';
+
+/** The app in one browser tab, driven as a user would. */
+export class App {
+  readonly page: Page;
+  readonly origin: string;
+  readonly survey: SurveyPage;
+
+  constructor(page: Page, origin: string) {
+    this.page = page;
+    this.origin = origin;
+    this.survey = new SurveyPage(page);
+  }
+
+  async open(path = '') {
+    await this.page.goto(`${this.origin}/app/${path}`);
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', {name, exact: true});
+  }
+
+  field(name: string | RegExp) {
+    return this.page.getByRole('textbox', {name, exact: true});
+  }
+
+  heading(name: string | RegExp) {
+    return this.page.getByRole('heading', {name, exact: true});
+  }
+
+  /** Screens further down the stack stay in the page, hidden. */
+  text(text: string | RegExp) {
+    return this.page.getByText(text).filter({visible: true});
+  }
+
+  tab(name: string) {
+    return this.page.getByRole('tab', {name, exact: true});
+  }
+
+  async signIn({email}: {email: string}) {
+    await this.open('sign-in');
+    await this.field('Email').fill(email);
+    await this.field('Password').fill(PASSWORD);
+    await this.button('Sign in').click();
+    await expect(this.page.getByRole('tab')).toHaveCount(4);
+  }
+
+  /** After this, the app also opens with no connection. */
+  async waitUntilInstalled() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+  }
+
+  async startAudit(location: {id: string}, only?: string[]) {
+    await this.open(`audit-setup?locationId=${location.id}`);
+    await this.survey.start(only);
+  }
+}

@@ -1,0 +1,8 @@
+import {createServer} from '../../server/src/server';
+import {readSettings} from '../../server/src/settings';
+import {fakeAnalyser} from '../../server/test/fakes';
+
+// The real server, but for an analyser that needs no model.
+const settings = readSettings(process.env);
+const {api} = await createServer({settings, analyser: fakeAnalyser()});
+console.log(`running at ${await api.listen({host: settings.HOST, port: settings.PORT})}`);
