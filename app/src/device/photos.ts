@@ -53,5 +53,5 @@ export const pickPhotos: PickPhotos = async (source, limit) => {
   if (errorCode) return {outcome: errorCode === 'permission' ? 'denied' : 'unavailable'};
   if (!assets?.length) return {outcome: 'cancelled'};
   // Older Android phones open a file chooser, which ignores the limit.
-  return {outcome: 'picked', photos: assets.slice(0, limit).map(toPickedPhoto)};
+  return {outcome: 'picked', photos: assets.slice(0, limit + 1).map(toPickedPhoto)};
 };

@@ -48,7 +48,7 @@ async function encode(file: File): Promise<Blob> {
 export const pickPhotos: PickPhotos = async (source, limit) => {
   const chosen = await chooseFiles(source, limit);
   if (chosen.length === 0) return {outcome: 'cancelled'};
-  const photos = chosen.slice(0, limit).map(file => ({
+  const photos = chosen.slice(0, limit + 1).map(file => ({
     saveTo: (path: string): Promise<void> =>
       savePhoto(
         () => encode(file),

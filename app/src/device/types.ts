@@ -69,6 +69,7 @@ export class PhotoError extends Error {
   }
 }
 
+/** Some pickers cannot enforce `limit`. One photo too many then comes back, so that the caller can say so. */
 export type PickPhotos = (source: PhotoSource, limit: number) => Promise<PhotoPick>;
 
 export type PositionResult =
