@@ -24,3 +24,5 @@ export * from './schemas/report';
 export * from './text/dates';
 export * from './schemas/problems';
 export * from './schemas/questionSetAdmin';
+export * from './rules/nearby';
+export * from './text/coordinates';

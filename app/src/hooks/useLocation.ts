@@ -1,8 +1,17 @@
-import {locationSchema, type Location} from '@audit/core';
-import {useCachedGet, useUnsentLocations, type Cached} from './data';
+import type {Location} from '@audit/core';
+import {useMemo} from 'react';
+import {WorkError} from '@/sync';
+import type {Cached} from './data';
+import {useLocations} from './useLocations';
 
 export function useLocation(id: string): Cached<Location> {
-  const own = useUnsentLocations().find(location => location.id === id);
-  const server = useCachedGet(`/locations/${id}`, locationSchema, {enabled: !own});
-  return own ? {...server, data: own} : server;
+  const {data: all, ...read} = useLocations();
+  const data = useMemo(() => all?.find(location => location.id === id), [all, id]);
+  if (data) return {...read, data};
+  return {
+    ...read,
+    data,
+    loading: read.loading || read.refreshing,
+    error: read.error ?? new WorkError('gone'),
+  };
 }

@@ -1,6 +1,7 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
+import {LocationSync} from '@/components/places/LocationSync';
 import {SyncPrompts} from '@/components/sync/SyncPrompts';
 import {useSession} from '@/hooks/data';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
@@ -39,6 +40,7 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       {user && <SyncPrompts key={user.id} />}
+      {user && <LocationSync />}
     </NavigationContainer>
   );
 }

@@ -2,6 +2,7 @@ import {lazy, type ComponentType} from 'react';
 import {ArticleScreen} from '@/screens/Article/ArticleScreen';
 import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
 import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
+import {NewLocationScreen} from '@/screens/NewLocation/NewLocationScreen';
 import {OutboxScreen} from '@/screens/Outbox/OutboxScreen';
 import {ReviewScreen} from '@/screens/Review/ReviewScreen';
 import {SignInScreen} from '@/screens/SignIn/SignInScreen';
@@ -27,6 +28,7 @@ export const ENTRY_SCREENS: ScreenTable = {
 };
 
 export const AUDITOR_SCREENS: ScreenTable = {
+  NewLocation: NewLocationScreen,
   AuditSetup: AuditSetupScreen,
   Survey: SurveyScreen,
   Review: ReviewScreen,
