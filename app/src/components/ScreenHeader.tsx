@@ -4,6 +4,7 @@ import {useCallback, useEffect, useRef, type ReactElement, type ReactNode} from 
 import {useTranslation} from 'react-i18next';
 import {View, type Text} from 'react-native';
 import {moveFocusTo} from '@/device/screenReader';
+import type {ColorName} from '@/theme/tokens';
 import {Heading} from './Heading';
 import {IconButton} from './IconButton';
 
@@ -15,9 +16,17 @@ export interface ScreenHeaderProps {
   action?: ReactNode;
   /** True when the screen moves the focus itself. Otherwise it lands on the title. */
   placesFocus?: boolean;
+  /** Of the title. */
+  color?: ColorName;
 }
 
-export function ScreenHeader({title, root, action, placesFocus}: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  root,
+  action,
+  placesFocus,
+  color = 'heading',
+}: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const heading = useRef<Text>(null);
@@ -37,6 +46,7 @@ export function ScreenHeader({title, root, action, placesFocus}: ScreenHeaderPro
       <Heading
         ref={heading}
         level={1}
+        color={color}
         variant={root ? 'title' : 'heading'}
         numberOfLines={2}
         className="flex-1 py-1"

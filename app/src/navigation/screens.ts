@@ -3,6 +3,7 @@ import {ArticleScreen} from '@/screens/Article/ArticleScreen';
 import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
 import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
 import {NewLocationScreen} from '@/screens/NewLocation/NewLocationScreen';
+import {HomeScreen} from '@/screens/Home/HomeScreen';
 import {OutboxScreen} from '@/screens/Outbox/OutboxScreen';
 import {ReviewScreen} from '@/screens/Review/ReviewScreen';
 import {SignInScreen} from '@/screens/SignIn/SignInScreen';
@@ -19,12 +20,19 @@ export function onDemand<Props extends object>(
   return lazy(async () => ({default: await load()}));
 }
 
-export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {};
+export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+  Home: HomeScreen,
+  Learn: onDemand(() => import('@/screens/Learn/LearnScreen').then(m => m.LearnScreen)),
+  Profile: onDemand(() => import('@/screens/Profile/ProfileScreen').then(m => m.ProfileScreen)),
+};
 
 /** Also open to a signed-in user whose session has ended. */
 export const ENTRY_SCREENS: ScreenTable = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
+  ResetPassword: onDemand(() =>
+    import('@/screens/ResetPassword/ResetPasswordScreen').then(m => m.ResetPasswordScreen),
+  ),
 };
 
 export const AUDITOR_SCREENS: ScreenTable = {
@@ -35,6 +43,17 @@ export const AUDITOR_SCREENS: ScreenTable = {
   AuditResult: AuditResultScreen,
   Article: ArticleScreen,
   Outbox: OutboxScreen,
+  Challenges: onDemand(() =>
+    import('@/screens/Challenges/ChallengesScreen').then(m => m.ChallengesScreen),
+  ),
+  EditProfile: onDemand(() =>
+    import('@/screens/EditProfile/EditProfileScreen').then(m => m.EditProfileScreen),
+  ),
 };
 
-export const ADMIN_SCREENS: ScreenTable = {};
+export const ADMIN_SCREENS: ScreenTable = {
+  Admin: onDemand(async () => (await import('@/screens/Admin')).AdminScreen),
+  AdminReports: onDemand(async () => (await import('@/screens/Admin')).AdminReportsScreen),
+  AdminList: onDemand(async () => (await import('@/screens/Admin')).AdminListScreen),
+  AdminEditor: onDemand(async () => (await import('@/screens/Admin')).AdminEditorScreen),
+};

@@ -25,6 +25,10 @@ body {
   outline-offset: 2px;
 }
 
+#root #on-primary :focus-visible {
+  outline-color: theme('colors.white');
+}
+
 /* A heading takes focus so that screen readers land on it; it is not a control. */
 #root [role='heading']:focus,
 [aria-modal] [role='heading']:focus {

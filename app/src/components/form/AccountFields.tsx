@@ -27,7 +27,7 @@ export function EmailField<Values extends FieldValues, Parsed>(
 export function PasswordField<Values extends FieldValues, Parsed>({
   isNew,
   ...props
-}: Props<Values, Parsed> & {isNew?: boolean}): ReactElement {
+}: Props<Values, Parsed> & {isNew?: boolean; label?: string}): ReactElement {
   const {t} = useTranslation('account');
   const [shown, setShown] = useState(false);
   const rule = t('passwordRule', {min: LIMITS.passwordMin, max: LIMITS.passwordMax});

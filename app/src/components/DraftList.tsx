@@ -1,0 +1,84 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDraftActions, useDrafts} from '@/hooks/data';
+import {useAction} from '@/hooks/useAction';
+import {useNow} from '@/hooks/useNow';
+import {useFormat} from '@/i18n/useFormat';
+import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+import type {DraftSummary} from '@/sync';
+import {IconButton} from './IconButton';
+import {Problem} from './Problem';
+import {ProgressBar} from './ProgressBar';
+import {Gradually} from './result/Gradually';
+import {Section} from './Section';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+const SHOWN_AT_FIRST = 3;
+
+function DraftRow({draft}: {draft: DraftSummary}): ReactElement {
+  const {t} = useTranslation(['home', 'common']);
+  const navigation = useAppNavigation();
+  const {ago} = useFormat();
+  const now = useNow();
+  const {remove} = useDraftActions();
+  const [asking, setAsking] = useState(false);
+  const deletion = useAction(() => remove(draft.id));
+  const {answered, total, location} = draft;
+  const {name} = location;
+  const progress = t('drafts.progress', {answered, total});
+
+  return (
+    <View className="flex-row items-center rounded-card border border-grey-tint pr-1">
+      <Touchable
+        role="button"
+        label={`${t('drafts.resume')}: ${name}, ${progress}`}
+        onPress={() => navigation.navigate('Survey', {draftId: draft.id})}
+        className="flex-1 gap-2 py-3 pl-4 pr-2"
+      >
+        <Text variant="strong">{name}</Text>
+        <ProgressBar label={null} value={answered} max={total} />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="hint" color="secondary" className="max-w-full">
+            {`${progress} · ${ago(now - draft.editedAt)}`}
+          </Text>
+          <Text variant="label" color="primary" className="max-w-full">
+            {t('drafts.resume')}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="trash"
+        color="secondary"
+        label={t('drafts.delete', {name})}
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title={t('drafts.confirmTitle')}
+          message={t('drafts.confirmBody', {name})}
+          confirm={{label: t('common:delete'), busy: deletion.busy, onPress: deletion.run}}
+          onClose={() => setAsking(false)}
+        >
+          <Problem of={deletion} />
+        </ConfirmSheet>
+      )}
+    </View>
+  );
+}
+
+/** The drafts on this device. Absent when there are none. */
+export function DraftList({banded}: {banded?: boolean}): ReactElement | null {
+  const {t} = useTranslation('home');
+  const drafts = useDrafts();
+  if (drafts.length === 0) return null;
+  return (
+    <Section banded={banded} title={t('drafts.title')}>
+      <Gradually items={drafts} first={SHOWN_AT_FIRST}>
+        {draft => <DraftRow key={draft.id} draft={draft} />}
+      </Gradually>
+    </Section>
+  );
+}

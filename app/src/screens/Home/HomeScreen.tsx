@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ChallengeSection} from '@/components/challenges/ChallengeSection';
+import {phaseOf} from '@/components/challenges/phase';
+import {DraftList} from '@/components/DraftList';
+import {UnsentWork} from '@/components/sync/UnsentWork';
+import {HomeFrame} from './HomeFrame';
+import {NewsPanel} from './NewsPanel';
+import {StartTile} from './StartTile';
+
+export function HomeScreen(): ReactElement {
+  const {t} = useTranslation('home');
+  return (
+    <HomeFrame>
+      <UnsentWork />
+      <DraftList />
+      <NewsPanel />
+      <StartTile />
+      <ChallengeSection
+        title={t('challenges.group.active')}
+        whenEmpty={t('challenges.noneActive')}
+        includes={(challenge, now) => phaseOf(challenge, now) === 'active'}
+      />
+    </HomeFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Button} from '@/components/Button';
+import {Heading} from '@/components/Heading';
+import {Text} from '@/components/Text';
+import {useDeviceAudits, useDrafts, useSession} from '@/hooks/data';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
+
+export function StartTile(): ReactElement {
+  const {t} = useTranslation('home');
+  const navigation = useAppNavigation();
+  const {user} = useSession();
+  const begun = useDrafts().length + useDeviceAudits().length + (user?.auditCount ?? 0) > 0;
+  return (
+    <View className="gap-4 rounded-sheet bg-tint p-4">
+      <View className="gap-1">
+        <Heading variant="title">{t(begun ? 'start.next' : 'start.first')}</Heading>
+        <Text variant="hint" color="secondary">
+          {t('start.how')}
+        </Text>
+      </View>
+      <Button label={t('start.action')} onPress={() => navigation.navigate('NewLocation')} />
+    </View>
+  );
+}

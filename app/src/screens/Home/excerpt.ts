@@ -1,0 +1,12 @@
+/** More than three lines hold on the widest phone; a screen reader reads all of it. */
+const LENGTH = 400;
+
+/** The start of a body as one paragraph, without its heading and list marks. */
+export function excerptOf(body: string): string {
+  const text = body
+    .replace(/^[^\S\n]*(## |- )/gm, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (text.length <= LENGTH) return text;
+  return `${text.slice(0, LENGTH).replace(/ \S*$|[\uD800-\uDBFF]$/, '')}…`;
+}
