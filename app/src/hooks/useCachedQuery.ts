@@ -8,7 +8,7 @@ import {useAccount, useServices} from './services';
 
 interface Options {
   enabled?: boolean;
-  /** How long a reply counts as fresh when a screen opens. */
+  /** How long a reply counts as fresh when a screen opens. Infinity is for what never changes. */
   staleMs?: number;
 }
 
@@ -56,7 +56,7 @@ export function useCachedQuery<Data>(query: CachedQuery<Data>): Cached<Data> {
   const live = useQuery({
     queryKey: liveKey(userId, key),
     enabled,
-    staleTime: staleMs,
+    staleTime: staleMs === Infinity ? 'static' : staleMs,
     queryFn: async ({signal}): Promise<null> => {
       const keep = (copy: Copy<Data> | null): void => {
         // A reply that was overtaken, or that outlived its session, is not kept.

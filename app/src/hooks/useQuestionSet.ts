@@ -48,6 +48,7 @@ export function useActiveQuestionSet(): LoadedSet {
     key: '/question-sets/active',
     schema: questionSetSchema,
     load: api => api.request(getQuestionSet('active')),
+    staleMs: 0,
   });
   const builtIn = useQuestionSet(active.data ? undefined : BUILT_IN_VERSION);
   return active.data ? {...builtIn, set: active.data, loading: false, error: null} : builtIn;

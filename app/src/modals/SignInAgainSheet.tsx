@@ -1,6 +1,5 @@
-import {signInSchema, type SignIn} from '@audit/core';
+import {signInSchema} from '@audit/core';
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,7 @@ import {FormField} from '@/components/form/FormField';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useSession} from '@/hooks/data';
-import {useErrorText} from '@/i18n/useErrorText';
+import {useAction} from '@/hooks/useAction';
 import {Sheet} from './Sheet';
 
 interface Props {
@@ -21,14 +20,13 @@ interface Props {
 /** The address is fixed, since unsent work is sent only as its owner. */
 export function SignInAgainSheet({email, onClose}: Props): ReactElement {
   const {t} = useTranslation('sync');
-  const errorText = useErrorText();
   const {signIn} = useSession();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: {email, password: ''},
   });
-  const {mutate, error, isPending} = useMutation({mutationFn: (body: SignIn) => signIn(body)});
-  const submit = (): void => void handleSubmit(body => mutate(body))();
+  const {run, problem, busy} = useAction(signIn);
+  const submit = (): void => void handleSubmit(body => run(body))();
 
   return (
     <Sheet title={t('signIn.title')} onClose={onClose}>
@@ -44,10 +42,10 @@ export function SignInAgainSheet({email, onClose}: Props): ReactElement {
         autoComplete="current-password"
         onSubmitEditing={submit}
       />
-      {error && <Notice kind="error" message={errorText(error)} />}
+      {!!problem && <Notice kind="error" message={problem} />}
       <ButtonRow favourLast>
         <Button kind="secondary" label={t('signIn.later')} onPress={onClose} />
-        <Button label={t('signIn.action')} busy={isPending} onPress={submit} />
+        <Button label={t('signIn.action')} busy={busy} onPress={submit} />
       </ButtonRow>
     </Sheet>
   );

@@ -64,13 +64,26 @@ export class Collection<Value> {
     this.store(id, encode(value), value);
   }
 
+  /**
+   * For what the server said, which can be asked again. If storage refuses it, it holds in memory,
+   * so that a full device can still finish sending and win its space back.
+   */
+  note(id: string, value: Value): void {
+    try {
+      this.put(id, value);
+    } catch (error) {
+      const text = this.texts.get(id);
+      if (this.closed || (text !== undefined && !this.values.has(id))) throw error;
+      this.remember(id, text, value);
+    }
+  }
+
   remove(id: string): void {
     this.records.remove(this.prefix + id);
     this.remember(id, undefined, undefined);
   }
 
   unreadable(): Unreadable[] {
-    if (this.texts.size === this.values.size) return [];
     return [...this.texts]
       .filter(([id]) => !this.values.has(id))
       .map(([id, text]) => ({key: this.prefix + id, text}));

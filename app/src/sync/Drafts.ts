@@ -5,7 +5,7 @@ import {
   type NewLocation,
   type QuestionSet,
 } from '@audit/core';
-import {PhotoError, type PhotoSource, type Unsubscribe} from '../device/types';
+import {PhotoError, type PhotoSource, type PickedPhoto, type Unsubscribe} from '../device/types';
 import {byStamp} from './Clock';
 import {DraftEditor} from './DraftEditor';
 import type {Draft} from './format';
@@ -117,41 +117,32 @@ export class Drafts {
 
   /** Freezes the draft and queues it, in one write. A second call does nothing. */
   async submit(id: string, signature: Signature): Promise<void> {
-    const {store, clock} = this.workspace;
+    const {store, clock, platform} = this.workspace;
     const editor = await this.open(id);
-    const stored = store.audits.read(id);
-    if (stored && stored.stage !== 'draft') return;
-    if (!stored || !editor) throw new WorkError('gone');
-    if (stored.replaces && store.audits.read(stored.replaces)) store.audits.remove(stored.replaces);
-    store.audits.put(id, freeze(editor, signature, clock.stamp()));
+    // The lock makes Submit wait for photos that are still being stored.
+    await platform.exclusive(photoLock(store), async () => {
+      const stored = store.audits.read(id);
+      if (stored && stored.stage !== 'draft') return;
+      if (!stored || !editor) throw new WorkError('gone');
+      if (stored.replaces && store.audits.read(stored.replaces))
+        store.audits.remove(stored.replaces);
+      store.audits.put(id, freeze(editor, signature, clock.stamp()));
+    });
     this.outbox.admit();
   }
 
   async addPhotos(editor: DraftEditor, key: string, source: PhotoSource): Promise<AddOutcome> {
     const {platform, store} = this.workspace;
-    const held = (): string[] => editor.answer(key).photoIds ?? [];
-    const room = LIMITS.photosPerQuestion - held().length;
+    const room = LIMITS.photosPerQuestion - (editor.answer(key).photoIds?.length ?? 0);
     if (room <= 0) return 'limit';
 
     editor.setCamera(key);
     try {
       const pick = await platform.pickPhotos(source, room);
       if (pick.outcome !== 'picked') return pick.outcome;
-      let outcome: AddOutcome = 'added';
-      for (const photo of pick.photos) {
-        const id = platform.newId();
-        try {
-          await platform.exclusive(photoLock(store), async () => {
-            await photo.saveTo(store.photoPath(id));
-            store.audits.read(editor.id);
-            if (held().length >= LIMITS.photosPerQuestion) outcome = 'limit';
-            else editor.change(key, {photoIds: [...held(), id]});
-          });
-        } catch (error) {
-          outcome = error instanceof PhotoError ? error.reason : 'storage';
-        }
-      }
-      return outcome;
+      return await platform.exclusive(photoLock(store), () =>
+        this.attach(editor, key, pick.photos),
+      );
     } finally {
       editor.setCamera(null);
       this.outbox.admit();
@@ -163,6 +154,30 @@ export class Drafts {
     editor.change(key, {photoIds: editor.answer(key).photoIds?.filter(id => id !== photoId)});
     // Until the draft is stored without the photo, the stored draft still needs its file.
     if (editor.head().saveState === 'saved') await forgetPhotos(this.workspace, [photoId]);
+  }
+
+  /** Each file is stored before the draft lists it. One that fails does not stop the rest. */
+  private async attach(
+    editor: DraftEditor,
+    key: string,
+    photos: PickedPhoto[],
+  ): Promise<AddOutcome> {
+    const {platform, store} = this.workspace;
+    let outcome: AddOutcome = 'added';
+    for (const photo of photos) {
+      const id = platform.newId();
+      try {
+        await photo.saveTo(store.photoPath(id));
+      } catch (error) {
+        outcome = error instanceof PhotoError ? error.reason : 'storage';
+        continue;
+      }
+      store.audits.read(editor.id);
+      const held = editor.answer(key).photoIds ?? [];
+      if (held.length >= LIMITS.photosPerQuestion) return 'limit';
+      editor.change(key, {photoIds: [...held, id]});
+    }
+    return outcome;
   }
 
   private summaries(): DraftSummary[] {

@@ -1,4 +1,4 @@
-import type {Audit, PhotoUpload} from '@audit/core';
+import type {Audit, Photo, PhotoUpload} from '@audit/core';
 import type {Api} from '../api/Api';
 import {ApiError, isRefusal} from '../api/ApiError';
 import {getSettings, postAnalysis, postAudit, postLocation, postPhoto} from '../api/calls';
@@ -48,7 +48,7 @@ export class Sender {
     const record = locations.read(id);
     if (!record || record.receipt || record.refusal) return;
     const outcome = await this.send(postLocation(record.location), TIMEOUT_MS, failures);
-    if (locations.read(id)) locations.put(id, {...record, ...outcome});
+    if (locations.read(id)) locations.note(id, {...record, ...outcome});
     if (outcome.receipt) this.received.emit(undefined);
   }
 
@@ -60,7 +60,7 @@ export class Sender {
     const call = postAudit(submission, () => clock.nowFor(queued));
     const outcome = await this.send(call, TIMEOUT_MS, failures);
     if (outcome.receipt) this.received.emit({...outcome.receipt, answers: submission.answers});
-    if (store.audits.read(id)?.stage === 'queued') store.audits.put(id, {...audit, ...outcome});
+    if (store.audits.read(id)?.stage === 'queued') store.audits.note(id, {...audit, ...outcome});
   }
 
   async sendPhoto(upload: PhotoUpload, failures: number): Promise<void> {
@@ -69,16 +69,21 @@ export class Sender {
     const audit = store.audits.read(auditId);
     if (!audit || !needsUpload(audit, id, store.photos.read(id) ?? NEW_PHOTO)) return;
     const file = await platform.files.uploadPart(store.photoPath(id));
-    const {receipt, refusal}: Outcome<{listed: boolean}> = file
+    const {receipt, refusal}: Outcome<Photo> = file
       ? await this.send(postPhoto(upload, file), PHOTO_TIMEOUT_MS, failures)
       : {refusal: FILE_MISSING};
     if (!receipt) return store.changePhoto(id, {refusal});
-    store.changePhoto(id, {upload: receipt.listed ? 'listed' : 'early'});
+    // An upload that expired took its analysis with it, so the server's word replaces ours.
+    store.changePhoto(id, {
+      upload: receipt.listed ? 'listed' : 'early',
+      analysis: receipt.analysisStatus === 'done' ? 'done' : 'pending',
+      detections: receipt.detections,
+    });
 
     if (audit.stage === 'queued' && !receipt.listed) {
       // The server no longer knows the audit, as after a restore from backup. It goes again.
       const now = store.audits.read(auditId);
-      if (now?.stage === 'queued') store.audits.put(auditId, {...now, receipt: undefined});
+      if (now?.stage === 'queued') store.audits.note(auditId, {...now, receipt: undefined});
       throw new ApiError('not_now');
     }
   }

@@ -44,7 +44,7 @@ export class Store {
   }
 
   changePhoto(id: string, change: Partial<PhotoRecord>): void {
-    this.photos.put(id, {...(this.photos.read(id) ?? NEW_PHOTO), ...change});
+    this.photos.note(id, {...(this.photos.read(id) ?? NEW_PHOTO), ...change});
   }
 
   unreadable(): Unreadable[] {

@@ -18,11 +18,19 @@ export class MemoryDevice {
   records = new Map<string, string>();
   files = new Map<string, Blob>();
   secrets = new Map<string, string>();
+  /** In characters of keys and values, as a browser counts. */
+  capacity = Infinity;
   beforeWrite: (key: string) => WriteFault = () => undefined;
   /** How a tab hears of another's write. A browser does not tell it at once. */
   deliver: (tell: () => void) => void = tell => void Promise.resolve().then(tell);
   private readonly watchers = new Map<(key: string) => void, DeviceProcess>();
   private readonly lastInLine = new Map<string, Promise<unknown>>();
+
+  private hasRoom(key: string, value: string): boolean {
+    if (this.capacity === Infinity) return true;
+    const after = [...new Map(this.records).set(key, value)];
+    return after.flat().join('').length <= this.capacity;
+  }
 
   start(): DeviceProcess {
     let disk: Pick<MemoryDevice, 'records' | 'files' | 'secrets'> = this;
@@ -54,8 +62,9 @@ export class MemoryDevice {
       },
       records: {
         get: key => disk.records.get(key),
-        set(key, value) {
+        set: (key, value) => {
           write(key, true);
+          if (!this.hasRoom(key, value)) throw new Error('The quota is used up');
           disk.records.set(key, value);
           tellOthers(key);
         },

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {clsx} from 'clsx';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +5,7 @@ import {View} from 'react-native';
 import {useOutbox, useSession} from '@/hooks/data';
 import {useNow} from '@/hooks/useNow';
 import {useFormat} from '@/i18n/useFormat';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {Icon} from '../Icon';
 import {Text} from '../Text';
 import {TONES} from '../tones';
@@ -14,7 +14,7 @@ import {Touchable} from '../Touchable';
 /** The count and age of unsent work, leading to the outbox. Unless `always`, it is absent when all is sent. */
 export function UnsentWork({always}: {always?: boolean}): ReactElement | null {
   const {t} = useTranslation('sync');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const {ago} = useFormat();
   const now = useNow();
   const {needsSignIn} = useSession();

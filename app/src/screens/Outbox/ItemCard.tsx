@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,6 +9,7 @@ import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
 import {useOnline} from '@/hooks/data';
 import {useFormat} from '@/i18n/useFormat';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem} from '@/sync';
 import {Remedies} from './Remedies';
 
@@ -22,7 +22,7 @@ const LOOKS = {
 
 export function ItemCard({item, now}: {item: OutboxItem; now: number}): ReactElement {
   const {t} = useTranslation('sync');
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const {ago} = useFormat();
   const online = useOnline();
   const {id, kind, name, state, photos, waitReason} = item;

@@ -1,6 +1,4 @@
 import {ERRORS, isErrorCode} from '@audit/core';
-import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -9,7 +7,8 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useOutboxActions} from '@/hooks/data';
-import {useErrorText} from '@/i18n/useErrorText';
+import {useAction} from '@/hooks/useAction';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem} from '@/sync';
 import {FILE_MISSING, type Refusal} from '@/sync/format';
 import {DiscardButton} from './DiscardButton';
@@ -17,16 +16,9 @@ import {DiscardButton} from './DiscardButton';
 /** Why an item needs attention, and what can be done about it. */
 export function Remedies({item}: {item: OutboxItem}): ReactElement {
   const {t} = useTranslation(['sync', 'common', 'errors']);
-  const navigation = useNavigation();
-  const errorText = useErrorText();
+  const navigation = useAppNavigation();
   const actions = useOutboxActions();
-  const {
-    mutate: attempt,
-    error,
-    isPending,
-  } = useMutation({
-    mutationFn: async (action: () => unknown) => action(),
-  });
+  const {run: attempt, problem: failure, busy} = useAction((action: () => unknown) => action());
   const {id, name, refusal} = item;
 
   const reasonOf = ({code, message}: Refusal): string =>
@@ -55,7 +47,7 @@ export function Remedies({item}: {item: OutboxItem}): ReactElement {
                 kind="outline"
                 label={t('editCopy')}
                 about={name}
-                busy={isPending}
+                busy={busy}
                 onPress={() => attempt(editCopy)}
               />
             )}
@@ -84,7 +76,7 @@ export function Remedies({item}: {item: OutboxItem}): ReactElement {
           </Notice>
         );
       })}
-      {error && <Notice kind="error" message={errorText(error)} />}
+      {!!failure && <Notice kind="error" message={failure} />}
     </View>
   );
 }

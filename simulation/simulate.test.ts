@@ -1,0 +1,110 @@
+import {afterEach, expect, test, vi} from 'vitest';
+import {Clock} from '../app/src/sync/Clock';
+import {Collection} from '../app/src/sync/Collection';
+import {Sender, type Workspace} from '../app/src/sync/Sender';
+import {Violation} from './Ledger';
+import {newId} from './Random';
+import {simulate} from './simulate';
+
+afterEach(() => vi.restoreAllMocks());
+
+test('random schedules of faults lose nothing and double nothing', async () => {
+  const {failure, tally} = await simulate(1, 30);
+  expect(failure).toBeUndefined();
+  for (const name of [
+    'audits',
+    'failed requests',
+    'failed writes',
+    'kills between writes',
+    'clock jumps',
+  ])
+    expect(tally[name], name).toBeGreaterThan(0);
+});
+
+test('a seed gives the same schedule alone as in a series', async () => {
+  const [series, first, second] = [
+    await simulate(7, 2),
+    await simulate(7, 1),
+    await simulate(8, 1),
+  ];
+  for (const [name, count] of Object.entries(series.tally))
+    expect((first.tally[name] ?? 0) + (second.tally[name] ?? 0), name).toBe(count);
+});
+
+const {sendAudit} = Sender.prototype;
+const {put} = Collection.prototype;
+
+/** Runs the real send, then lets `meddle` change the stored audit. */
+function afterSending(meddle: (workspace: Workspace, id: string, failed: boolean) => void) {
+  vi.spyOn(Sender.prototype, 'sendAudit').mockImplementation(async function (
+    this: Sender,
+    id,
+    failures,
+  ) {
+    try {
+      await sendAudit.call(this, id, failures);
+    } catch (error) {
+      meddle(this['workspace'], id, true);
+      throw error;
+    }
+    meddle(this['workspace'], id, false);
+  });
+}
+
+const BREAKAGES: [string, RegExp, () => void][] = [
+  [
+    'gives a retried audit a new id',
+    /account's audits|audit's photos/,
+    () =>
+      afterSending(({store}, id, failed) => {
+        const audit = store.audits.read(id);
+        if (!failed || audit?.stage !== 'queued') return;
+        const fresh = newId();
+        store.audits.put(fresh, {
+          ...audit,
+          id: fresh,
+          submission: {...audit.submission, id: fresh},
+        });
+        store.audits.remove(id);
+      }),
+  ],
+  [
+    'takes an early upload for a confirmed one',
+    /audit's photos/,
+    () =>
+      afterSending(({store}, id) => {
+        const audit = store.audits.read(id);
+        for (const photoId of (audit?.stage === 'queued' && audit.receipt?.missingPhotoIds) || [])
+          if (store.photo(photoId).upload === 'early')
+            store.changePhoto(photoId, {upload: 'listed'});
+      }),
+  ],
+  [
+    'removes a record before writing it again',
+    /draft is gone|account's audits|location never arrived/,
+    () =>
+      vi.spyOn(Collection.prototype, 'put').mockImplementation(function (
+        this: Collection<unknown>,
+        id,
+        value,
+      ) {
+        this['records'].remove(this['prefix'] + id);
+        put.call(this, id, value);
+      }),
+  ],
+  [
+    'ignores clock jumps',
+    /time is out/,
+    () =>
+      vi.spyOn(Clock.prototype, 'nowFor').mockImplementation(function (this: Clock) {
+        return this['time'].wall();
+      }),
+  ],
+];
+
+test.each(BREAKAGES)('the simulation catches an outbox that %s', async (_, complaint, breakIt) => {
+  breakIt();
+  const {failure} = await simulate(1, 200);
+  expect(failure?.error).toBeInstanceOf(Violation);
+  expect(String(failure?.error)).toMatch(complaint);
+});
