@@ -5,6 +5,7 @@ export const LIMITS = {
   name: 200,
   address: 500,
   note: 4000,
+  sentence: 1000,
   articleBody: 50_000,
   email: 254,
   passwordMin: 8,

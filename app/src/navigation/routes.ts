@@ -24,6 +24,10 @@ export type Routes = {
   Challenges: undefined;
   EditProfile: undefined;
   Admin: undefined;
+  AdminReports: undefined;
+  AdminList: {kind: string};
+  /** Without `itemId`, a new item. */
+  AdminEditor: {kind: string; itemId?: string};
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

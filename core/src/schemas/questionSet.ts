@@ -35,7 +35,7 @@ export const measureSchema = z.object({
 });
 export type Measure = z.infer<typeof measureSchema>;
 
-const sentenceSchema = localizedSchema(1000);
+const sentenceSchema = localizedSchema(LIMITS.sentence);
 
 export const questionSchema = z.object({
   key: keySchema,

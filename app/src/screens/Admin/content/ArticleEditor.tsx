@@ -1,0 +1,37 @@
+import {LIMITS, type Article} from '@audit/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useActiveQuestionSet} from '@/hooks/data';
+import {useLocalize} from '@/i18n/useLanguage';
+import {OneOfField} from '../form/choiceFields';
+import {Editor} from '../form/Editor';
+import {LocalizedField} from '../form/textFields';
+import {ARTICLE_RULES, postValues} from './forms';
+
+const BASICS = 'basics';
+
+export function ArticleEditor({item}: {item?: Article}): ReactElement {
+  const {t} = useTranslation('admin');
+  const localize = useLocalize();
+  const category = item?.category ?? BASICS;
+  const labels = new Map([[BASICS, t('articles.basics') as string]]);
+  for (const {key, title} of useActiveQuestionSet().set?.categories ?? [])
+    labels.set(key, localize(title));
+  if (!labels.has(category)) labels.set(category, category);
+
+  return (
+    <Editor
+      kind="articles"
+      id={item?.id}
+      rules={ARTICLE_RULES}
+      values={{category, ...postValues(item)}}
+    >
+      <LocalizedField name="title" hint={t('hint.english')} maxLength={LIMITS.name} />
+      <LocalizedField name="body" hint={t('hint.body')} multiline maxLength={LIMITS.articleBody} />
+      <OneOfField
+        name="category"
+        options={Array.from(labels, ([value, label]) => ({value, label}))}
+      />
+    </Editor>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  articleInputSchema,
+  challengeInputSchema,
+  newsInputSchema,
+  type ArticleInput,
+  type ChallengeInput,
+  type LocalizedText,
+  type NewsInput,
+} from '@audit/core';
+import {textInput, textValues, type Rules} from '../form/check';
+
+export function postValues(post?: NewsInput): NewsInput {
+  return {title: textValues(post?.title), body: textValues(post?.body)};
+}
+
+function postInput<Post extends NewsInput>(post: Post): Post {
+  return {...post, title: textInput(post.title), body: textInput(post.body)};
+}
+
+export const NEWS_RULES: Rules<NewsInput, NewsInput> = {
+  schema: newsInputSchema,
+  toInput: postInput,
+};
+export const ARTICLE_RULES: Rules<ArticleInput, ArticleInput> = {
+  schema: articleInputSchema,
+  toInput: postInput,
+};
+
+type ChallengeValues = {title: LocalizedText} & Record<
+  'startsAt' | 'endsAt' | 'goalCount' | 'locationType',
+  string
+>;
+
+function typedDate(time: string | undefined): string {
+  if (!time) return '';
+  const local = new Date(time);
+  return `${local.getDate()}/${local.getMonth() + 1}/${local.getFullYear()}`;
+}
+
+export function challengeValues(challenge?: ChallengeInput): ChallengeValues {
+  return {
+    title: textValues(challenge?.title),
+    startsAt: typedDate(challenge?.startsAt),
+    endsAt: typedDate(challenge?.endsAt),
+    goalCount: String(challenge?.goalCount ?? ''),
+    locationType: challenge?.locationType ?? 'any',
+  };
+}
+
+/** A challenge covers whole days on the admin's clock. A date that was left alone keeps its exact time. */
+export function challengeRules(stored?: ChallengeInput): Rules<ChallengeValues, ChallengeInput> {
+  return {
+    schema: challengeInputSchema,
+    toInput(values, read) {
+      const time = (name: 'startsAt' | 'endsAt', clock: string): string | undefined => {
+        if (values[name] === typedDate(stored?.[name])) return stored?.[name];
+        const date = read.date(name, values[name]);
+        return date && new Date(`${date}T${clock}`).toISOString();
+      };
+      return {
+        title: textInput(values.title),
+        startsAt: time('startsAt', '00:00:00'),
+        endsAt: time('endsAt', '23:59:59.999'),
+        goalCount: read.number('goalCount', values.goalCount),
+        locationType: values.locationType === 'any' ? null : values.locationType,
+      };
+    },
+  };
+}
