@@ -5,7 +5,7 @@ import {defineConfig} from 'vitest/config';
 export default defineConfig({
   resolve: {alias: {'@': fileURLToPath(new URL('app/src', import.meta.url))}},
   test: {
-    include: ['{core,server,app,simulation}/**/*.test.ts'],
+    include: ['{core,server,app,scripts,simulation}/**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.native.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
