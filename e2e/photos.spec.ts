@@ -27,13 +27,13 @@ const asFile = (buffer: Buffer) => ({name: 'IMG_0001.jpg', mimeType: 'image/jpeg
 /** The file behind a photo on the page, as the device stores it. */
 async function storedPhoto(page: Page, number: number): Promise<Buffer> {
   const picture = page.getByRole('img', {name: `Photo ${number}`, exact: true}).locator('img');
-  const address = await picture.getAttribute('src');
+  const address = (await picture.getAttribute('src')) ?? '';
   expect(address).toMatch(/^blob:/);
   // The page's content security policy forbids fetching a blob, but a download is allowed.
   const download = page.waitForEvent('download');
   await page.evaluate(
     href => Object.assign(document.createElement('a'), {href, download: 'photo'}).click(),
-    address!,
+    address,
   );
   return Buffer.concat(await (await (await download).createReadStream()).toArray());
 }
