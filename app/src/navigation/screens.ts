@@ -2,6 +2,7 @@ import {lazy, type ComponentType} from 'react';
 import {ArticleScreen} from '@/screens/Article/ArticleScreen';
 import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
 import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
+import {LocationDetailScreen} from '@/screens/LocationDetail/LocationDetailScreen';
 import {NewLocationScreen} from '@/screens/NewLocation/NewLocationScreen';
 import {HomeScreen} from '@/screens/Home/HomeScreen';
 import {OutboxScreen} from '@/screens/Outbox/OutboxScreen';
@@ -22,6 +23,7 @@ export function onDemand<Props extends object>(
 
 export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
   Home: HomeScreen,
+  Map: onDemand(() => import('@/screens/Map/MapScreen').then(m => m.MapScreen)),
   Learn: onDemand(() => import('@/screens/Learn/LearnScreen').then(m => m.LearnScreen)),
   Profile: onDemand(() => import('@/screens/Profile/ProfileScreen').then(m => m.ProfileScreen)),
 };
@@ -37,6 +39,7 @@ export const ENTRY_SCREENS: ScreenTable = {
 
 export const AUDITOR_SCREENS: ScreenTable = {
   NewLocation: NewLocationScreen,
+  LocationDetail: LocationDetailScreen,
   AuditSetup: AuditSetupScreen,
   Survey: SurveyScreen,
   Review: ReviewScreen,

@@ -17,10 +17,12 @@ export const colors = {
   'red-tint': '#FCE9E9',
   amber: '#A84F00',
   'amber-tint': '#FFF4E6',
+  'amber-pin': '#FFB224',
   green: '#057A32',
   'green-tint': '#E6F4EB',
   grey: '#555562',
   'grey-tint': '#E7E8E9',
+  sea: '#D5E6F5',
 } as const;
 
 export type ColorName = keyof typeof colors;

@@ -8,6 +8,7 @@ import {Screen} from '@/components/Screen';
 import {useAuditFindings} from '@/hooks/useAuditFindings';
 import type {ScreenProps} from '@/navigation/routes';
 import {ResultHeading} from './ResultHeading';
+import {ResultPdf} from './ResultPdf';
 
 export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'>): ReactElement {
   const {t} = useTranslation('result');
@@ -27,6 +28,7 @@ export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'
               label={t('reaudit')}
               onPress={() => navigation.navigate('AuditSetup', {locationId})}
             />
+            {read.data && <ResultPdf audit={read.data.audit} />}
             <Button
               label={t('location')}
               onPress={() => navigation.popTo('LocationDetail', {locationId})}

@@ -1,22 +1,26 @@
-import {coordinateText, type Point} from '@audit/core';
-import {useCallback, useEffect, useState, type ReactElement} from 'react';
+import {coordinateText, readCoordinatePair, type Point} from '@audit/core';
+import {lazy, Suspense, useCallback, useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
 import {PositionNotice} from '@/components/places/PositionNotice';
 import {Section} from '@/components/Section';
+import {hasMapKey} from '@/device/platform';
 import {usePosition, type Fix} from '@/hooks/usePosition';
 import {CoordinateField} from './CoordinateField';
 import {FixQuality} from './FixQuality';
 import type {LocationForm} from './locationForm';
 
+const PinDropSheet = lazy(async () => ({default: (await import('./PinDropSheet')).PinDropSheet}));
+
 /** The coordinates stay empty until GPS or the user gives some. */
 export function PositionFields({form}: {form: LocationForm}): ReactElement {
   const {t} = useTranslation('places');
-  const {control, setValue, clearErrors} = form;
+  const {control, setValue, getValues, clearErrors} = form;
   const {searching, problem, find, cancel} = usePosition();
   const [fix, setFix] = useState<Fix | null>(null);
+  const [dropping, setDropping] = useState(false);
 
   const fill = useCallback(
     (point: Point, shouldDirty: boolean) => {
@@ -42,6 +46,7 @@ export function PositionFields({form}: {form: LocationForm}): ReactElement {
   };
   const choose = (point: Point): void => {
     dropFix();
+    setDropping(false);
     fill(point, true);
   };
 
@@ -58,9 +63,26 @@ export function PositionFields({form}: {form: LocationForm}): ReactElement {
           busy={searching}
           onPress={locate}
         />
+        {hasMapKey && (
+          <Button
+            kind="outline"
+            icon="pin"
+            label={t('pin.drop')}
+            onPress={() => setDropping(true)}
+          />
+        )}
       </ButtonRow>
       <CoordinateField control={control} axis="lat" onTyped={dropFix} onPair={choose} />
       <CoordinateField control={control} axis="lng" onTyped={dropFix} onPair={choose} />
+      {dropping && (
+        <Suspense>
+          <PinDropSheet
+            near={readCoordinatePair(getValues(['lat', 'lng']).join(';'))}
+            onChoose={choose}
+            onClose={() => setDropping(false)}
+          />
+        </Suspense>
+      )}
     </Section>
   );
 }

@@ -1,0 +1,18 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Loaded} from '@/components/Loaded';
+import {Screen} from '@/components/Screen';
+import {useLocation} from '@/hooks/useLocation';
+import type {ScreenProps} from '@/navigation/routes';
+import {LocationPage} from './LocationPage';
+
+export function LocationDetailScreen({route}: ScreenProps<'LocationDetail'>): ReactElement {
+  const {t} = useTranslation('places');
+  const read = useLocation(route.params.locationId);
+  if (read.data) return <LocationPage key={read.data.id} location={read.data} read={read} />;
+  return (
+    <Screen title={t('detail.title')}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Screen>
+  );
+}

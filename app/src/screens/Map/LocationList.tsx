@@ -1,0 +1,35 @@
+import {nearestFirst, type Location, type Point} from '@audit/core';
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {LocationRow} from './LocationRow';
+
+interface Props {
+  locations: readonly Location[];
+  /** With a position, the nearest come first. */
+  from: Point | null;
+  /** Scrolls with the rows, so that large text leaves room for them. */
+  header: ReactElement;
+  onSelect: (id: string) => void;
+}
+
+export function LocationList({locations, from, header, onSelect}: Props): ReactElement {
+  const rows = useMemo<{place: Location; metres?: number}[]>(
+    () => (from ? nearestFirst(locations, from) : locations.map(place => ({place}))),
+    [locations, from],
+  );
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({place}) => place.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      ListHeaderComponent={header}
+      renderItem={({item: {place, metres}}) => (
+        <View className="px-5">
+          <LocationRow location={place} metres={metres} onSelect={onSelect} />
+        </View>
+      )}
+    />
+  );
+}

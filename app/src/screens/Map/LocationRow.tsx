@@ -1,0 +1,31 @@
+import type {Location} from '@audit/core';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ListRow} from '@/components/ListRow';
+import {ScoreBadge} from '@/components/ScoreBadge';
+import {useDescribe} from './useDescribe';
+
+interface Props {
+  location: Location;
+  metres?: number;
+  onSelect: (id: string) => void;
+}
+
+export function LocationRow({location, metres, onSelect}: Props): ReactElement {
+  const {t} = useTranslation('places');
+  const {type, score, barriers} = useDescribe()(location);
+  const distance =
+    metres !== undefined &&
+    (metres < 1000
+      ? t('distance.m', {value: Math.round(metres)})
+      : t('distance.km', {value: Math.round(metres / 100) / 10}));
+  return (
+    <ListRow
+      title={location.name}
+      detail={[type, location.address, distance, barriers].filter(Boolean).join(' · ')}
+      spoken={score}
+      lead={<ScoreBadge score={location.latestScore} />}
+      onPress={() => onSelect(location.id)}
+    />
+  );
+}
