@@ -8,9 +8,9 @@ import {useAccount} from './services';
  * sign-in. While it is mounted, a choice made offline goes at the next reconnect or launch.
  */
 export function useLanguageReport(): (tag: string) => void {
-  const {userId} = useAccount();
+  const {userId, store} = useAccount();
   const {updateProfile} = useSession();
-  const key = `device/unsent-language/${userId}`;
+  const key = `${store.prefix}unsent-language`;
   const {refetch} = useQuery({
     queryKey: ['server', userId, 'language'],
     queryFn: async () => {

@@ -29,6 +29,11 @@ body {
   outline-color: theme('colors.white');
 }
 
+/* As on a phone, text that fills a row breaks a long word rather than push its neighbours out. */
+[dir='auto'].flex-1 {
+  min-width: 0;
+}
+
 /* A heading takes focus so that screen readers land on it; it is not a control. */
 #root [role='heading']:focus,
 [aria-modal] [role='heading']:focus {

@@ -35,16 +35,16 @@ function PastAudit({audit}: {audit: AuditRow}): ReactElement {
     );
     return <ListRow {...row} lead={mark} detail={`${date} · ${t('past.void')}`} />;
   }
-  const standing = [
+  const lines = [
+    `${date} · ${points === null ? t('past.pending') : t('points', {count: points})}`,
     t('common:score.coverage', audit.coverage),
     criticalBarriers > 0 && t('common:score.barriers', {count: criticalBarriers}),
   ];
-  const earned = points === null ? t('past.pending') : t('points', {count: points});
   return (
     <ListRow
       {...row}
       lead={<ScoreBadge score={score} />}
-      detail={`${date} · ${earned}\n${standing.filter(Boolean).join(' · ')}`}
+      detail={lines.filter(Boolean).join('\n')}
       spoken={score === null ? t('common:score.none') : t('common:score.outOf', {score})}
     />
   );
