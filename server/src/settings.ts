@@ -1,3 +1,4 @@
+import {existsSync} from 'node:fs';
 import {resolve, sep} from 'node:path';
 import {fileURLToPath} from 'node:url';
 import {z} from 'zod';
@@ -7,6 +8,8 @@ export class OperatorError extends Error {}
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
 const pathSchema = z.string().transform(path => resolve(path));
+
+const fileSchema = pathSchema.refine(path => existsSync(path), 'must name a file that exists');
 
 function urlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({protocol, error: `must be a URL such as ${example}`});
@@ -38,8 +41,8 @@ const fieldsSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   SMTP_URL: urlSchema(/^smtps?$/, 'smtps://user:password@mail.example.org').optional(),
   SMTP_FROM: z.string().optional(),
-  TLS_CERT_FILE: pathSchema.optional(),
-  TLS_KEY_FILE: pathSchema.optional(),
+  TLS_CERT_FILE: fileSchema.optional(),
+  TLS_KEY_FILE: fileSchema.optional(),
   TRUST_PROXY: z
     .string()
     .transform(list => list.split(',').map(entry => entry.trim()))

@@ -1,5 +1,12 @@
 import {randomUUID} from 'node:crypto';
-import type {AnswerValue, AuditSubmission, Category, NewLocation, SignUp} from '@audit/core';
+import type {
+  AnswerValue,
+  AuditSubmission,
+  Category,
+  ChallengeInput,
+  NewLocation,
+  SignUp,
+} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import sharp from 'sharp';
 
@@ -82,4 +89,20 @@ export function photoForm(
     form.set(name, value);
   form.set('file', new Blob([new Uint8Array(file)], {type: 'image/jpeg'}), 'photo.jpg');
   return form;
+}
+
+export const TEXTS = {title: {en: 'Ramps', ml: 'റാമ്പുകൾ'}, body: {en: 'A gentle slope.'}};
+
+export function challengeBody(
+  startsAt: number,
+  endsAt: number,
+  fields: Partial<ChallengeInput> = {},
+): ChallengeInput {
+  return {
+    title: TEXTS.title,
+    startsAt: new Date(startsAt).toISOString(),
+    endsAt: new Date(endsAt).toISOString(),
+    goalCount: 3,
+    ...fields,
+  };
 }

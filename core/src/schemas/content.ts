@@ -20,10 +20,16 @@ export const newsItemSchema = newsInputSchema.extend({id: idSchema, publishedAt:
 export type NewsInput = z.infer<typeof newsInputSchema>;
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
+/** An offset can push a four-digit year out of range once the time is written in UTC. */
+const dateSchema = timeSchema.refine(time => {
+  const year = new Date(time).getUTCFullYear();
+  return year >= 0 && year <= 9999;
+}, 'Use a year from 0 to 9999');
+
 const challengeFields = z.object({
   title: titleSchema,
-  startsAt: timeSchema,
-  endsAt: timeSchema,
+  startsAt: dateSchema,
+  endsAt: dateSchema,
   goalCount: z.int().min(1).max(100_000),
   locationType: locationTypeSchema.nullish(),
 });

@@ -1,4 +1,4 @@
-import {mkdir, readdir, rename} from 'node:fs/promises';
+import {chmod, mkdir, readdir, rename} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {sqliteFile} from '../db/sqlite';
@@ -43,6 +43,7 @@ export async function backup(settings: Settings, folder: string): Promise<void> 
   const live = new Sqlite(sqliteFile(settings.DATA_DIR), {fileMustExist: true});
   live.prepare('vacuum into ?').run(partial);
   live.close();
+  await chmod(partial, 0o600);
 
   const snapshot = new Sqlite(partial);
   const lost = settings.S3_BUCKET_URL ? [] : await copyPhotos(snapshot, settings.DATA_DIR, target);

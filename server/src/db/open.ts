@@ -16,10 +16,14 @@ export function dialectFor({DATABASE_URL, DATA_DIR}: Settings): Dialect {
 async function migrate(db: Database): Promise<void> {
   const provider = {getMigrations: () => Promise.resolve(MIGRATIONS)};
   const {error} = await new Migrator({db, provider}).migrateToLatest();
-  if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
-    throw new OperatorError('This database was written by a newer release. Upgrade the server.');
+  if (error) {
+    const {message, code} = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      message.startsWith('corrupted migrations')
+        ? 'This database was written by a newer release. Upgrade the server.'
+        : `Cannot open the database: ${message || code}.`,
+    );
   }
-  if (error) throw error as Error;
   await db
     .insertInto('installation')
     .values({id: 1, signingSecret: randomBytes(32).toString('base64url'), lastChange: 0})

@@ -1,4 +1,4 @@
-import {mkdirSync} from 'node:fs';
+import {chmodSync, mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 import Sqlite from 'better-sqlite3';
 import {SqliteAdapter, SqliteDialect, type Dialect, type SqliteStatement} from 'kysely';
@@ -23,7 +23,10 @@ class AtomicDialect extends SqliteDialect {
 
 export function openSqliteFile(dataDir: string): Sqlite.Database {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
-  return new Sqlite(sqliteFile(dataDir));
+  const database = new Sqlite(sqliteFile(dataDir));
+  // It holds the signing secret, and the folder may be one that others can read.
+  chmodSync(database.name, 0o600);
+  return database;
 }
 
 export function sqliteDialect(database: Sqlite.Database): Dialect {

@@ -1,0 +1,64 @@
+import {builtInArticles} from '@audit/core/articles';
+import {expect, test} from 'vitest';
+import {account} from '../../test/client';
+import {challengeBody, TEXTS} from '../../test/samples';
+import {serverForTest, storageForTest} from '../../test/setup';
+import {MINUTE} from '../time';
+
+test('a new server has the built-in articles and no other content', async () => {
+  const reader = await (await serverForTest()).signUp();
+  const ids = (items: {id: string}[]) => items.map(({id}) => id);
+  expect(ids((await reader.get('/content/articles')).body.items)).toEqual(ids(builtInArticles));
+  for (const url of ['/content/news', '/content/challenges', '/locations'])
+    expect((await reader.get(url)).body.items).toEqual([]);
+});
+
+test("an admin's edits and deletions of built-in articles survive a restart", async () => {
+  const storage = await storageForTest();
+  const admin = await (await serverForTest({storage})).signUpAdmin();
+  const [edited, deleted] = builtInArticles;
+  await admin.put(`/admin/articles/${edited.id}`, {category: 'ramps', ...TEXTS});
+  await admin.delete(`/admin/articles/${deleted.id}`);
+
+  const restarted = await serverForTest({storage});
+  const {items} = (await account(restarted.transport, admin.session).get('/content/articles')).body;
+  expect(items).toHaveLength(builtInArticles.length - 1);
+  expect(items[0]).toMatchObject({id: edited.id, category: 'ramps', ...TEXTS});
+});
+
+test('news is listed newest first, and an edit keeps its date', async () => {
+  const server = await serverForTest();
+  const admin = await server.signUpAdmin();
+  const older = (await admin.post('/admin/news', TEXTS)).body;
+  await server.advance(MINUTE);
+  const newer = (await admin.post('/admin/news', TEXTS)).body;
+  await server.advance(MINUTE);
+  await admin.put(`/admin/news/${older.id}`, {...TEXTS, title: {en: 'Lifts'}});
+  expect((await admin.get('/content/news')).body.items).toEqual([
+    newer,
+    {...older, title: {en: 'Lifts'}},
+  ]);
+  expect(await admin.post('/admin/news', {...TEXTS, title: {ml: 'റാമ്പ്'}})).toMatchObject({
+    status: 400,
+    body: {details: [{path: 'title.en'}]},
+  });
+});
+
+test.each([
+  ['/admin/news', '/content/news', TEXTS],
+  ['/admin/articles', '/content/articles', {category: 'ramps', ...TEXTS}],
+  ['/admin/challenges', '/content/challenges', challengeBody(-2000, -1000)],
+  ['/admin/question-sets', '/admin/question-sets', {}],
+])('what is posted to %s pages without a gap or a repeat', async (postUrl, listUrl, body) => {
+  const admin = await (await serverForTest()).signUpAdmin();
+  for (let count = 0; count < 5; count++) await admin.post(postUrl, body);
+  const paged = [];
+  for (let cursor = ''; ;) {
+    const page = (await admin.get(`${listUrl}?limit=2${cursor}`)).body;
+    paged.push(...page.items);
+    if (!page.nextCursor) break;
+    cursor = `&cursor=${page.nextCursor}`;
+  }
+  expect(paged.length).toBeGreaterThanOrEqual(5);
+  expect(paged).toEqual((await admin.get(listUrl)).body.items);
+});
