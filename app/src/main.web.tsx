@@ -1,3 +1,4 @@
+import './noEval.web';
 import {createRoot} from 'react-dom/client';
 import {enableScreens} from 'react-native-screens';
 import {App} from './App';

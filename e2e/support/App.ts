@@ -35,7 +35,7 @@ export class App {
     return this.page.getByText(text).filter({visible: true});
   }
 
-  tab(name: string) {
+  tab(name: string | RegExp) {
     return this.page.getByRole('tab', {name, exact: true});
   }
 
@@ -49,7 +49,10 @@ export class App {
 
   /** After this, the app also opens with no connection. */
   async waitUntilInstalled() {
-    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
+    await this.page.evaluate(() => navigator.serviceWorker.ready.then(() => undefined));
+    // A page that was loading at the moment of activation is not claimed.
+    if (!(await this.page.evaluate(() => !!navigator.serviceWorker.controller)))
+      await this.page.reload();
   }
 
   async startAudit(location: {id: string}, only?: string[]) {

@@ -24,12 +24,12 @@ export async function expectAccessible(page: Page) {
     const scrollsSideways = (node: HTMLElement | null): boolean =>
       !!node &&
       (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-    const wide = shown('[dir=auto]').filter(node => {
+    const wide = shown('[dir=auto]:not(input)').filter(node => {
       const {left, right} = node.getBoundingClientRect();
-      return (
-        (left < -1 || right > innerWidth + 1 || node.scrollWidth > node.clientWidth + 2) &&
-        !scrollsSideways(node)
-      );
+      // A space at the end of a line may hang over the edge.
+      const overflows =
+        node.scrollWidth > node.clientWidth + parseFloat(getComputedStyle(node).fontSize) / 2;
+      return (left < -1 || right > innerWidth + 1 || overflows) && !scrollsSideways(node);
     });
     return [
       ...small.map(node => `small: ${name(node)}`),

@@ -2,6 +2,7 @@ import {bandOf, type Coverage} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {textScale} from '@/device/textScale';
 import {Badge} from './Badge';
 import {ScoreBadge} from './ScoreBadge';
 import {Text} from './Text';
@@ -18,7 +19,7 @@ export function ScoreSummary({score, coverage, criticalBarriers}: Props): ReactE
   return (
     <View className="flex-row flex-wrap items-center gap-4">
       <ScoreBadge score={score} large />
-      <View className="min-w-40 flex-1 gap-1">
+      <View className="shrink grow gap-1" style={{flexBasis: 160 * textScale()}}>
         <Text variant="heading" color="heading">
           {t(`score.band.${bandOf(score)}`)}
         </Text>

@@ -1,9 +1,9 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {clsx} from 'clsx';
-import {useCallback, useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type Text} from 'react-native';
-import {moveFocusTo} from '@/device/screenReader';
+import {declareTitle, moveFocusTo} from '@/device/screenReader';
 import type {ColorName} from '@/theme/tokens';
 import {Heading} from './Heading';
 import {IconButton} from './IconButton';
@@ -36,7 +36,7 @@ export function ScreenHeader({
       if (!placesFocus) moveFocusTo(heading.current);
     }, [placesFocus]),
   );
-  useEffect(() => navigation.setOptions({title}), [navigation, title]);
+  useFocusEffect(useCallback(() => declareTitle(title), [title]));
 
   return (
     <View
@@ -49,7 +49,7 @@ export function ScreenHeader({
         color={color}
         variant={root ? 'title' : 'heading'}
         numberOfLines={2}
-        className="flex-1 py-1"
+        className="min-w-0 flex-1 py-1"
       >
         {title}
       </Heading>

@@ -10,3 +10,6 @@ export function moveFocusTo(element: HostInstance | null): void {
 
 /** Phones take the language from each text's `accessibilityLanguage` or from its script. */
 export function declareLanguage(_tag: string): void {}
+
+/** A phone's window has no title; the focused heading names the screen. */
+export function declareTitle(_title: string): void {}

@@ -24,3 +24,7 @@ export function moveFocusTo(element: HostInstance | null): void {
 export function declareLanguage(tag: string): void {
   document.documentElement.lang = tag;
 }
+
+export function declareTitle(title: string): void {
+  document.title = title;
+}

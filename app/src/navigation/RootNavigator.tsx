@@ -30,7 +30,12 @@ export function RootNavigator(): ReactElement {
   const {user} = useSession();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <NavigationContainer theme={THEME} linking={linking} {...useResume()}>
+    <NavigationContainer
+      theme={THEME}
+      linking={linking}
+      documentTitle={{enabled: false}}
+      {...useResume()}
+    >
       <Stack.Navigator screenOptions={{headerShown: false, animation}} screenLayout={withBoundary}>
         {/* The key drops every open screen when the account changes. */}
         <Stack.Group navigationKey={user?.id ?? 'guest'}>

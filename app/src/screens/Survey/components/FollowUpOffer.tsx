@@ -27,7 +27,8 @@ export function FollowUpOffer({editor, category, questionKey, value}: Props): Re
     const outdated = earlier.filter(
       ([key, filled]) => editor.valueOf(key) === filled && offered.get(key) !== filled,
     );
-    setSeen({value, outdated: new Map(outdated)});
+    // When a question further up the chain made the change, that question makes the offer.
+    setSeen({value, outdated: new Map(editor.currentKey() === questionKey ? outdated : [])});
   }
 
   const toClear = (): string[] =>

@@ -35,7 +35,7 @@ export const SuggestionField = memo(function SuggestionField({
         <Button
           kind="link"
           icon="plus"
-          className="-mb-3 self-end"
+          className="self-end"
           label={t('useFix')}
           onPress={() => {
             write(localize(fix));

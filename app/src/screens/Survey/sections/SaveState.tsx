@@ -3,17 +3,22 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
+import {Icon} from '@/components/Icon';
 import {Notice} from '@/components/Notice';
+import {textScale} from '@/device/textScale';
 
+/** With large text the words would crowd out the title, so only the sign shows. */
 export function SaveState({saved}: {saved: boolean}): ReactElement {
   const {t} = useTranslation('survey');
-  return (
-    <View className="max-w-[45%] pr-3">
-      {saved ? (
-        <Badge tone="green" icon="check" label={t('saved')} />
-      ) : (
-        <Badge tone="red" icon="warning" label={t('notSaved')} />
-      )}
+  const label = t(saved ? 'saved' : 'notSaved');
+  const [tone, icon] = saved ? (['green', 'done'] as const) : (['red', 'warning'] as const);
+  return textScale() > 1.3 ? (
+    <View accessible role="img" aria-label={label} className="px-2">
+      <Icon name={icon} color={tone} size={32} />
+    </View>
+  ) : (
+    <View className="pl-1 pr-3">
+      <Badge tone={tone} icon={icon} label={label} />
     </View>
   );
 }
