@@ -4,7 +4,7 @@ import {toAsciiDigits} from '../text/digits';
 
 /** PostgreSQL cannot store NUL or half a surrogate pair; neither is anything a person meant to type. */
 function storable(text: string): string {
-  return text.replace(/\0|\p{Surrogate}/gu, '');
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
 }
 
 export function textSchema(max: number): z.ZodString {

@@ -36,7 +36,7 @@ test('both spellings of a chillu match, and stored text keeps its joiners', () =
 });
 
 test('text loses only what no database can store', () => {
-  expect(noteSchema.parse('a\0b\ud83d 😀')).toBe('ab 😀');
+  expect(noteSchema.parse('a\0b\ude00\ud83d 😀')).toBe('ab 😀');
 });
 
 test('a missing or empty translation falls back to English', () => {
