@@ -95,7 +95,7 @@ test('a published category is in the next audit, and an open draft keeps its ver
   await admin.press('Done', 'Add category');
   await admin.fill({'Title (English)': 'Prayer room', Weight: '1,5'});
   await expectAccessible(app.page);
-  await admin.press('Done', /^Prayer room,/, 'Add question: Prayer room');
+  await admin.press('Done', 'Save', 'Prayer room › Questions, Add at least one.');
   await admin.choose('Millimetres');
   await admin.press('Done', 'Publish');
 

@@ -57,7 +57,8 @@ async function download(url: string, target: string, log: Log): Promise<void> {
       const tenths = (): number => Math.floor((10 * done) / total);
       for await (const chunk of response.body ?? []) {
         const before = tenths();
-        await file.write(chunk, 0, chunk.length, done);
+        const {bytesWritten} = await file.write(chunk, 0, chunk.length, done);
+        if (bytesWritten < chunk.length) throw new Error('the disk is full');
         done += chunk.length;
         if (target.endsWith('.safetensors') && tenths() > before)
           log(`Photo analysis: downloaded ${tenths() * 10}% of ${Math.round(total / 1e6)} MB`);

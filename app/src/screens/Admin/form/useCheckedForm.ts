@@ -13,11 +13,12 @@ import {check, type Rules} from './check';
 export function useCheckedForm<Values extends FieldValues, Input>(
   rules: Rules<Values, Input>,
   values: Values,
+  mode: 'onSubmit' | 'onTouched' = 'onSubmit',
 ): UseFormReturn<Values, unknown, Input> {
   const {t} = useTranslation(['admin', 'common']);
   const form = useForm<Values, unknown, Input>({
     defaultValues: values as DefaultValues<Values>,
-    mode: 'onTouched',
+    mode,
     resolver(typed) {
       const {input, problems} = check(rules, typed);
       if (input) return {values: input, errors: {}};

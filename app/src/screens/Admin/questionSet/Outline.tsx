@@ -1,6 +1,5 @@
-import {LOCATION_TYPES} from '@audit/core';
 import type {ReactElement} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
@@ -9,26 +8,16 @@ import {Disclosure} from '@/components/Disclosure';
 import {ListRow} from '@/components/ListRow';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {Place} from './place';
-import {categoryValues, questionValues, type SetValues} from './setForm';
+import type {SetValues} from './setForm';
 import {useRearrange} from './useRearrange';
 
 /** The categories, each folding out to its questions. */
 export function Outline({onOpen}: {onOpen: (place: Place) => void}): ReactElement {
   const {t} = useTranslation('admin');
   const localize = useLocalize();
-  const rearrange = useRearrange();
-  const categories = useWatch<SetValues, 'categories'>({name: 'categories'});
-
-  const addCategory = (): void => {
-    const added = categoryValues({appliesTo: [...LOCATION_TYPES]});
-    onOpen({category: rearrange('categories', list => list.push(added)) - 1});
-  };
-  const addQuestion = (category: number): void => {
-    const count = rearrange(`categories.${category}.questions`, list =>
-      list.push(questionValues()),
-    );
-    onOpen({category, question: count - 1});
-  };
+  const {addCategory, addQuestion} = useRearrange();
+  // Read again when a sheet opens or closes. Watching would redraw the outline at every keystroke.
+  const {categories} = useFormContext<SetValues>().getValues();
 
   return (
     <>
@@ -61,13 +50,18 @@ export function Outline({onOpen}: {onOpen: (place: Place) => void}): ReactElemen
                 icon="plus"
                 label={t('set.addQuestion')}
                 about={localize(title)}
-                onPress={() => addQuestion(category)}
+                onPress={() => onOpen(addQuestion(category))}
               />
             </ButtonRow>
           </Disclosure>
         ))}
       </View>
-      <Button kind="outline" icon="plus" label={t('set.addCategory')} onPress={addCategory} />
+      <Button
+        kind="outline"
+        icon="plus"
+        label={t('set.addCategory')}
+        onPress={() => onOpen(addCategory())}
+      />
     </>
   );
 }

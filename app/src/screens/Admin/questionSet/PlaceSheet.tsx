@@ -20,7 +20,7 @@ export function PlaceSheet({place, onClose}: {place: Place; onClose: () => void}
 
   const change = (how: (items: unknown[]) => unknown) => (): void => {
     onClose();
-    rearrange(list, how);
+    rearrange.change(list, how);
   };
   const moveBy = (step: number): (() => void) =>
     change(items => items.splice(index + step, 0, ...items.splice(index, 1)));

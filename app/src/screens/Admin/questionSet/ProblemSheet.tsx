@@ -5,10 +5,11 @@ import {View} from 'react-native';
 import {ListRow} from '@/components/ListRow';
 import {useLocalize} from '@/i18n/useLanguage';
 import {Sheet} from '@/modals/Sheet';
-import {check} from '../form/check';
+import {check, type ProblemKey} from '../form/check';
 import {useLabel} from '../form/useLabel';
 import {placeOf, type Place} from './place';
 import {SET_RULES, type SetValues} from './setForm';
+import {useRearrange} from './useRearrange';
 
 const MOST_SHOWN = 50;
 
@@ -22,6 +23,7 @@ export function ProblemSheet({onOpen, onClose}: Props): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
   const localize = useLocalize();
   const label = useLabel();
+  const {addCategory, addQuestion} = useRearrange();
   const values = useFormContext<SetValues>().getValues();
 
   const trailTo = ({category, question}: Place): string[] => [
@@ -29,6 +31,11 @@ export function ProblemSheet({onOpen, onClose}: Props): ReactElement {
       t('set.category', {number: category + 1}),
     ...(question === undefined ? [] : [t('set.question', {number: question + 1})]),
   ];
+  const goTo = (place: Place | undefined, problem: ProblemKey): void => {
+    if (problem === 'problem.none') onOpen(place ? addQuestion(place.category) : addCategory());
+    else if (place) onOpen(place);
+    else onClose();
+  };
   return (
     <Sheet title={t('set.problems')} onClose={onClose}>
       <View>
@@ -39,8 +46,7 @@ export function ProblemSheet({onOpen, onClose}: Props): ReactElement {
               key={name}
               title={[...(place ? trailTo(place) : []), label(name)].join(' › ')}
               detail={t(problem)}
-              // Questions are added in the outline, which lies behind this sheet.
-              onPress={() => (place && !name.endsWith('questions') ? onOpen(place) : onClose())}
+              onPress={() => goTo(place, problem)}
             />
           );
         })}

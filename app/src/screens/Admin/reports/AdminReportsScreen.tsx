@@ -32,7 +32,7 @@ const EXPORT_TIMEOUT_MS = 300_000;
 export function AdminReportsScreen(): ReactElement {
   const {t} = useTranslation('admin');
   const api = useApi();
-  const form = useCheckedForm(FILTER_RULES, NO_FILTER);
+  const form = useCheckedForm(FILTER_RULES, NO_FILTER, 'onTouched');
   const filter = check(FILTER_RULES, {...NO_FILTER, ...useWatch({control: form.control})}).input;
   const preview = useFreshRead(
     ['report', filter],
