@@ -30,9 +30,14 @@ export async function serve(settings: Settings): Promise<void> {
     dataDir: settings.DATA_DIR,
     log: console.log,
   });
-  const server = await createServer({settings, analyser});
+  // The model's thread has to end before the process does.
+  async function abandon(error: unknown): Promise<never> {
+    await analyser.close();
+    throw error;
+  }
+  const server = await createServer({settings, analyser}).catch(abandon);
   const {api, context} = server;
-  const address = await listen(server);
+  const address = await listen(server).catch(abandon);
 
   const tidy = (): Promise<void> =>
     sweep(context).catch((error: unknown) =>

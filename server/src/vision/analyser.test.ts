@@ -112,6 +112,16 @@ test('a download that breaks off carries on from where it stopped', async () => 
   expect(readFileSync(join(folder, 'model.safetensors'))).toEqual(FILES['model.safetensors']);
 });
 
+test('closing never cuts into the runtime: the photos already taken are finished', async () => {
+  const {analyser} = start({model: writeTinySiglip(dataFolder())});
+  const photo = await plainJpeg();
+  await analyser.settled;
+  const expected = await analyser.analyse(photo);
+  const taken = Promise.all([analyser.analyse(photo), analyser.analyse(photo)]);
+  await analyser.close();
+  expect(await taken).toEqual([expected, expected]);
+});
+
 test('closing does not wait for a download that hangs', async () => {
   const {hubUrl, ranges} = await hub(response => response.flushHeaders());
   const {analyser} = start({model: 'test/tiny', hubUrl});

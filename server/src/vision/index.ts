@@ -49,6 +49,7 @@ export function startAnalyser({
   let state: ReturnType<Analyser['state']> = 'loading';
   const waiting: {resolve(found: Detection[]): void; reject(error: Error): void}[] = [];
 
+  const exited = new Promise(resolve => worker.once('exit', resolve));
   const settled = new Promise<void>(settle => {
     worker.on('message', (message: ModelMessage) => {
       if (message.kind === 'log') log(message.line);
@@ -82,7 +83,8 @@ export function startAnalyser({
     },
     async close() {
       state = 'off';
-      await worker.terminate();
+      worker.postMessage(null);
+      await exited;
     },
   };
 }

@@ -24,13 +24,19 @@ function post(message: ModelMessage): void {
   port.postMessage(message);
 }
 
+// A null message ends this thread. Terminating it in the middle of a native call would abort the process.
+const quit = (): never => process.exit();
+port.once('message', quit);
+
 // Before the download, which would be wasted without it.
 await loadRuntime();
 const folder = await obtainModel(job, line => post({kind: 'log', line}));
 const match = await loadSiglip(folder, CAPTIONS, job.threads);
+port.off('message', quit);
 post({kind: 'ready'});
 
 for await (const [image] of on(port, 'message')) {
+  if (image === null) quit();
   try {
     post({kind: 'found', detections: detect(await match(image as Uint8Array))});
   } catch (error) {
