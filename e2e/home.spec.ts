@@ -61,7 +61,7 @@ test('a draft resumes from Home, and is deleted only after a confirmation', asyn
   await app.startAudit(await auditor.addLocation(), ['Entrances']);
   await app.survey.answer(0, 'Partial');
   await app.button('Go back').click();
-  await app.button('Resume: General Hospital, 1 of 8 answered').click();
+  await app.button(/^Resume: General Hospital, 1 of 8 answered/).click();
   await expect(app.survey.option(0, 'Partial')).toBeChecked();
   await app.button('Go back').click();
   await expect(app.heading('Audit another location')).toBeVisible();

@@ -28,7 +28,7 @@ function DraftRow({draft}: {draft: DraftSummary}): ReactElement {
   const deletion = useAction(() => remove(draft.id));
   const {answered, total, location} = draft;
   const {name} = location;
-  const progress = t('drafts.progress', {answered, total});
+  const progress = `${t('drafts.progress', {answered, total})} · ${ago(now - draft.editedAt)}`;
 
   return (
     <View className="flex-row items-center rounded-card border border-grey-tint pr-1">
@@ -38,16 +38,16 @@ function DraftRow({draft}: {draft: DraftSummary}): ReactElement {
         onPress={() => navigation.navigate('Survey', {draftId: draft.id})}
         className="flex-1 gap-2 py-3 pl-4 pr-2"
       >
-        <Text variant="strong">{name}</Text>
-        <ProgressBar label={null} value={answered} max={total} />
-        <View className="flex-row flex-wrap justify-between gap-x-3">
-          <Text variant="hint" color="secondary" className="max-w-full">
-            {`${progress} · ${ago(now - draft.editedAt)}`}
-          </Text>
-          <Text variant="label" color="primary" className="max-w-full">
+        <View>
+          <Text variant="label" color="primary">
             {t('drafts.resume')}
           </Text>
+          <Text variant="strong">{name}</Text>
         </View>
+        <ProgressBar label={null} value={answered} max={total} />
+        <Text variant="hint" color="secondary">
+          {progress}
+        </Text>
       </Touchable>
       <IconButton
         icon="trash"

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {Icon} from './Icon';
@@ -18,13 +19,18 @@ interface Props {
 export function ListRow({title, detail, lead, spoken, action, onPress}: Props): ReactElement {
   return (
     <View className="flex-row items-center border-b border-hairline">
+      {/* Outside the control, whose name must hold its visible words. The control reaches under it. */}
+      {!!lead && (
+        <View aria-hidden pointerEvents="none" className="mr-3">
+          {lead}
+        </View>
+      )}
       <Touchable
         role="button"
         label={[title, detail, spoken].filter(Boolean).join(', ')}
         onPress={onPress}
-        className="flex-1 flex-row items-center gap-3 py-4"
+        className={clsx('flex-1 flex-row items-center gap-3 py-4', !!lead && '-ml-14 pl-14')}
       >
-        {lead}
         <View className="min-h-8 flex-1 justify-center gap-0.5">
           <Text variant={detail ? 'strong' : 'body'}>{title}</Text>
           {!!detail && (
