@@ -126,8 +126,11 @@ export class Schedule {
 
   /** A running app can see the jump, as when a phone corrects its clock on reconnecting. */
   private moveClock(phone: Phone): void {
+    const clockError = this.someClockError();
+    // The app takes a few seconds for ordinary tuning, and does not correct for them.
+    if (Math.abs(clockError - phone.clockError) < MINUTE) return;
     this.count('clock jumps');
-    phone.clockError = this.someClockError();
+    phone.clockError = clockError;
     for (const app of phone.running) app.engine.reconnected();
     if (phone.running.length > 0) return;
     for (const survey of this.ledger.surveys) survey.clockLost ||= survey.phone === phone;

@@ -230,3 +230,21 @@ test('the device keeps only a short history of what it has sent', async () => {
   await wait(2 * MINUTE);
   expect(store.audits.all()).toHaveLength(20);
 });
+
+test('an audit goes again if the server, restored from a backup, no longer knows it when its photos arrive', async () => {
+  const {world, user, phone, app, network, wait} = await inTheField({online: false});
+  const {id} = await submitAudit(app, {photos: 2});
+  await wait(SECOND);
+  network.faultFor = ({route}) => (route === 'POST /photos' ? 'drop' : undefined);
+  phone.setOnline(true);
+  await wait();
+  await world.server.context.db
+    .updateTable('locations')
+    .set({latestAuditId: null, auditCount: 0})
+    .execute();
+  await world.server.context.db.deleteFrom('audits').execute();
+
+  network.faultFor = () => undefined;
+  await wait(10 * MINUTE);
+  expect(await auditsOf(user)).toMatchObject([{id, points: 14}]);
+});

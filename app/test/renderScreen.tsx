@@ -1,6 +1,7 @@
 import type {NewLocation, QuestionSet} from '@audit/core';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {timeoutManager} from '@tanstack/react-query';
 import {act, cleanup, render} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
 import {ServicesProvider} from '../src/hooks/ServicesProvider';
@@ -18,6 +19,14 @@ export const CLINIC: Omit<NewLocation, 'id'> = {
   lat: 9.93,
   lng: 76.26,
 };
+
+// A query is kept for minutes after its screen closes, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, ms) => setTimeout(task, ms).unref(),
+  setInterval: (task, ms) => setInterval(task, ms).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 const engines: {close(): void}[] = [];
 afterEach(() => {

@@ -66,11 +66,7 @@ export function createTransport({serverUrl, adapter, onServerTime}: TransportOpt
         url: call.path,
         params: call.query,
         data: call.body,
-        // Without this, axios labels a phone's form as URL-encoded, which Android refuses to send.
-        headers: {
-          ...(call.body instanceof FormData && {'content-type': 'multipart/form-data'}),
-          ...call.headers?.(),
-        },
+        headers: call.headers?.(),
         responseType: call.responseType,
         timeout: call.timeoutMs ?? TIMEOUT_MS,
       })

@@ -33,7 +33,8 @@ export class MemoryDevice {
   }
 
   start(): DeviceProcess {
-    let disk: Pick<MemoryDevice, 'records' | 'files' | 'secrets'> = this;
+    let copy: Pick<MemoryDevice, 'records' | 'files' | 'secrets'> | undefined;
+    const disk = () => copy ?? this;
     const heldLocks = new Set<() => void>();
 
     const write = (key: string, canFail: boolean) => {
@@ -53,7 +54,7 @@ export class MemoryDevice {
       kill: () => {
         if (!process.alive) return;
         process.alive = false;
-        disk = {
+        copy = {
           records: new Map(this.records),
           files: new Map(this.files),
           secrets: new Map(this.secrets),
@@ -61,19 +62,19 @@ export class MemoryDevice {
         for (const release of heldLocks) release();
       },
       records: {
-        get: key => disk.records.get(key),
+        get: key => disk().records.get(key),
         set: (key, value) => {
           write(key, true);
           if (!this.hasRoom(key, value)) throw new Error('The quota is used up');
-          disk.records.set(key, value);
+          disk().records.set(key, value);
           tellOthers(key);
         },
         remove(key) {
           write(key, false);
-          disk.records.delete(key);
+          disk().records.delete(key);
           tellOthers(key);
         },
-        keys: () => [...disk.records.keys()],
+        keys: () => [...disk().records.keys()],
         onExternalChange: listener => {
           this.watchers.set(listener, process);
           return () => void this.watchers.delete(listener);
@@ -81,31 +82,32 @@ export class MemoryDevice {
       },
       saveFile(path, content) {
         write(path, true);
-        disk.files.set(path, content);
+        disk().files.set(path, content);
       },
       files: {
-        uploadPart: async path => disk.files.get(path) ?? null,
-        displayUri: async path => (disk.files.has(path) ? `file:///${path}` : null),
+        uploadPart: async path => disk().files.get(path) ?? null,
+        displayUri: async path => (disk().files.has(path) ? `file:///${path}` : null),
         async copy(from, to) {
-          const content = disk.files.get(from);
+          const content = disk().files.get(from);
           if (!content) throw new Error(`There is no file at ${from}`);
           process.saveFile(to, content);
         },
         async remove(path) {
           write(path, false);
-          disk.files.delete(path);
+          disk().files.delete(path);
         },
-        list: async folder => [...disk.files.keys()].filter(path => path.startsWith(`${folder}/`)),
+        list: async folder =>
+          [...disk().files.keys()].filter(path => path.startsWith(`${folder}/`)),
       },
       secrets: {
-        get: async key => disk.secrets.get(key),
+        get: async key => disk().secrets.get(key),
         async set(key, value) {
           write(key, true);
-          disk.secrets.set(key, value);
+          disk().secrets.set(key, value);
         },
         async remove(key) {
           write(key, false);
-          disk.secrets.delete(key);
+          disk().secrets.delete(key);
         },
       },
       exclusive: async (name, task) => {

@@ -32,7 +32,7 @@ export function OutboxScreen(): ReactElement {
   const footer = needsSignIn ? (
     <Button label={t('signIn.title')} onPress={() => deferSignIn(false)} />
   ) : (
-    canSend && <Button icon="send" label={t('sendNow')} onPress={sendNow} />
+    canSend && <Button label={t('sendNow')} onPress={sendNow} />
   );
 
   return (

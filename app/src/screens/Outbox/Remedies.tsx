@@ -9,9 +9,16 @@ import {Text} from '@/components/Text';
 import {useOutboxActions} from '@/hooks/data';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-import type {OutboxItem} from '@/sync';
+import type {OutboxItem, PhotoProblem} from '@/sync';
 import {FILE_MISSING, type Refusal} from '@/sync/format';
 import {DiscardButton} from './DiscardButton';
+
+function byCode(problems: PhotoProblem[]): [PhotoProblem, ...PhotoProblem[]][] {
+  const groups = new Map<string, [PhotoProblem, ...PhotoProblem[]]>();
+  for (const problem of problems)
+    groups.set(problem.code, [problem, ...(groups.get(problem.code) ?? [])]);
+  return [...groups.values()];
+}
 
 /** Why an item needs attention, and what can be done about it. */
 export function Remedies({item}: {item: OutboxItem}): ReactElement {
@@ -56,20 +63,22 @@ export function Remedies({item}: {item: OutboxItem}): ReactElement {
           <DiscardButton about={name} onDiscard={() => attempt(() => actions.discard(id))} />
         </Notice>
       )}
-      {item.photoProblems.map(problem => {
-        const lost = problem.code === FILE_MISSING.code;
+      {byCode(item.photoProblems).map(([problem, ...alike]) => {
+        const count = 1 + alike.length;
+        const message =
+          problem.code === FILE_MISSING.code
+            ? t('photoMissing', {count})
+            : t('photoRefused', {count, reason: reasonOf(problem)});
+        const giveUp = (): void =>
+          [problem, ...alike].forEach(({photoId}) => actions.sendWithout(photoId));
         return (
-          <Notice
-            key={problem.photoId}
-            kind="warning"
-            message={lost ? t('photoMissing') : t('photoRefused', {reason: reasonOf(problem)})}
-          >
+          <Notice key={problem.code} kind="warning" message={message}>
             <ButtonRow>
               <Button
                 kind="outline"
-                label={t('sendWithout')}
+                label={t('sendWithout', {count})}
                 about={name}
-                onPress={() => attempt(() => actions.sendWithout(problem.photoId))}
+                onPress={() => attempt(giveUp)}
               />
               {retry}
             </ButtonRow>
