@@ -107,3 +107,28 @@ test('deleting an account wipes its work from the device, even with a send under
   expect([...device.records].join()).not.toContain(user.id);
   expect([device.files.size, device.secrets.size]).toEqual([0, 0]);
 });
+
+test('when the reply to a deletion is lost, trying again still wipes the device', async () => {
+  const {world, user, app, device, network} = await inTheField();
+  await fillDraft(app, {photos: 1});
+  network.faultFor = ({route}) => (route === 'DELETE /me' ? 'lose_reply' : undefined);
+  await expect(world.finish(app.engine.deleteAccount())).rejects.toMatchObject({
+    kind: 'unreachable',
+  });
+  expect(device.files.size).toBe(1);
+
+  network.faultFor = () => undefined;
+  await world.finish(app.engine.deleteAccount());
+  expect([...device.records].join()).not.toContain(user.id);
+  expect(device.files.size).toBe(0);
+});
+
+test('a session that has merely ended is not taken for a deleted account', async () => {
+  const {world, app, device} = await inTheField();
+  await fillDraft(app, {photos: 1});
+  await world.sleep(100 * DAY);
+  await expect(world.finish(app.engine.deleteAccount())).rejects.toMatchObject({
+    kind: 'signed_out',
+  });
+  expect(device.files.size).toBe(1);
+});

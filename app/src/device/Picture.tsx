@@ -22,3 +22,8 @@ export function Picture({
     </View>
   );
 }
+
+/** Empties the image library's caches, so that no photo outlives the session that could see it. */
+export async function forgetPictures(): Promise<void> {
+  await Promise.allSettled([FastImage.clearMemoryCache(), FastImage.clearDiskCache()]);
+}

@@ -48,3 +48,6 @@ export function Picture(props: PictureProps): ReactElement {
     </View>
   );
 }
+
+/** A browser shows photos from memory, and lets go of each when it leaves the screen. */
+export async function forgetPictures(): Promise<void> {}

@@ -5,6 +5,7 @@ import {connectivity} from '@/device/connectivity';
 import {exclusive} from '@/device/exclusive';
 import {files} from '@/device/files';
 import {pickPhotos} from '@/device/photos';
+import {forgetPictures} from '@/device/Picture';
 import {requestPersistence, serverUrl} from '@/device/platform';
 import {records} from '@/device/records';
 import {secrets} from '@/device/secrets';
@@ -31,6 +32,9 @@ function startServices(): Services {
     if (!session) return;
     stop();
     void requestPersistence();
+  });
+  engine.changed.subscribe(session => {
+    if (!session) void forgetPictures();
   });
   if (engine.session) engine.changed.emit(engine.session);
   return {engine, cache, connectivity};

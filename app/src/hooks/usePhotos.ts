@@ -74,7 +74,7 @@ export function usePhotoSource(photoId: string, size: 'full' | 'thumbnail' = 'fu
     queryFn: () => platform.files.displayUri(store.photoPath(photoId)),
   });
   const {data: headers, isPending} = useQuery({
-    queryKey: ['headers', userId],
+    queryKey: ['server', 'headers', userId],
     enabled: !held,
     staleTime: HEADERS_FRESH_MS,
     gcTime: 0,

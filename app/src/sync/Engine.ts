@@ -38,6 +38,7 @@ export class Engine {
   private readonly platform: Platform;
   private readonly clock: Clock;
   private readonly stopWatching: Unsubscribe;
+  private perhapsDeleted: Account | undefined;
   private stopClockWatch: Unsubscribe | undefined;
 
   constructor(platform: Platform) {
@@ -73,7 +74,14 @@ export class Engine {
 
   async deleteAccount(): Promise<void> {
     const account = this.requireAccount();
-    await account.api.request({method: 'DELETE', path: '/me', schema: z.unknown()});
+    try {
+      await account.api.request({method: 'DELETE', path: '/me', schema: z.unknown()});
+    } catch (error) {
+      const kind = error instanceof ApiError ? error.kind : undefined;
+      if (kind === 'unreachable') this.perhapsDeleted = account;
+      // If only the reply was lost, the next try finds that the session has ended with the account.
+      if (kind !== 'signed_out' || this.perhapsDeleted !== account) throw error;
+    }
     if (this.session?.account === account) await this.signOut();
     await account.wipe();
   }
@@ -115,6 +123,7 @@ export class Engine {
     });
     const current = this.session?.user.id === user.id ? this.session.account.api : undefined;
     const api = current ?? this.apiFor(user.id);
+    this.perhapsDeleted = undefined;
     await api.adopt(tokens);
     try {
       this.platform.records.set(USER_KEY, encode(user));

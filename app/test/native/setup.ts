@@ -34,5 +34,6 @@ Object.assign(NativeModules, {
     addListener: jest.fn(),
     removeListeners: jest.fn(),
   },
+  FastImageViewModule: {clearMemoryCache: jest.fn(), clearDiskCache: jest.fn()},
   RNKeychainManager: keychain,
 });
