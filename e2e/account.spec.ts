@@ -99,7 +99,7 @@ test("a password is reset with the operator's code, however it is typed", async 
   await app.button('Get a code').click();
   await expect(app.text('This server sends no email')).toContainText(email);
 
-  const code = (await site.cli('reset-code', email)).stdout.trim().split(' ').pop()!;
+  const code = (await site.cli('reset-code', email)).stdout.trim().slice(-9);
   await app.field('Reset code').fill('0000-0000');
   await app.field('New password').fill('another password');
   await app.button('Change password').click();
@@ -137,7 +137,7 @@ test('a mailed code still works after the app was closed to fetch it', async ({p
     await page.reload();
     await app.field('Email').fill(email);
     await app.button('I already have a code').click();
-    await app.field('Reset code').fill(/^\w{4}-\w{4}(?=\r$)/m.exec(mail)![0]);
+    await app.field('Reset code').fill(/^\w{4}-\w{4}(?=\r$)/m.exec(mail)?.[0] ?? '');
     await app.field('New password').fill('another password');
     await app.button('Change password').click();
     await app.button('Sign in').click();

@@ -30,9 +30,9 @@ async function startDemo(cwd: string, settings: Record<string, string> = {}) {
     printed += `${line}\n`;
     if (line.includes('running at')) break;
   }
-  const transport = httpTransport(/running at (http:\/\/[^/]+)/.exec(printed)![1]!);
+  const transport = httpTransport(/running at (http:\/\/[^/]+)/.exec(printed)?.[1] ?? '');
   const signIn = async (role: string) => {
-    const [, email, password] = new RegExp(`${role} +(\\S+) +(\\S+)`).exec(printed)!;
+    const [, email, password] = new RegExp(`${role} +(\\S+) +(\\S+)`).exec(printed) ?? [];
     const session = client(transport).post('/auth/signin', {email, password});
     return {...account(transport, await ok(session)), password};
   };
@@ -62,8 +62,8 @@ test('the demo is seeded once, in its own folder, whatever the real settings are
   expect(new Set(locations.map(({latestScore}) => bandOf(latestScore)))).toEqual(
     new Set(['red', 'amber', 'green', 'grey']),
   );
-  const hospital = locations.find(({name}) => name === 'Demo General Hospital')!;
-  const [latest, first] = (await auditor.get(`/locations/${hospital.id}`)).body.audits;
+  const hospital = locations.find(({name}) => name === 'Demo General Hospital');
+  const [latest, first] = (await auditor.get(`/locations/${hospital?.id}`)).body.audits;
   expect(latest).toMatchObject({isReaudit: true, auditorPhone: '+910000000002'});
   const {answers} = await ok<Audit>(auditor.get(`/audits/${first.id}`));
   expect(answers.filter(({note, suggestion}) => note && suggestion)).toHaveLength(2);

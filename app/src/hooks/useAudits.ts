@@ -6,7 +6,7 @@ import {
   type AuditSummary,
 } from '@audit/core';
 import {useQueryClient} from '@tanstack/react-query';
-import {useCallback, useMemo, useRef} from 'react';
+import {useCallback, useMemo} from 'react';
 import type {Account} from '@/sync/Account';
 import type {QueuedAudit, SentAudit} from '@/sync/format';
 import {auditKey, keepCopy, storedKey, type Copy} from './serverCopies';
@@ -80,6 +80,9 @@ function newestFirst(a: AuditRow, b: AuditRow): number {
 
 const auditPageSchema = pageSchema(auditSummarySchema);
 
+/** Shared, since every screen that shows the list refreshes the same copy. */
+const pagesOpened = new WeakMap<Account, number>();
+
 interface MyAudits extends Cached<AuditRow[]> {
   /** Null on the last page. */
   loadMore: (() => void) | null;
@@ -88,11 +91,12 @@ interface MyAudits extends Cached<AuditRow[]> {
 /** The account's audits, newest first, with those that the server has not listed yet. */
 export function useMyAudits(): MyAudits {
   const onDevice = useDeviceAudits();
-  const pageCount = useRef(1);
+  const account = useAccount();
+  const pageCount = (): number => pagesOpened.get(account) ?? 1;
   const server = useCachedQuery({
     key: '/me/audits',
     schema: auditPageSchema,
-    load: api => api.pages({path: '/me/audits', schema: auditPageSchema}, pageCount.current),
+    load: api => api.pages({path: '/me/audits', schema: auditPageSchema}, pageCount()),
   });
   const page = server.data;
   const data = useMemo(() => {
@@ -106,7 +110,7 @@ export function useMyAudits(): MyAudits {
   }, [page, onDevice]);
 
   const loadMore = (): void => {
-    pageCount.current += 1;
+    pagesOpened.set(account, pageCount() + 1);
     void server.refetch();
   };
   return {

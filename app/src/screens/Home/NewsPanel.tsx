@@ -8,13 +8,12 @@ import {Loaded} from '@/components/Loaded';
 import {Prose} from '@/components/Prose';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useCachedGet} from '@/hooks/data';
+import {useCachedQuery} from '@/hooks/data';
 import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import {excerptOf} from './excerpt';
 
-const NEWEST = '/content/news?limit=5';
-const newsPageSchema = pageSchema(newsItemSchema);
+const NEWEST = {path: '/content/news', query: {limit: 5}, schema: pageSchema(newsItemSchema)};
 
 function Story({item}: {item: NewsItem}): ReactElement {
   const {t} = useTranslation('home');
@@ -52,7 +51,11 @@ function Story({item}: {item: NewsItem}): ReactElement {
 
 export function NewsPanel(): ReactElement {
   const {t} = useTranslation('home');
-  const read = useCachedGet(NEWEST, newsPageSchema);
+  const read = useCachedQuery({
+    key: 'newest news',
+    schema: NEWEST.schema,
+    load: api => api.request(NEWEST),
+  });
   return (
     <Section
       title={t('news.title')}

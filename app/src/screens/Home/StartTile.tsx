@@ -4,14 +4,16 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Heading} from '@/components/Heading';
 import {Text} from '@/components/Text';
-import {useDeviceAudits, useDrafts, useSession} from '@/hooks/data';
+import {useDrafts, useMyAudits, useSession} from '@/hooks/data';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 export function StartTile(): ReactElement {
   const {t} = useTranslation('home');
   const navigation = useAppNavigation();
   const {user} = useSession();
-  const begun = useDrafts().length + useDeviceAudits().length + (user?.auditCount ?? 0) > 0;
+  // Reading the list here also stores it, for a Profile that is first opened offline.
+  const audits = useMyAudits().data ?? [];
+  const begun = useDrafts().length + audits.length + (user?.auditCount ?? 0) > 0;
   return (
     <View className="gap-4 rounded-sheet bg-tint p-4">
       <View className="gap-1">
