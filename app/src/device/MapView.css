@@ -20,6 +20,14 @@
     linear-gradient(90deg, theme('colors.grey-tint') 1px, transparent 1px) 0 0 / 64px 64px;
 }
 
+.map-dot {
+  border-radius: 50%;
+  background: theme('colors.primary');
+  box-shadow:
+    0 0 0 3px theme('colors.white'),
+    0 0 4px 3px theme('colors.scrim');
+}
+
 .map .map-marker {
   display: flex;
   align-items: center;

@@ -12,6 +12,8 @@ import {
   type Viewport,
 } from './mapTypes';
 
+const CENTRE = {x: 0.5, y: 0.5};
+
 /** The map shows at least the region it is given, so a thin one leaves the zoom to the width. */
 function toNative({lat, lng, zoom}: Region, width: number): NativeRegion {
   const longitudeDelta = Math.min(359, (360 * width) / (TILE_SIZE * 2 ** zoom));
@@ -40,7 +42,7 @@ function Pin({marker, onPress}: {marker: MapMarker; onPress: () => void}): React
   return (
     <Marker
       coordinate={{latitude: lat, longitude: lng}}
-      anchor={{x: 0.5, y: 0.5}}
+      anchor={CENTRE}
       accessibilityLabel={label}
       tracksViewChanges={!drawn}
       stopPropagation
@@ -64,7 +66,7 @@ function Pin({marker, onPress}: {marker: MapMarker; onPress: () => void}): React
 
 /** On Android, mount it only when `hasMapKey`. */
 export function MapView(props: MapViewProps): ReactElement {
-  const {label, region, markers, onViewport, onMarkerPress, onPress} = props;
+  const {label, region, markers, dot, onViewport, onMarkerPress, onPress} = props;
   const {width} = useWindowDimensions();
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
@@ -97,6 +99,11 @@ export function MapView(props: MapViewProps): ReactElement {
         onPress?.({lat: coordinate.latitude, lng: coordinate.longitude})
       }
     >
+      {dot && (
+        <Marker coordinate={{latitude: dot.lat, longitude: dot.lng}} anchor={CENTRE} zIndex={-1}>
+          <View style={styles.dot} />
+        </Marker>
+      )}
       {markers.map(marker => (
         <Pin key={markerKey(marker)} marker={marker} onPress={() => onMarkerPress?.(marker.id)} />
       ))}
@@ -113,6 +120,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
+  },
+  dot: {
+    width: 18,
+    height: 18,
+    borderRadius: 9,
+    borderWidth: 3,
+    borderColor: colors.white,
+    backgroundColor: colors.primary,
   },
   disc: {borderRadius: radii.full, borderColor: colors.white},
   square: {borderRadius: radii.control, borderColor: colors.primary},

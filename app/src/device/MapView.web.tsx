@@ -51,7 +51,7 @@ function addOutlines(map: L.Map): () => void {
 
 /** Leaflet over bundled outlines. Tiles are fetched only if the operator has set their address. */
 export function MapView(props: MapViewProps): ReactElement {
-  const {label, region, markers} = props;
+  const {label, region, markers, dot} = props;
   const {tileUrl, tileAttribution} = useCachedGet('/settings', serverSettingsSchema).data ?? {};
   const container = useRef<HTMLDivElement>(null);
   const drawn = useRef(new Map<string, L.Marker>());
@@ -108,6 +108,14 @@ export function MapView(props: MapViewProps): ReactElement {
     tiles.addTo(map);
     return () => void tiles.remove();
   }, [map, tileUrl, tileAttribution]);
+
+  useEffect(() => {
+    if (!map || !dot) return;
+    const icon = L.divIcon({className: 'map-dot', iconSize: [12, 12]});
+    const marker = L.marker(dot, {icon, interactive: false, keyboard: false, zIndexOffset: -1000});
+    marker.addTo(map);
+    return () => void marker.remove();
+  }, [map, dot]);
 
   useEffect(() => {
     if (!map) return;

@@ -31,6 +31,8 @@ export interface MapViewProps {
   /** The map moves whenever this is a new object. In between, the user moves it freely. */
   region: Region;
   markers: readonly MapMarker[];
+  /** A small dot to get one's bearings by, such as the user's position. */
+  dot?: Point | null;
   onViewport(viewport: Viewport): void;
   onMarkerPress?(id: string): void;
   onPress?(point: Point): void;

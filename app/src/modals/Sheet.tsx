@@ -39,7 +39,7 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
         >
           <FormScroll>
             <View className="flex-row items-start pl-5 pr-2 pt-3">
-              <Heading variant="title" className="flex-1 py-2.5">
+              <Heading variant="title" className="min-w-0 flex-1 py-2.5">
                 {title}
               </Heading>
               <IconButton icon="close" label={t('close')} onPress={onClose} />

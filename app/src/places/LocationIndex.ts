@@ -64,8 +64,11 @@ export class LocationIndex {
 
   private async open(): Promise<void> {
     const byId = new Map<string, Location>();
-    for (let page; (page = await this.read(`after/${this.token}`, storedSchema));)
-      this.apply(byId, page);
+    for (const followed = new Set<string>(); !followed.has(this.token);) {
+      followed.add(this.token);
+      const page = await this.read(`after/${this.token}`, storedSchema);
+      if (page) this.apply(byId, page);
+    }
     const check = await this.read('check', checkSchema.extend({token: z.literal(this.token)}));
     this.publish({byId, check: check ?? null, opened: true});
   }

@@ -25,6 +25,7 @@ ${BANDS.join('\n')}
 }
 * {margin: 0; padding: 0; box-sizing: border-box}
 body {
+  padding: 0 1pt;
   font: 10pt/1.5 ${families};
   color: ${colors.body};
   overflow-wrap: anywhere;
@@ -60,8 +61,8 @@ thead th {font-size: 9pt; color: ${colors.secondary}; border-color: ${colors.out
 .scores th {width: 44%}
 .figure {width: 1%; padding-right: 0; font-weight: 700; color: var(--ink); text-align: right; white-space: nowrap}
 .whole {white-space: nowrap}
-.track {border-top: 7pt solid ${colors['grey-tint']}}
-.bar {margin-top: -7pt; border-top: 7pt solid var(--ink)}
+.track {border-top: 10px solid ${colors['grey-tint']}}
+.bar {margin-top: -10px; border-top: 10px solid var(--ink)}
 ol {padding-left: 22pt}
 li {padding: 7pt 0; border-bottom: 0.5pt solid ${colors['grey-tint']}}
 li::marker {font-weight: 700}

@@ -1,4 +1,4 @@
-import {bandOf, metresBetween, type Location} from '@audit/core';
+import {bandOf, metresBetween, type Location, type Point} from '@audit/core';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {MapPanel} from '@/components/places/MapPanel';
@@ -14,6 +14,7 @@ import {useDescribe} from './useDescribe';
 interface Props {
   locations: readonly Location[];
   region: Region;
+  dot: Point | null;
   onMove: (region: Region) => void;
   onViewport: (viewport: Viewport) => void;
   onSelect: (id: string) => void;

@@ -97,6 +97,7 @@ export function MapScreen(): ReactElement {
           <LocationMap
             locations={found}
             region={camera.region}
+            dot={camera.fix}
             onMove={camera.moveTo}
             onViewport={camera.saw}
             onSelect={select}

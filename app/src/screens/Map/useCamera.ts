@@ -1,5 +1,6 @@
 import type {Location} from '@audit/core';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {Region} from '@/device/mapTypes';
 import {useLastRegion} from '@/hooks/useLastRegion';
 import {usePosition, type Fix, type PositionProblem} from '@/hooks/usePosition';
@@ -30,10 +31,10 @@ export function useCamera(found: readonly Location[], search: string): Camera {
   const {find, problem, searching} = usePosition();
   /** The user has chosen what to look at, so a late fix must not move the map. */
   const steered = useRef(false);
-  const shown = useRef<Region | null>(null);
+  const shown = useRef(region);
 
   const show = (next: Region): void => {
-    shown.current = null;
+    shown.current = next;
     setRegion(next);
   };
   const moveTo = (next: Region): void => {
@@ -48,6 +49,14 @@ export function useCamera(found: readonly Location[], search: string): Camera {
 
   const onOpen = useEffectEvent(findUser);
   useEffect(() => onOpen(), []);
+
+  // Saving a location elsewhere in the app points the last region at it.
+  useFocusEffect(
+    useCallback(() => {
+      const stored = last.read();
+      if (stored && !sameView(stored, shown.current)) setRegion(stored);
+    }, [last]),
+  );
 
   const any = found.length > 0;
   const frameFound = useEffectEvent(() => {
@@ -70,12 +79,11 @@ export function useCamera(found: readonly Location[], search: string): Camera {
     },
     moveTo,
     saw(now) {
-      // The first report after a move is the move itself. Later ones are the user's, or a resize.
-      if (shown.current && !sameView(shown.current, now)) steered.current = true;
+      if (!sameView(shown.current, now)) steered.current = true;
       shown.current = now;
       if (steered.current || region !== DEFAULT_REGION) last.write(now);
     },
-    restore: () => shown.current && show({...shown.current}),
+    restore: () => show({...shown.current}),
   };
 }
 

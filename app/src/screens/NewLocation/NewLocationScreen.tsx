@@ -11,9 +11,11 @@ import {Problem} from '@/components/Problem';
 import {Screen} from '@/components/Screen';
 import {useLocationActions} from '@/hooks/data';
 import {useAction} from '@/hooks/useAction';
+import {useLastRegion} from '@/hooks/useLastRegion';
 import {useLocations} from '@/hooks/useLocations';
 import {LeaveGuard} from '@/modals/LeaveGuard';
 import type {ScreenProps} from '@/navigation/routes';
+import {STREET_ZOOM} from '@/places/regions';
 import {DuplicateSheet} from './DuplicateSheet';
 import {locationFormSchema, type LocationFields} from './locationForm';
 import {PositionFields} from './PositionFields';
@@ -22,6 +24,7 @@ export function NewLocationScreen({navigation}: ScreenProps<'NewLocation'>): Rea
   const {t} = useTranslation(['places', 'common']);
   const {createLocation} = useLocationActions();
   const known = useLocations().data ?? [];
+  const lastRegion = useLastRegion();
   const form = useForm({
     resolver: zodResolver(locationFormSchema),
     defaultValues: {name: '', address: '', lat: '', lng: ''},
@@ -38,7 +41,9 @@ export function NewLocationScreen({navigation}: ScreenProps<'NewLocation'>): Rea
 
   const save = useAction((fields: LocationFields) => {
     setDoubted(null);
-    if (!locationId) setLocationId(createLocation(fields).id);
+    if (locationId) return;
+    setLocationId(createLocation(fields).id);
+    lastRegion.write({...fields, zoom: STREET_ZOOM});
   });
   const submit = handleSubmit(fields =>
     likelyDuplicates(known, fields).length > 0 ? setDoubted(fields) : save.run(fields),

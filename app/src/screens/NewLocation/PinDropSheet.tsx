@@ -45,6 +45,7 @@ export function PinDropSheet({near, onChoose, onClose}: Props): ReactElement {
           label={t('pin.hint')}
           region={region}
           markers={markers}
+          dot={near}
           onMove={setRegion}
           onViewport={viewport => (zoom.current = viewport.zoom)}
           onPress={({lat, lng}) => setPin({lat, lng, zoom: zoom.current})}
