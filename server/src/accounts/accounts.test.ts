@@ -1,8 +1,9 @@
+import {execFileSync} from 'node:child_process';
 import {decodeJwt, SignJWT} from 'jose';
 import {describe, expect, test} from 'vitest';
 import {client} from '../../test/client';
 import {auditBody, PASSWORD, signUpBody} from '../../test/samples';
-import {refused, serverForTest, serverWithLocation} from '../../test/setup';
+import {folderForTest, refused, serverForTest, serverWithLocation} from '../../test/setup';
 import {DAY, MINUTE} from '../time';
 
 describe('signing up and in', () => {
@@ -220,6 +221,21 @@ describe('the profile', () => {
     for (const trace of ['Asha', asha.email, asha.id, '9800000001'])
       expect(stored).not.toContain(trace);
     expect((await server.signUp({email: asha.email})).session.user.points).toBe(0);
+  });
+
+  test('a deleted account leaves no trace in the data folder', async () => {
+    const storage = folderForTest();
+    const {asha, location} = await serverWithLocation({storage});
+    await asha.submit(location.id);
+    await asha.delete('/me');
+    // Another process reads the files, since closing one here would release SQLite's locks.
+    const bytes = execFileSync(
+      process.execPath,
+      ['-e', 'for (const name of fs.readdirSync(".")) process.stdout.write(fs.readFileSync(name))'],
+      {cwd: storage.environment.DATA_DIR, maxBuffer: Infinity},
+    );
+    expect(bytes.includes('9800000002')).toBe(true);
+    for (const trace of [asha.email, '9800000001']) expect(bytes.includes(trace)).toBe(false);
   });
 
   test('of two admins who leave at once, the last is kept', async () => {

@@ -95,8 +95,8 @@ export async function makeAdmin(db: Database, email: string): Promise<boolean> {
 }
 
 /** The audits stay, without anything that names their author. Foreign keys clear the rest. */
-export function deleteUser(context: Context, id: string): Promise<void> {
-  return write(context, async (trx, change) => {
+export async function deleteUser(context: Context, id: string): Promise<void> {
+  await write(context, async (trx, change) => {
     const admins = await trx
       .selectFrom('users')
       .select('id')
@@ -112,4 +112,7 @@ export function deleteUser(context: Context, id: string): Promise<void> {
     await trx.updateTable('locations').set({change}).where('createdBy', '=', id).execute();
     await trx.deleteFrom('users').where('id', '=', id).execute();
   });
+  // SQLite's log still holds the pages as they were.
+  if (!context.settings.DATABASE_URL)
+    await sql`pragma wal_checkpoint(truncate)`.execute(context.db);
 }

@@ -1,22 +1,17 @@
 import type {AuditSubmission} from '@audit/core';
 import type {Context} from '../context';
-import {batched} from '../db/batch';
-import {write} from '../db/write';
+import {groupCommit} from '../db/groupCommit';
 import {digest} from '../digest';
 import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
 import {assess} from './assess';
 import {storeAudits, type Arrived, type Outcome} from './store';
 
-const MAX_BATCH = 64;
-
 type Submit = (actor: Actor, submission: AuditSubmission, deviceTime: number) => Promise<Outcome>;
 
 /** Checks and scores each audit outside the write lock, then commits those that arrive together. */
 export function auditSubmitter(context: Context): Submit {
-  const store = batched<Arrived, Outcome>(MAX_BATCH, batch =>
-    write(context, (trx, change) => storeAudits(trx, change, batch)),
-  );
+  const store = groupCommit<Arrived, Outcome>(context, storeAudits);
 
   return async (actor, submission, deviceTime) => {
     const receivedAt = context.now();

@@ -35,6 +35,9 @@ export function sqliteDialect(database: Sqlite.Database): Dialect {
   database.pragma('foreign_keys = ON');
   // A deleted account's details must not linger in free pages.
   database.pragma('secure_delete = ON');
+  // Fewer, larger checkpoints write each busy index page once, and undo logs stay off the disk.
+  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma('temp_store = MEMORY');
 
   const statements = new LruMap<SqliteStatement>(500);
   function prepare(text: string): SqliteStatement {

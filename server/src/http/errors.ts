@@ -35,7 +35,7 @@ export function tooLarge(what: string, limit: string): Refusal {
   return new Refusal('too_large', {message: `${what} is over the limit of ${limit}.`});
 }
 
-function megabytes(bytes: number): string {
+export function megabytes(bytes: number): string {
   return `${bytes / 2 ** 20} MB`;
 }
 
@@ -53,8 +53,6 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | unde
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
     return tooLarge('The body', megabytes(LIMITS.jsonBytes));
-  if (error.code === 'FST_REQ_FILE_TOO_LARGE')
-    return tooLarge('The photo', megabytes(LIMITS.photoBytes));
   if (error.statusCode === 415) return new Refusal('unsupported_media');
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal('invalid_request', {message: error.message});

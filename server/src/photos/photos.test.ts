@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {request} from 'node:http';
 import {crc32} from 'node:zlib';
 import {LIMITS} from '@audit/core';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
+import {account, httpTransport} from '../../test/client';
 import {RAMP} from '../../test/fakes';
 import {auditBody, photoForm, plainJpeg} from '../../test/samples';
 import {refused, serverWithLocation} from '../../test/setup';
@@ -126,6 +128,44 @@ describe('refusals', () => {
       );
     }
     expect(await asha.post('/photos', newIds())).toMatchObject(refused(415, 'unsupported_media'));
+  });
+});
+
+describe('large uploads', () => {
+  test('they take turns, and one that is abandoned gives up its turn', async () => {
+    const {server, asha} = await serverWithLocation();
+    const origin = await server.api.listen({host: '127.0.0.1', port: 0});
+    const headers = {
+      authorization: `Bearer ${asha.tokens.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=b',
+      'content-length': LIMITS.photoBytes,
+    };
+    const stalled = Array.from({length: 8}, () =>
+      request(`${origin}/photos`, {method: 'POST', headers}).on('error', () => {}),
+    );
+    for (const upload of stalled)
+      upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nabc');
+    const remote = account(httpTransport(origin), asha.session);
+    expect(await remote.upload(randomUUID())).toMatchObject({listed: false});
+
+    const large = Buffer.concat([await plainJpeg(), Buffer.alloc(4_000_000)]);
+    const waiting = Promise.all(
+      Array.from({length: 6}, () => remote.upload(randomUUID(), randomUUID(), large)),
+    );
+    for (const upload of stalled) upload.destroy();
+    expect(await waiting).toHaveLength(6);
+    expect(server.logs).toEqual([]);
+  });
+
+  test('a declared size past the limit is refused before any of it is sent', async () => {
+    const {asha} = await serverWithLocation();
+    const headers = {
+      'content-type': 'multipart/form-data; boundary=b',
+      'content-length': String(2 ** 30),
+    };
+    expect(await asha.send('POST', '/photos', undefined, headers)).toMatchObject(
+      refused(413, 'too_large'),
+    );
   });
 });
 

@@ -1,10 +1,8 @@
-import {analysisSchema, LIMITS, photoSchema, photoUploadSchema} from '@audit/core';
-import multipart from '@fastify/multipart';
-import type {FastifyError, FastifyRequest} from 'fastify';
+import {analysisSchema, photoSchema, photoUploadSchema} from '@audit/core';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
-import {Refusal} from '../http/errors';
+import {acceptForms, readForm} from './form';
 import {analysePhoto, visiblePhoto} from './queries';
 import {thumbnailPath} from './store';
 import {uploadPhoto} from './upload';
@@ -13,26 +11,8 @@ const bytesSchema = z
   .custom<Buffer>(value => Buffer.isBuffer(value), 'Attach a file')
   .meta({type: 'string', format: 'binary'});
 
-/** Turns the form, whatever the order of its parts, into a body that the schema can check. */
-async function readForm(request: FastifyRequest): Promise<void> {
-  if (!request.isMultipart())
-    throw new Refusal('unsupported_media', {message: 'Send a photo as multipart/form-data.'});
-  const fields = new Map<string, unknown>();
-  try {
-    for await (const part of request.parts()) {
-      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
-    }
-  } catch (error) {
-    if ((error as FastifyError).statusCode) throw error;
-    throw new Refusal('invalid_request', {message: 'The form is malformed or was cut short.'});
-  }
-  request.body = Object.fromEntries(fields);
-}
-
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
-  await api.register(multipart, {
-    limits: {fileSize: LIMITS.photoBytes, files: 1, fields: 10, fieldSize: 1024},
-  });
+  await acceptForms(api);
 
   api.post(
     '/photos',

@@ -36,7 +36,7 @@ function bucketStore(bucketUrl: string, client: AwsClient): PhotoStore {
   async function call(method: string, path: string, body?: Buffer): Promise<Buffer> {
     const response = await client.fetch(`${bucketUrl.replace(/\/$/, '')}/${path}`, {
       method,
-      body,
+      body: body && new Uint8Array(body),
       headers: body && {'content-type': 'image/jpeg'},
       signal: AbortSignal.timeout(BUCKET_TIMEOUT_MS),
     });
