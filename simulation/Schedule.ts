@@ -1,6 +1,6 @@
 import type {QuestionSet} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
-import {photoIdsOf} from '../app/src/sync/photoProgress';
+import {needsAnalysis, photoIdsOf} from '../app/src/sync/photoProgress';
 import {account, ok, type Account as Outsider} from '../server/test/client';
 import {Auditor} from './Auditor';
 import {checkServer, MAX_LATENCY_MS} from './checkServer';
@@ -170,7 +170,7 @@ export class Schedule {
       store.audits
         .all()
         .filter(({stage}) => stage === 'sent')
-        .every(audit => photoIdsOf(audit).every(id => store.photo(id).analysis === 'done'));
+        .every(audit => photoIdsOf(audit).every(id => !needsAnalysis(audit, id, store.photo(id))));
     await this.world.time.run(2 * HOUR, () => done() || api.needsSignIn);
     return done();
   }

@@ -185,3 +185,20 @@ test('Submit waits for photos that are still being stored', async () => {
   await wait();
   expect(await pointsOf(user)).toBe(14);
 });
+
+test('a photo that expired and went again earns its points, though neither receipt could be stored', async () => {
+  const {world, user, phone, app, device, network, wait} = await inTheField();
+  const editor = await fillDraft(app, {photos: 1});
+  await wait();
+  await world.sleep(80 * DAY);
+  network.faultFor = ({route}) => (route === 'POST /photos' ? 'lose_reply' : undefined);
+  await app.account.drafts.submit(editor.id, SIGNATURE);
+  device.beforeWrite = () => 'fail';
+  await wait();
+
+  network.faultFor = () => undefined;
+  device.beforeWrite = () => undefined;
+  phone.restart();
+  await wait();
+  expect(await pointsOf(user)).toBe(12);
+});

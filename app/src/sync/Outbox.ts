@@ -1,8 +1,8 @@
 import {byStamp} from './Clock';
-import type {AuditRecord, QueuedAudit} from './format';
+import type {QueuedAudit} from './format';
 import {Lane, type Job} from './Lane';
-import {isConfirmed, isOwed, photoIdsOf, uploadsOf} from './photoProgress';
-import {needsUpload, Sender, type Workspace} from './Sender';
+import {isOwed, needsAnalysis, needsUpload, photoIdsOf, uploadsOf} from './photoProgress';
+import {Sender, type Workspace} from './Sender';
 import {Signal} from './Signal';
 
 const MINUTE = 60_000;
@@ -87,14 +87,8 @@ export class Outbox {
     for (const stage of ['draft', 'queued', 'sent'])
       for (const audit of audits.filter(audit => audit.stage === stage))
         for (const id of photoIdsOf(audit))
-          if (store.photo(id).analysis === 'pending' && this.isOnServer(audit, id))
+          if (needsAnalysis(audit, id, store.photo(id)))
             yield this.job(id, failures => this.sender.analyse(id, audit.id, failures), 'analyse');
-  }
-
-  private isOnServer(audit: AuditRecord, photoId: string): boolean {
-    const photo = this.workspace.store.photo(photoId);
-    if (audit.stage === 'draft') return photo.upload === 'early';
-    return audit.stage === 'sent' || isConfirmed(audit, photoId, photo);
   }
 
   private queued(): QueuedAudit[] {

@@ -4,8 +4,8 @@ import {ApiError, isRefusal} from '../api/ApiError';
 import {getSettings, postAnalysis, postAudit, postLocation, postPhoto} from '../api/calls';
 import {TIMEOUT_MS, type Call} from '../api/transport';
 import type {Clock} from './Clock';
-import {FILE_MISSING, NEW_PHOTO, type AuditRecord, type PhotoRecord, type Refusal} from './format';
-import {isOwed, photoIdsOf} from './photoProgress';
+import {FILE_MISSING, NEW_PHOTO, type Refusal} from './format';
+import {isOwed, needsAnalysis, needsUpload, photoIdsOf} from './photoProgress';
 import type {Platform} from './platform';
 import {Signal} from './Signal';
 import type {Store} from './Store';
@@ -21,12 +21,6 @@ type Outcome<Reply> =
   {receipt: Reply; refusal?: undefined} | {receipt?: undefined; refusal: Refusal};
 
 const PHOTO_TIMEOUT_MS = 60_000;
-
-export function needsUpload(audit: AuditRecord, id: string, photo: PhotoRecord): boolean {
-  if (photo.refusal) return false;
-  if (audit.stage === 'draft') return photo.upload === 'none';
-  return audit.stage === 'queued' && !!audit.receipt && isOwed(audit, id, photo);
-}
 
 /**
  * Sends one item and stores what came of it. Each step reads storage before it sends and again
@@ -104,7 +98,8 @@ export class Sender {
 
   async analyse(id: string, auditId: string, failures: number): Promise<void> {
     const {store, api} = this.workspace;
-    if ((store.photos.read(id) ?? NEW_PHOTO).analysis !== 'pending') return;
+    const audit = store.audits.read(auditId);
+    if (!audit || !needsAnalysis(audit, id, store.photos.read(id) ?? NEW_PHOTO)) return;
     const {receipt, refusal} = await this.send(postAnalysis(id), PHOTO_TIMEOUT_MS, failures).catch(
       async (error: unknown) => {
         if (error instanceof ApiError && error.code === 'analysis_unavailable')
@@ -113,14 +108,18 @@ export class Sender {
       },
     );
     this.analysis = 'ready';
-    const isDraft = store.audits.read(auditId)?.stage === 'draft';
-    if (receipt) store.changePhoto(id, {analysis: 'done', detections: receipt.detections});
-    else if (isDraft && refusal.code === 'not_found') {
+    const submitted = audit.stage !== 'draft';
+    if (!submitted && refusal?.code === 'not_found') {
       // The early upload has expired.
       store.changePhoto(id, {upload: 'none'});
       throw new ApiError('not_now');
-    } else store.changePhoto(id, {analysis: 'failed'});
-    if (receipt && !isDraft) this.received.emit(undefined);
+    }
+    store.changePhoto(id, {
+      analysis: receipt ? 'done' : 'failed',
+      detections: receipt?.detections ?? [],
+      ...(submitted && {upload: 'listed'}),
+    });
+    if (submitted) this.received.emit(undefined);
   }
 
   /** Each failure allows the next try more time, so that a very slow link gets through in the end. */

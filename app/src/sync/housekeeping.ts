@@ -1,5 +1,5 @@
 import {byStamp} from './Clock';
-import {photoIdsOf} from './photoProgress';
+import {needsAnalysis, photoIdsOf} from './photoProgress';
 import type {Workspace} from './Sender';
 import type {Store} from './Store';
 
@@ -39,8 +39,9 @@ export async function sweep({store, platform}: Workspace, candidates: string[]):
 export function pruneSent(store: Store): void {
   const audits = store.audits.all().filter(audit => audit.stage === 'sent');
   audits.sort((a, b) => byStamp(b.queued, a.queued));
-  audits.forEach(({id, photoIds}, newer) => {
-    const awaited = photoIds.some(photoId => store.photo(photoId).analysis === 'pending');
+  audits.forEach((audit, newer) => {
+    const {id, photoIds} = audit;
+    const awaited = photoIds.some(photoId => needsAnalysis(audit, photoId, store.photo(photoId)));
     if (newer < (awaited ? UNANALYSED_KEPT : SENT_KEPT)) return;
     store.audits.remove(id);
     for (const photoId of photoIds) store.photos.remove(photoId);

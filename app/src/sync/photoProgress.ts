@@ -33,3 +33,16 @@ export function isConfirmed({receipt}: QueuedAudit, id: string, photo: PhotoReco
 export function isOwed(audit: QueuedAudit, id: string, photo: PhotoRecord): boolean {
   return photo.upload !== 'dropped' && !isConfirmed(audit, id, photo);
 }
+
+export function needsUpload(audit: AuditRecord, id: string, photo: PhotoRecord): boolean {
+  if (photo.refusal) return false;
+  if (audit.stage === 'draft') return photo.upload === 'none';
+  return audit.stage === 'queued' && !!audit.receipt && isOwed(audit, id, photo);
+}
+
+/** The analysis of an early upload may have expired with it, so it is asked for once more after Submit. */
+export function needsAnalysis(audit: AuditRecord, id: string, photo: PhotoRecord): boolean {
+  const [pending, early] = [photo.analysis === 'pending', photo.upload === 'early'];
+  if (audit.stage === 'draft') return pending && early;
+  return (pending || early) && (audit.stage === 'sent' || isConfirmed(audit, id, photo));
+}
