@@ -1,6 +1,5 @@
-import {once} from 'node:events';
 import {type LocationType, type ReportFilter} from '@audit/core';
-import {startWorker} from '../startWorker';
+import {forkWorker} from '../startWorker';
 import type {ReportRow} from './queries';
 import {dateWriter} from './selection';
 import type {PrintedReport} from './template';
@@ -81,9 +80,12 @@ export function printedReport(
   };
 }
 
-/** Typst blocks while it works, so each PDF gets a thread of its own. */
-export async function typeset(report: PrintedReport): Promise<Buffer> {
-  const worker = startWorker(new URL('./pdf.worker.ts', import.meta.url), {workerData: report});
-  const [pdf] = (await once(worker, 'message')) as [Uint8Array];
-  return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
+/** Typst blocks while it works and takes much memory, so each PDF gets a process of its own. */
+export function typeset(report: PrintedReport): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    const worker = forkWorker(new URL('./pdf.worker.ts', import.meta.url));
+    worker.once('message', (pdf: Buffer) => resolve(pdf)).on('error', reject);
+    worker.once('disconnect', () => reject(new Error('The PDF worker stopped without a result')));
+    worker.send(report);
+  });
 }

@@ -1,6 +1,5 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {parentPort, workerData} from 'node:worker_threads';
 import {NodeCompiler} from '@myriaddreamin/typst-ts-node-compiler';
 import {TEMPLATE} from './template';
 
@@ -16,11 +15,9 @@ const {resolve} = createRequire(import.meta.url);
 const fontBlobs = FONTS.map(font => readFileSync(resolve(`@expo-google-fonts/${font}`)));
 
 const compiler = NodeCompiler.create({fontArgs: [{fontBlobs}]});
-// The data goes in as an input, never as source, so markup in a name stays text.
-const pdf = compiler.pdf({
-  mainFileContent: TEMPLATE,
-  inputs: {report: JSON.stringify(workerData)},
+
+process.once('message', report => {
+  // The data goes in as an input, never as source, so markup in a name stays text.
+  const pdf = compiler.pdf({mainFileContent: TEMPLATE, inputs: {report: JSON.stringify(report)}});
+  process.send?.(pdf);
 });
-// Typst's cache belongs to the process, and would outlive this thread.
-compiler.evictCache(0);
-parentPort?.postMessage(pdf);
