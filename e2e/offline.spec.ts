@@ -5,6 +5,7 @@ import {plainJpeg} from '../server/test/samples';
 import {expectAccessible} from './support/accessibility';
 import {App} from './support/App';
 import {expect, test} from './support/fixtures';
+import {plainCategory, publishSet} from './support/publishSet';
 import {PASSWORD} from './support/site';
 
 async function photos(count: number) {
@@ -221,4 +222,33 @@ test('when the session ends, the prompt can be put off, surveying goes on, and s
   await app.field('Password').fill(PASSWORD);
   await app.button('Sign in').click();
   await expect(app.heading('Recently sent')).toBeVisible();
+});
+
+test('a location can be added and surveyed offline, with the questions that were active at launch', async ({
+  app,
+  page,
+  context,
+  site,
+  auditor,
+}) => {
+  await publishSet(await site.signUpAdmin(), [plainCategory('Gates', [2, 1])]);
+  const fetched = page.waitForResponse('**/question-sets/active');
+  await app.open('new-location');
+  await (await fetched).finished();
+  await context.setOffline(true);
+
+  await app.field('Name').fill('Hill clinic');
+  await page.getByRole('radio', {name: 'Hospital'}).check();
+  await app.field('Latitude').fill('10.1');
+  await app.field('Longitude').fill('76.9');
+  await app.button('Save and continue').click();
+  await app.survey.start();
+  await app.survey.answerCategory(['Yes', 'No']);
+  await app.survey.reviewAndSubmit();
+
+  await context.setOffline(false);
+  await expect(app.text('Sent · 10 points')).toBeVisible();
+  expect(await auditsOf(auditor)).toMatchObject([
+    {locationName: 'Hill clinic', questionSetVersion: 2, overallScore: 67},
+  ]);
 });

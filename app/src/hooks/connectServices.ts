@@ -1,10 +1,11 @@
 import type {QueryClient} from '@tanstack/react-query';
 import {getDefaultStore} from 'jotai';
 import {AppState} from 'react-native';
+import {getQuestionSet} from '@/api/calls';
 import {accountAtom, onlineAtom, sessionAtom, signInDeferredAtom} from '@/atoms/session';
 import type {Unsubscribe} from '@/device/types';
 import type {SessionState} from '@/sync/Engine';
-import {auditKey, cachePrefix, keepCopy} from './serverCopies';
+import {ACTIVE_SET_KEY, auditKey, cachePrefix, keepCopy} from './serverCopies';
 import type {Services} from './services';
 
 /** While a backlog drains, reads are refreshed this often rather than at every receipt. */
@@ -43,6 +44,18 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
     void client.invalidateQueries({queryKey: ['server']});
   }, REFRESH_EVERY_MS);
 
+  /** So that someone who signs in and then leaves the signal behind has the newest questions. */
+  const storeActiveSet = (): void => {
+    const account = engine.session?.account;
+    account?.api.request(getQuestionSet('active')).then(
+      data => {
+        if (engine.session?.account === account)
+          keepCopy({client, cache}, account.userId, ACTIVE_SET_KEY, {data, fetchedAt: Date.now()});
+      },
+      () => undefined,
+    );
+  };
+
   let shown: SessionState | null = null;
   let stopReceipts: Unsubscribe | undefined;
   const follow = (session: SessionState | null): void => {
@@ -58,6 +71,7 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
       client.clear();
       cache.removeByPrefix(cachePrefix(before.user.id)).catch(() => undefined);
     }
+    storeActiveSet();
     stopReceipts = session?.account.outbox.sender.received.subscribe(audit => {
       const fetchedAt = Date.now();
       if (audit)

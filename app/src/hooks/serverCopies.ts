@@ -34,3 +34,5 @@ export function keepCopy(
 export function auditKey(id: string): string {
   return `/audits/${id}`;
 }
+
+export const ACTIVE_SET_KEY = '/question-sets/active';

@@ -2,6 +2,7 @@ import {questionSetSchema, type QuestionSet} from '@audit/core';
 import {useQuery} from '@tanstack/react-query';
 import {getQuestionSet} from '@/api/calls';
 import {BUILT_IN_VERSION} from '@/sync/QuestionSets';
+import {ACTIVE_SET_KEY} from './serverCopies';
 import {useAccount} from './services';
 import {useCachedQuery} from './useCachedQuery';
 
@@ -45,7 +46,7 @@ export function useQuestionSet(version: number | undefined): LoadedSet {
  */
 export function useActiveQuestionSet(): LoadedSet {
   const active = useCachedQuery({
-    key: '/question-sets/active',
+    key: ACTIVE_SET_KEY,
     schema: questionSetSchema,
     load: api => api.request(getQuestionSet('active')),
     staleMs: 0,
