@@ -1,6 +1,7 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {askBeforeClosing} from '@/device/closing';
 import {ConfirmSheet} from './ConfirmSheet';
 
 /** Asks before a screen with unsaved typing is left. */
@@ -9,6 +10,7 @@ export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactElement | null {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(unsaved, ({data}) => setLeaving(data.action));
+  useEffect(() => (unsaved ? askBeforeClosing() : undefined), [unsaved]);
 
   return (
     leaving && (

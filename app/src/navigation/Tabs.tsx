@@ -18,12 +18,8 @@ export function Tabs(): ReactElement {
       tabBar={props => <TabBar {...props} />}
     >
       {NAMES.map(name => (
-        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name] ?? Nothing} />
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
     </Tab.Navigator>
   );
-}
-
-function Nothing(): null {
-  return null;
 }

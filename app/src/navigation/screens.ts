@@ -21,7 +21,7 @@ export function onDemand<Props extends object>(
   return lazy(async () => ({default: await load()}));
 }
 
-export const TAB_SCREENS: Partial<Record<keyof TabRoutes, ComponentType>> = {
+export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Home: HomeScreen,
   Map: onDemand(() => import('@/screens/Map/MapScreen').then(m => m.MapScreen)),
   Learn: onDemand(() => import('@/screens/Learn/LearnScreen').then(m => m.LearnScreen)),

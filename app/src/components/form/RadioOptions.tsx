@@ -22,6 +22,8 @@ export function RadioOptions<Value extends string>({
 }: RadioOptionsProps<Value>): ReactElement {
   const {script} = useLanguage();
   const {fontScale} = useWindowDimensions();
+  // Malayalam words are long, and a phone breaks one that does not fit instead of moving the option down.
+  const flexBasis = (script === 'malayalam' ? 140 : 120) * fontScale;
   const buttons = options.map(option => {
     const selected = option.value === value;
     return {
@@ -30,7 +32,7 @@ export function RadioOptions<Value extends string>({
       size: 20,
       color: selected ? colors.primary : colors.outline,
       onPress: () => onChange(option.value),
-      containerStyle: [styles.option, {flexBasis: 120 * fontScale}, selected && styles.selected],
+      containerStyle: [styles.option, {flexBasis}, selected && styles.selected],
       labelStyle: [textStyle(script, 'strong', selected ? 'primary' : 'body'), styles.label],
     };
   });

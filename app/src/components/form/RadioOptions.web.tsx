@@ -19,7 +19,7 @@ export function RadioOptions<Value extends string>({
           <label
             key={option.value}
             className={clsx(
-              'option box-border flex min-h-control min-w-[45%] flex-[1_1_7.5rem] cursor-pointer items-center gap-2 rounded-option border border-solid p-2.5 active:opacity-70',
+              'option box-border flex min-h-control max-w-full flex-[1_1_max(45%,7.5rem)] cursor-pointer items-center gap-2 rounded-option border border-solid p-2.5 active:opacity-70',
               checked ? 'border-primary bg-tint' : 'border-outline bg-white',
             )}
           >

@@ -1,10 +1,11 @@
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
 import {Notice} from '@/components/Notice';
+import {askBeforeClosing} from '@/device/closing';
 import {textScale} from '@/device/textScale';
 
 /** With large text the words would crowd out the title, so only the sign shows. */
@@ -25,6 +26,7 @@ export function SaveState({saved}: {saved: boolean}): ReactElement {
 
 export function SaveFailure({onRetry}: {onRetry: () => void}): ReactElement {
   const {t} = useTranslation(['survey', 'common']);
+  useEffect(askBeforeClosing, []);
   return (
     <View className="bg-white p-3">
       <Notice kind="error" message={t('saveFailed')}>
