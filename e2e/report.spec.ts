@@ -94,7 +94,7 @@ function glyphsOf(syllable: string, pdf: Buffer): string[] {
   const [, single] = new RegExp(`<(\\w{4})> <${label}>`).exec(drawn) ?? [];
   if (single) return [single];
   const span = new RegExp(`/ActualText <FEFF${label}>(.*?)EMC`, 's').exec(drawn)?.[1] ?? '';
-  return [...span.matchAll(/<(\w+)> Tj/g)].flatMap(([, codes]) => codes.match(/.{4}/g)!);
+  return [...span.matchAll(/<(\w+)> Tj/g)].flatMap(([, codes]) => codes.match(/.{4}/g) ?? []);
 }
 
 test('a Malayalam report is shaped by its embedded font', async ({app, page, site}) => {

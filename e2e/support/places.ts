@@ -30,14 +30,14 @@ export async function printedReport(page: Page, press: () => Promise<void>) {
   await page.evaluate(() => {
     delete document.body.dataset.printed;
     const catchPrint = ({target}: Event) => {
-      if (target instanceof HTMLIFrameElement)
-        target.contentWindow!.print = () => (document.body.dataset.printed = target.srcdoc);
+      if (target instanceof HTMLIFrameElement && target.contentWindow)
+        target.contentWindow.print = () => (document.body.dataset.printed = target.srcdoc);
     };
     document.addEventListener('load', catchPrint, {capture: true});
   });
   await press();
   await expect.poll(() => page.evaluate(() => 'printed' in document.body.dataset)).toBe(true);
-  const html = await page.evaluate(() => document.body.dataset.printed!);
+  const html = await page.evaluate(() => document.body.dataset.printed ?? '');
 
   const paper = await page.context().newPage();
   await paper.setContent(html);

@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
 import NativeMap, {Marker, type Region as NativeRegion} from 'react-native-maps';
 import {textStyle} from '@/theme/textStyles';
@@ -67,18 +67,23 @@ function Pin({marker, onPress}: {marker: MapMarker; onPress: () => void}): React
 /** On Android, mount it only when `hasMapKey`. */
 export function MapView(props: MapViewProps): ReactElement {
   const {label, region, markers, dot, onViewport, onMarkerPress, onPress} = props;
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
   const [initialRegion] = useState(() => toNative(region, width));
 
+  const move = useEffectEvent(() => {
+    const target = toNative(region, width);
+    map.current?.animateToRegion(target, 1);
+    // A map that is already there reports no change, and would be left without pins.
+    onViewport(
+      toViewport({...target, latitudeDelta: (target.longitudeDelta * height) / width}, width),
+    );
+  });
   // A move asked for before the map is ready would be lost.
-  const movedTo = useRef<Region | null>(null);
   useEffect(() => {
-    if (!ready || movedTo.current === region) return;
-    movedTo.current = region;
-    map.current?.animateToRegion(toNative(region, width), 1);
-  }, [ready, region, width]);
+    if (ready) move();
+  }, [ready, region]);
 
   return (
     <NativeMap
@@ -91,7 +96,7 @@ export function MapView(props: MapViewProps): ReactElement {
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setReady(true)}
-      onRegionChangeComplete={shown => onViewport(toViewport(shown, width))}
+      onRegionChangeComplete={shown => ready && onViewport(toViewport(shown, width))}
       onPress={({nativeEvent: {coordinate}}) =>
         onPress?.({lat: coordinate.latitude, lng: coordinate.longitude})
       }

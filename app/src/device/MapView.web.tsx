@@ -38,10 +38,13 @@ function addOutlines(map: L.Map): () => void {
   map.on('zoomend', restyle);
 
   const style = {color: colors.outline, weight: 0.5, fillColor: colors.pale, fillOpacity: 1};
-  void import('./landOutlines').then(({landOutlines}) =>
-    layers.addLayer(
-      L.polygon(landOutlines(), {...style, interactive: false, attribution: 'Natural Earth'}),
-    ),
+  void import('./landOutlines').then(
+    ({landOutlines}) =>
+      layers.addLayer(
+        L.polygon(landOutlines(), {...style, interactive: false, attribution: 'Natural Earth'}),
+      ),
+    // Offline before the app is stored, the pins still work on a plain ground.
+    () => undefined,
   );
   return () => {
     map.off('zoomend', restyle);

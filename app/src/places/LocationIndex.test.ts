@@ -22,11 +22,11 @@ function device() {
   const stored = new Map<string, string>();
   const state = {full: false, written: 0};
   const cache = {
-    get: async (key: string) => (stored.has(key) ? JSON.parse(stored.get(key)!) : undefined),
+    get: async (key: string) => JSON.parse(stored.get(key) ?? 'null'),
     async set(key: string, value: unknown) {
       if (state.full) throw new Error('Full');
       stored.set(key, JSON.stringify(value));
-      state.written += stored.get(key)!.length;
+      state.written += JSON.stringify(value).length;
     },
     async removeByPrefix(prefix: string) {
       for (const key of stored.keys()) if (key.startsWith(prefix)) stored.delete(key);

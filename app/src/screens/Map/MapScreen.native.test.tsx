@@ -61,6 +61,7 @@ function show(degrees: number) {
 test('pins cluster from afar, part when the cluster is pressed, and open the sheet', async () => {
   await openMap(true);
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'mapReady');
+  expect(labels()).toHaveLength(2);
   show(20);
   expect(labels()).toEqual(['2 locations']);
 
