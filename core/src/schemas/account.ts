@@ -8,6 +8,7 @@ import {
   nameSchema,
   passwordSchema,
   phoneSchema,
+  shortInputSchema,
   timeSchema,
 } from './fields';
 
@@ -37,7 +38,7 @@ export type SignUp = z.infer<typeof signUpSchema>;
 
 export const signInSchema = z.object({
   email: emailSchema,
-  password: z.string().normalize('NFC').min(1).max(LIMITS.passwordMax),
+  password: shortInputSchema.normalize('NFC').min(1).max(LIMITS.passwordMax),
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
@@ -57,8 +58,7 @@ export type ResetDelivery = z.infer<typeof resetDeliverySchema>;
 
 export const resetConfirmSchema = z.object({
   email: emailSchema,
-  code: z
-    .string()
+  code: shortInputSchema
     .overwrite(typed => toAsciiDigits(typed).replace(/[\s-]/g, '').toUpperCase())
     .min(1)
     .max(40),

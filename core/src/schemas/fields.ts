@@ -23,16 +23,17 @@ export const keySchema = z
   .regex(/^[A-Za-z0-9][\w.-]{0,79}$/, 'Use up to 80 letters, digits, dots, dashes or underscores')
   .refine(key => !(key in Object.prototype), 'This key is reserved');
 
-export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.email).check(z.email());
-export const passwordSchema = z
-  .string()
+/** Stops a huge value before it is tidied: normalising a run of combining marks takes quadratic time. */
+export const shortInputSchema = z.string().max(1000, {abort: true});
+
+export const emailSchema = shortInputSchema.trim().toLowerCase().max(LIMITS.email).check(z.email());
+export const passwordSchema = shortInputSchema
   .normalize('NFC')
   .min(LIMITS.passwordMin)
   .max(LIMITS.passwordMax);
 
 /** An empty string means no number. */
-export const phoneSchema = z
-  .string()
+export const phoneSchema = shortInputSchema
   .overwrite(typed => toAsciiDigits(typed).replace(/[\s().\p{Pd}\p{Cf}]/gu, ''))
   .regex(/^(\+?\d{6,15})?$/, 'A phone number has 6 to 15 digits, and may start with +');
 

@@ -55,6 +55,22 @@ describe('signing up and in', () => {
     expect(unknown.body).toEqual(wrong.body);
   });
 
+  test('a huge password is refused before it is normalised, and a huge body before it is read', async () => {
+    const {stranger} = await serverForTest();
+    const signIn = (marks: number) =>
+      stranger.post('/auth/signin', {
+        email: 'asha@example.org',
+        password: '\u0301\u0316'.repeat(marks),
+      });
+    expect((await signIn(10_000)).body.details).toEqual([
+      {path: 'password', message: expect.stringContaining('1000')},
+    ]);
+    expect(await signIn(100_000)).toMatchObject({
+      status: 413,
+      body: {message: expect.stringContaining('64 kB')},
+    });
+  });
+
   test('a bad field is named', async () => {
     const {stranger} = await serverForTest();
     expect(await stranger.post('/auth/signup', signUpBody({password: 'short'}))).toMatchObject({

@@ -22,6 +22,8 @@ import {mailResetCode} from './resetMail';
 import {endSession, refreshSession, startSession} from './sessions';
 import {changeProfile, checkPassword, createUser, deleteUser, readUser} from './users';
 
+const ACCOUNT_BODY_BYTES = 64 * 1024;
+
 function passwordAttempts(email: string, ip: string): Attempt[] {
   return [
     ['passwordByEmailAndAddress', email, ip],
@@ -109,6 +111,8 @@ function resetRoutes(api: Api, context: Context): void {
 
 export function accountRoutes(api: Api, context: Context): void {
   const {db} = context;
+  // Strangers can reach these routes, and none needs a large body.
+  api.addHook('onRoute', route => void (route.bodyLimit = ACCOUNT_BODY_BYTES));
   signInRoutes(api, context);
   resetRoutes(api, context);
 

@@ -1,4 +1,4 @@
-import {ERRORS, LIMITS, type ErrorBody, type ErrorCode, type Problem} from '@audit/core';
+import {ERRORS, type ErrorBody, type ErrorCode, type Problem} from '@audit/core';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 
 declare module 'fastify' {
@@ -35,8 +35,8 @@ export function tooLarge(what: string, limit: string): Refusal {
   return new Refusal('too_large', {message: `${what} is over the limit of ${limit}.`});
 }
 
-export function megabytes(bytes: number): string {
-  return `${bytes / 2 ** 20} MB`;
+export function sizeText(bytes: number): string {
+  return bytes < 2 ** 20 ? `${bytes / 2 ** 10} kB` : `${bytes / 2 ** 20} MB`;
 }
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
@@ -52,7 +52,7 @@ function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | unde
     return new Refusal(code, {message: `${ERRORS[code].message} ${first}`, problems});
   }
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE')
-    return tooLarge('The body', megabytes(LIMITS.jsonBytes));
+    return tooLarge('The body', sizeText(request.routeOptions.bodyLimit));
   if (error.statusCode === 415) return new Refusal('unsupported_media');
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal('invalid_request', {message: error.message});

@@ -4,8 +4,16 @@ import {brotliCompressSync, gunzipSync} from 'node:zlib';
 import {LIMITS} from '@audit/core';
 import {sql} from 'kysely';
 import {describe, expect, test} from 'vitest';
+import {signUp} from '../../test/client';
 import {auditBody, PASSWORD, signUpBody} from '../../test/samples';
-import {folderForTest, refused, serverForTest, serverWithLocation} from '../../test/setup';
+import {
+  folderForTest,
+  processForTest,
+  refused,
+  serverForTest,
+  serverWithLocation,
+  storageForTest,
+} from '../../test/setup';
 
 describe('bodies', () => {
   test.each<[string, string, number, string]>([
@@ -27,6 +35,23 @@ describe('bodies', () => {
       status,
       body: {message: expect.stringContaining(cause)},
     });
+  });
+
+  test('the worst bodies below the size limit are refused within a 200 MB heap', async () => {
+    const {environment} = await storageForTest();
+    const {transport} = await processForTest({
+      ...environment,
+      NODE_OPTIONS: '--max-old-space-size=200',
+    });
+    const asha = await signUp(transport);
+    const worst = [
+      [413, {answers: Array(1.7e6).fill({})}],
+      [400, {answers: Array(2000).fill({photoIds: Array(97).fill('')})}],
+      [400, {auditorPhone: '१ '.repeat(1e6), auditorName: '\ud800'.repeat(1e5)}],
+    ] as const;
+    for (const [status, body] of worst)
+      expect((await asha.post('/audits', body)).status).toBe(status);
+    expect((await asha.get('/health')).status).toBe(200);
   });
 
   test('an empty body is fine where none is needed, and other types are refused', async () => {

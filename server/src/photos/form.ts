@@ -4,7 +4,7 @@ import multipart from '@fastify/multipart';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import pLimit from 'p-limit';
 import type {Api} from '../http/api';
-import {megabytes, Refusal, tooLarge} from '../http/errors';
+import {sizeText, Refusal, tooLarge} from '../http/errors';
 
 const FIELD_BYTES = 64 * 1024;
 
@@ -24,7 +24,7 @@ function turnUntilSent(reply: FastifyReply): Promise<void> {
 }
 
 function photoTooLarge(): Refusal {
-  return tooLarge('The photo', megabytes(LIMITS.photoBytes));
+  return tooLarge('The photo', sizeText(LIMITS.photoBytes));
 }
 
 export async function acceptForms(api: Api): Promise<void> {
