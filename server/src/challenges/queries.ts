@@ -3,7 +3,7 @@ import {sql, type SelectQueryBuilder} from 'kysely';
 import type {Context} from '../context';
 import type {ChallengeRow, Database, Tables} from '../db/tables';
 import {found, Refusal} from '../http/errors';
-import {positionText, toPage, type PageQuery} from '../http/paging';
+import {pageBy, type PageQuery} from '../http/paging';
 import {iso} from '../time';
 
 type Row = ChallengeRow & {joinedAt: number | null; participantCount: number; progress: number};
@@ -59,20 +59,12 @@ export function challengeColumns({
 }
 
 /** The last to end comes first, so those still open lead the list. */
-export async function listChallenges(
+export function listChallenges(
   db: Database,
   userId: string,
-  {cursor, limit}: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Challenge>> {
-  let query = selectChallenges(db, userId);
-  if (cursor)
-    query = query.where(sql<boolean>`("endsAt", challenges.id) < (${cursor.rank}, ${cursor.id})`);
-  const rows = await query
-    .orderBy('endsAt', 'desc')
-    .orderBy('challenges.id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, row => positionText(row.endsAt, row.id), toChallenge);
+  return pageBy(selectChallenges(db, userId), ['endsAt', 'desc'], page, toChallenge);
 }
 
 export async function readChallenge(db: Database, userId: string, id: string): Promise<Challenge> {

@@ -1,13 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {articleInputSchema, articleSchema, pageSchema, type Article} from '@audit/core';
 import {builtInArticles} from '@audit/core/articles';
-import {sql} from 'kysely';
 import type {Context} from '../context';
 import type {ArticleRow} from '../db/tables';
 import {write} from '../db/write';
 import {idParams, type Api} from '../http/api';
 import {found} from '../http/errors';
-import {pageQuery, positionText, toPage} from '../http/paging';
+import {pageBy, pageQuery} from '../http/paging';
 import {iso} from '../time';
 import {deleteRoute} from './deleteRoute';
 import {readTexts, storeTexts} from './text';
@@ -41,17 +40,8 @@ export function articleRoutes(api: Api, {db, now}: Context): void {
     api.get(
       url,
       {schema: {querystring: pageQuery, response: {200: pageSchema(articleSchema)}}},
-      async ({query: {cursor, limit}}) => {
-        let query = db.selectFrom('articles').selectAll();
-        if (cursor)
-          query = query.where(sql<boolean>`("position", id) > (${cursor.rank}, ${cursor.id})`);
-        const rows = await query
-          .orderBy('position')
-          .orderBy('id')
-          .limit(limit + 1)
-          .execute();
-        return toPage(rows, limit, row => positionText(row.position, row.id), toArticle);
-      },
+      ({query}) =>
+        pageBy(db.selectFrom('articles').selectAll(), ['position', 'asc'], query, toArticle),
     );
   }
 

@@ -1,11 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {newsInputSchema, newsItemSchema, pageSchema, type NewsItem} from '@audit/core';
-import {sql} from 'kysely';
 import type {Context} from '../context';
 import type {NewsRow} from '../db/tables';
 import {idParams, type Api} from '../http/api';
 import {found} from '../http/errors';
-import {pageQuery, positionText, toPage} from '../http/paging';
+import {pageBy, pageQuery} from '../http/paging';
 import {iso} from '../time';
 import {deleteRoute} from './deleteRoute';
 import {readTexts, storeTexts} from './text';
@@ -18,17 +17,8 @@ export function newsRoutes(api: Api, {db, now}: Context): void {
   api.get(
     '/content/news',
     {schema: {querystring: pageQuery, response: {200: pageSchema(newsItemSchema)}}},
-    async ({query: {cursor, limit}}) => {
-      let query = db.selectFrom('news').selectAll();
-      if (cursor)
-        query = query.where(sql<boolean>`("publishedAt", id) < (${cursor.rank}, ${cursor.id})`);
-      const rows = await query
-        .orderBy('publishedAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(limit + 1)
-        .execute();
-      return toPage(rows, limit, row => positionText(row.publishedAt, row.id), toNewsItem);
-    },
+    ({query}) =>
+      pageBy(db.selectFrom('news').selectAll(), ['publishedAt', 'desc'], query, toNewsItem),
   );
 
   api.post(

@@ -1,4 +1,5 @@
 import {idSchema, type Page} from '@audit/core';
+import {sql, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
 
 export function limitSchema(usual: number, most: number): z.ZodDefault<z.ZodCoercedNumber> {
@@ -35,4 +36,29 @@ export function toPage<Row, Item>(
     items: rows.slice(0, limit).map(row => toItem(row)),
     nextCursor: last ? cursorOf(last) : null,
   };
+}
+
+/** A page of `query`, ordered by one of its number columns and then by id. */
+export async function pageBy<
+  Db,
+  Table extends keyof Db,
+  Column extends string,
+  Row extends Record<Column, number> & {id: string},
+  Item,
+>(
+  query: SelectQueryBuilder<Db, Table, Row>,
+  [column, direction]: [Column, 'asc' | 'desc'],
+  {cursor, limit}: PageQuery,
+  toItem: (row: Row) => Item,
+): Promise<Page<Item>> {
+  const beyond = sql.raw(direction === 'asc' ? '>' : '<');
+  const rest = cursor
+    ? query.where(sql<boolean>`(${sql.ref(column)}, id) ${beyond} (${cursor.rank}, ${cursor.id})`)
+    : query;
+  const rows = await rest
+    .orderBy(sql.ref(column), direction)
+    .orderBy(sql.ref('id'), direction)
+    .limit(limit + 1)
+    .execute();
+  return toPage(rows, limit, row => positionText(row[column], row.id), toItem);
 }

@@ -7,12 +7,11 @@ import type {
   QuestionSetSummary,
 } from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
-import {sql} from 'kysely';
 import type {Context} from '../context';
 import type {Database, QuestionSetRow} from '../db/tables';
 import {write} from '../db/write';
 import {found, Refusal} from '../http/errors';
-import {positionText, toPage, type PageQuery} from '../http/paging';
+import {pageBy, type PageQuery} from '../http/paging';
 import {iso} from '../time';
 import {activeVersion} from './publishedSets';
 
@@ -51,26 +50,12 @@ export async function seedQuestionSet({db, now}: Context): Promise<void> {
   );
 }
 
-export async function listSets(
-  db: Database,
-  {cursor, limit}: PageQuery,
-): Promise<Page<QuestionSetSummary>> {
-  let query = db
+export async function listSets(db: Database, page: PageQuery): Promise<Page<QuestionSetSummary>> {
+  const query = db
     .selectFrom('questionSets')
     .select(['id', 'version', 'basedOn', 'retired', 'categoryCount', 'questionCount', 'updatedAt']);
-  if (cursor) query = query.where(sql<boolean>`("updatedAt", id) < (${cursor.rank}, ${cursor.id})`);
-  const rows = await query
-    .orderBy('updatedAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
   const active = await activeVersion(db);
-  return toPage(
-    rows,
-    limit,
-    row => positionText(row.updatedAt, row.id),
-    row => toSummary(row, active),
-  );
+  return pageBy(query, ['updatedAt', 'desc'], page, row => toSummary(row, active));
 }
 
 export async function readSet(db: Database, id: string): Promise<ManagedQuestionSet> {
