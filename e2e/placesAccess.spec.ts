@@ -29,7 +29,8 @@ for (const [language, large] of [
     });
     await auditor.submit(id, {value: 'no'});
     await auditor.submit(id, mixedAudit('Add a ramp.'));
-    if (large) await useLargeText(page);
+    // axe skips some rules for what is scrolled out of view.
+    await (large ? useLargeText(page) : page.setViewportSize({width: 390, height: 3000}));
     await allowGps(page);
     await app.signIn(auditor);
     const checkSheet = async () => {

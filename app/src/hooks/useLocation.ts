@@ -1,6 +1,6 @@
 import type {Location} from '@audit/core';
 import {useMemo} from 'react';
-import {WorkError} from '@/sync';
+import {ApiError} from '@/api';
 import type {Cached} from './data';
 import {useLocations} from './useLocations';
 
@@ -12,6 +12,6 @@ export function useLocation(id: string): Cached<Location> {
     ...read,
     data,
     loading: read.loading || read.refreshing,
-    error: read.error ?? new WorkError('gone'),
+    error: read.error ?? new ApiError('refused', {code: 'not_found'}),
   };
 }

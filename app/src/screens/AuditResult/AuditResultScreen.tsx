@@ -28,7 +28,7 @@ export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'
               label={t('reaudit')}
               onPress={() => navigation.navigate('AuditSetup', {locationId})}
             />
-            {read.data && <ResultPdf audit={read.data.audit} />}
+
             <Button
               label={t('location')}
               onPress={() => navigation.popTo('LocationDetail', {locationId})}
@@ -41,6 +41,7 @@ export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'
         {findings => (
           <>
             <ResultHeading audit={findings.audit} />
+            <ResultPdf audit={findings.audit} />
             <AuditFindings findings={findings} />
           </>
         )}

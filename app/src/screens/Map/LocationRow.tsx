@@ -19,10 +19,11 @@ export function LocationRow({location, metres, onSelect}: Props): ReactElement {
     (metres < 1000
       ? t('distance.m', {value: Math.round(metres)})
       : t('distance.km', {value: Math.round(metres / 100) / 10}));
+  const facts = [type, location.address, distance].filter(Boolean).join(' · ');
   return (
     <ListRow
       title={location.name}
-      detail={[type, location.address, distance, barriers].filter(Boolean).join(' · ')}
+      detail={barriers ? `${facts}\n${barriers}` : facts}
       spoken={score}
       lead={<ScoreBadge score={location.latestScore} />}
       onPress={() => onSelect(location.id)}
