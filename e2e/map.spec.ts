@@ -131,7 +131,7 @@ test('voiding falls back to the earlier score, and deleting removes the pin', as
   await app.startAudit({id}, ['Entrances']);
   await app.survey.answerCategory('Yes');
   await app.survey.reviewAndSubmit();
-  await app.button('Location and report').click();
+  await app.button('Location and history').click();
   await expect(app.button(/^Void audit/)).toHaveCount(2);
   await app
     .button(/^Void audit/)

@@ -11,10 +11,11 @@ export function restoreLanguage(): Promise<void> {
 
 /** Changes every screen at once, and is remembered on this device. */
 export async function chooseLanguage(tag: string): Promise<void> {
-  await showLanguage(languageFor(tag));
+  // Stored first, since the app may be closed while the language is still loading.
   try {
     records.set(KEY, tag);
   } catch {
     // With storage full, the choice lasts until the app closes.
   }
+  await showLanguage(languageFor(tag));
 }

@@ -5,7 +5,7 @@ import {TILE_SIZE, type Viewport} from '../device/mapTypes';
 export type Spot = {location: Location} | (Point & {clusterId: number; count: number});
 
 /** Markers closer than this, in dp, would overlap. */
-const RADIUS = 60;
+const RADIUS = 52;
 
 /** Locations grouped for one zoom level. Grouping for all levels at once would stall every search. */
 export class Clusters {

@@ -91,14 +91,17 @@ test('at any zoom, every location is in exactly one pin or cluster', () => {
   );
 });
 
-test('one point is shown at street level, and the poles at world level', () => {
-  expect(regionAround([{lat: 10, lng: 76}])).toEqual({lat: 10, lng: 76, zoom: 16});
-  expect(
-    regionAround([
-      {lat: 90, lng: 0},
-      {lat: -90, lng: 0},
-    ]).zoom,
-  ).toBe(2);
+test.each([
+  ['one point', 10, 10, 16],
+  ['the length of Kerala', 8.3, 12.5, 7],
+  ['both poles', -90, 90, 2],
+])('a phone frames %s', (_, south, north, zoom) => {
+  const points = [south, north].map(lat => ({lat, lng: 76}));
+  expect(regionAround(points, {width: 390, height: 844})).toEqual({
+    lat: (south + north) / 2,
+    lng: 76,
+    zoom,
+  });
 });
 
 test('markup escapes every value but other markup, and prints a zero', () => {

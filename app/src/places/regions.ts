@@ -6,8 +6,10 @@ export const DEFAULT_REGION: Region = {lat: 21, lng: 80, zoom: 4};
 
 export const STREET_ZOOM = 16;
 
-/** Fits within the narrowest phone, with room for the pins themselves. */
-const FRAME = 220;
+/** What the bars, the buttons and the pins themselves take from the window. */
+const MARGIN = {width: 110, height: 380};
+const WIDEST = 480;
+const LEAST_ROOM = 160;
 const RADIANS = Math.PI / 180;
 
 export function clampZoom(zoom: number): number {
@@ -15,7 +17,11 @@ export function clampZoom(zoom: number): number {
 }
 
 /** The closest view, up to `closest`, that shows all the points. */
-export function regionAround(points: readonly Point[], closest = STREET_ZOOM): Region {
+export function regionAround(
+  points: readonly Point[],
+  window: typeof MARGIN,
+  closest = STREET_ZOOM,
+): Region {
   if (points.length === 0) return DEFAULT_REGION;
   let [west, south, east, north] = [180, 90, -180, -90];
   for (const {lat, lng} of points) {
@@ -25,7 +31,11 @@ export function regionAround(points: readonly Point[], closest = STREET_ZOOM): R
     north = Math.max(north, lat);
   }
   const lat = (south + north) / 2;
-  const degrees = Math.max(east - west, (north - south) / Math.cos(lat * RADIANS));
-  const zoom = Math.floor(Math.log2((360 * FRAME) / (TILE_SIZE * degrees)));
+  const dpPerDegree = Math.min(
+    Math.max(LEAST_ROOM, Math.min(WIDEST, window.width) - MARGIN.width) / (east - west),
+    (Math.max(LEAST_ROOM, window.height - MARGIN.height) * Math.cos(lat * RADIANS)) /
+      (north - south),
+  );
+  const zoom = Math.floor(Math.log2((360 * dpPerDegree) / TILE_SIZE));
   return {lat, lng: (west + east) / 2, zoom: clampZoom(Math.min(closest, zoom))};
 }

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Findings} from '@/hooks/useAuditFindings';
 import {CategoryBars} from '../CategoryBars';
@@ -10,8 +10,14 @@ import {NeedList} from './NeedList';
 import {OtherEvidence} from './OtherEvidence';
 import {Working} from './Working';
 
+interface Props {
+  findings: Findings;
+  /** Shown after the fixes. */
+  children?: ReactNode;
+}
+
 /** Everything that an audit found, for its result and for its location's detail. */
-export function AuditFindings({findings}: {findings: Findings}): ReactElement {
+export function AuditFindings({findings, children}: Props): ReactElement {
   const {t} = useTranslation('result');
   const {audit, categories, fixes} = findings;
   return (
@@ -25,6 +31,7 @@ export function AuditFindings({findings}: {findings: Findings}): ReactElement {
         <CategoryBars categories={categories} scores={audit.categoryScores} />
       </Section>
       <FixList findings={findings} />
+      {children}
       {!!audit.previousAuditId && <Changes findings={findings} />}
       {fixes.length > 0 && <NeedList fixes={fixes} />}
       <OtherEvidence findings={findings} />

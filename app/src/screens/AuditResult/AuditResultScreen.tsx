@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Loaded} from '@/components/Loaded';
@@ -14,24 +15,18 @@ export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'
   const {t} = useTranslation('result');
   const {auditId, fresh} = route.params;
   const read = useAuditFindings(auditId);
-  const locationId = read.data?.audit.locationId;
+  const audit = read.data?.audit;
 
   return (
     <Screen
       title={t(fresh ? 'thanks' : 'title')}
       footer={
-        locationId && (
+        audit && (
           <ButtonRow>
+            <ResultPdf audit={audit} />
             <Button
-              kind="secondary"
-              icon="repeat"
               label={t('reaudit')}
-              onPress={() => navigation.navigate('AuditSetup', {locationId})}
-            />
-
-            <Button
-              label={t('location')}
-              onPress={() => navigation.popTo('LocationDetail', {locationId})}
+              onPress={() => navigation.navigate('AuditSetup', {locationId: audit.locationId})}
             />
           </ButtonRow>
         )
@@ -40,8 +35,17 @@ export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'
       <Loaded read={read}>
         {findings => (
           <>
-            <ResultHeading audit={findings.audit} />
-            <ResultPdf audit={findings.audit} />
+            <View>
+              <ResultHeading audit={findings.audit} />
+              <Button
+                kind="link"
+                icon="pin"
+                label={t('location')}
+                onPress={() =>
+                  navigation.popTo('LocationDetail', {locationId: findings.audit.locationId})
+                }
+              />
+            </View>
             <AuditFindings findings={findings} />
           </>
         )}

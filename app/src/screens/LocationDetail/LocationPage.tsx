@@ -49,7 +49,11 @@ export function LocationPage({
         <Loaded read={read}>{() => null}</Loaded>
       </View>
       {!findings && <EmptyState message={t('detail.empty')} />}
-      {findings?.data && <AuditFindings key={location.latestAuditId} findings={findings.data} />}
+      {findings?.data && (
+        <AuditFindings key={location.latestAuditId} findings={findings.data}>
+          <AuditHistory history={history} />
+        </AuditFindings>
+      )}
       {findings && !findings.data && (
         <>
           <LatestScore location={location} />
@@ -60,9 +64,10 @@ export function LocationPage({
               <Button kind="outline" label={t('common:retry')} onPress={() => findings.refetch()} />
             </Notice>
           )}
+          <AuditHistory history={history} />
         </>
       )}
-      {findings && <AuditHistory history={history} />}
+
       <DeleteLocation location={location} audits={history.audits} />
     </Screen>
   );

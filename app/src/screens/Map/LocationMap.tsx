@@ -1,6 +1,7 @@
 import {bandOf, metresBetween, type Location, type Point} from '@audit/core';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {MapPanel} from '@/components/places/MapPanel';
 import {Gradually} from '@/components/result/Gradually';
 import {MAX_ZOOM, type MapMarker, type Region, type Viewport} from '@/device/mapTypes';
@@ -39,6 +40,7 @@ function idOf(spot: Spot): string {
 export function LocationMap({locations, onViewport, onSelect, ...panel}: Props): ReactElement {
   const {t} = useTranslation('places');
   const describe = useDescribe();
+  const window = useWindowDimensions();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [together, setTogether] = useState<Location[] | null>(null);
   const zoom = clampZoom(Math.round(viewport?.zoom ?? panel.region.zoom));
@@ -87,7 +89,7 @@ export function LocationMap({locations, onViewport, onSelect, ...panel}: Props):
       members.every(member => metresBetween(member, spot) < SAME_SPOT_METRES)
     )
       return setTogether(members);
-    const around = regionAround(members, MAX_ZOOM);
+    const around = regionAround(members, window, MAX_ZOOM);
     panel.onMove({...around, zoom: Math.max(around.zoom, zoom + 1)});
   };
 

@@ -1,6 +1,7 @@
 import type {Location} from '@audit/core';
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 import type {Region} from '@/device/mapTypes';
 import {useLastRegion} from '@/hooks/useLastRegion';
 import {usePosition, type Fix, type PositionProblem} from '@/hooks/usePosition';
@@ -25,6 +26,7 @@ const NEIGHBOURHOOD_ZOOM = STREET_ZOOM - 2;
 /** The map opens on the last viewed region, or else around every location, and moves to the user if GPS allows. */
 export function useCamera(found: readonly Location[], search: string): Camera {
   const last = useLastRegion();
+  const window = useWindowDimensions();
   const [region, setRegion] = useState(() => last.read() ?? DEFAULT_REGION);
   const [fix, setFix] = useState<Fix | null>(null);
   const [asked, setAsked] = useState(false);
@@ -60,8 +62,8 @@ export function useCamera(found: readonly Location[], search: string): Camera {
 
   const any = found.length > 0;
   const frameFound = useEffectEvent(() => {
-    if (search) moveTo(regionAround(found));
-    else if (region === DEFAULT_REGION && !steered.current) show(regionAround(found));
+    if (search) moveTo(regionAround(found, window));
+    else if (region === DEFAULT_REGION && !steered.current) show(regionAround(found, window));
   });
   useEffect(() => {
     if (any) frameFound();
