@@ -52,7 +52,7 @@ async function buildServer(): Promise<void> {
 function buildWeb(): void {
   const app = join(root, 'app');
   const vite = dirname(createRequire(join(app, 'package.json')).resolve('vite/package.json'));
-  // Vite's output goes to stderr, because `npm pack` prints the tarball's name on stdout.
+  // Progress goes to stderr, which leaves stdout to the command that asked for the build.
   execFileSync(process.execPath, [join(vite, 'bin/vite.js'), 'build', '--logLevel', 'warn'], {
     cwd: app,
     stdio: ['ignore', 2, 2],
