@@ -11,10 +11,10 @@ import {ARTICLE_RULES, postValues} from './forms';
 const BASICS = 'basics';
 
 export function ArticleEditor({item}: {item?: Article}): ReactElement {
-  const {t} = useTranslation('admin');
+  const {t} = useTranslation(['admin', 'home']);
   const localize = useLocalize();
   const category = item?.category ?? BASICS;
-  const labels = new Map([[BASICS, t('articles.basics') as string]]);
+  const labels = new Map([[BASICS, t('home:learn.basics') as string]]);
   for (const {key, title} of useActiveQuestionSet().set?.categories ?? [])
     labels.set(key, localize(title));
   if (!labels.has(category)) labels.set(category, category);

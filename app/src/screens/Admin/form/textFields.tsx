@@ -20,6 +20,11 @@ export function NumberField(props: Props): ReactElement {
   return <PlainField inputMode="decimal" maxLength={20} {...props} />;
 }
 
+export function KeyField({name}: {name: string}): ReactElement {
+  const {t} = useTranslation('admin');
+  return <PlainField name={name} hint={t('hint.key')} autoCapitalize="none" autoCorrect={false} />;
+}
+
 /** Says how the date was read, since 1/2 is not the same day everywhere. */
 export function DateField({name}: {name: string}): ReactElement {
   const {t} = useTranslation('admin');

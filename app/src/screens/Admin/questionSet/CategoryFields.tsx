@@ -2,7 +2,7 @@ import {LIMITS, LOCATION_TYPES} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SomeOfField} from '../form/choiceFields';
-import {LocalizedField, NumberField, PlainField} from '../form/textFields';
+import {KeyField, LocalizedField, NumberField} from '../form/textFields';
 
 export function CategoryFields({name}: {name: string}): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
@@ -12,12 +12,7 @@ export function CategoryFields({name}: {name: string}): ReactElement {
       <LocalizedField name={`${name}.title`} hint={t('hint.english')} maxLength={LIMITS.name} />
       <SomeOfField name={`${name}.appliesTo`} options={types} />
       <NumberField name={`${name}.weight`} hint={t('hint.weight')} />
-      <PlainField
-        name={`${name}.key`}
-        hint={t('hint.key')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <KeyField name={`${name}.key`} />
     </>
   );
 }

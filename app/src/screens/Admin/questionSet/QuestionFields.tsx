@@ -6,7 +6,7 @@ import {Section} from '@/components/Section';
 import {useArticles} from '@/hooks/useArticles';
 import {useLocalize} from '@/i18n/useLanguage';
 import {OneOfField, OneOrNoneField, SomeOfField, SwitchField} from '../form/choiceFields';
-import {LocalizedField, PlainField} from '../form/textFields';
+import {KeyField, LocalizedField, PlainField} from '../form/textFields';
 import {MeasureFields} from './MeasureFields';
 import type {QuestionValues} from './setForm';
 
@@ -58,12 +58,7 @@ export function QuestionFields({list, index}: {list: string; index: number}): Re
           options={articles.map(({id, title}) => ({value: id, label: localize(title)}))}
         />
       </Section>
-      <PlainField
-        name={`${name}.key`}
-        hint={t('hint.key')}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <KeyField name={`${name}.key`} />
     </>
   );
 }
