@@ -10,7 +10,7 @@ import {outcomeOf, tally, type Verdict} from '../server/src/vision/tally';
 const labelsSchema = z
   .string()
   .default('')
-  .transform(cell => cell.toLowerCase().match(/[^;,\s]+/g) ?? [])
+  .transform((cell): string[] => cell.toLowerCase().match(/[^;,\s]+/g) ?? [])
   .pipe(z.array(z.enum(FEATURES)));
 const indexSchema = z.array(
   z.object({file: z.string(), features: labelsSchema, uncertain: labelsSchema}),
