@@ -49,11 +49,12 @@ async function openMap(hasMapKey: boolean) {
 const labels = () =>
   screen.UNSAFE_queryAllByType(Marker).map(({props}) => props.accessibilityLabel);
 
+/** Reports a portrait map this many degrees wide. */
 function show(degrees: number) {
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'regionChangeComplete', {
     latitude: CLINIC.lat,
     longitude: CLINIC.lng,
-    latitudeDelta: degrees,
+    latitudeDelta: degrees * 1.5,
     longitudeDelta: degrees,
   });
 }
