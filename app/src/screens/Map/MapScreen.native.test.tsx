@@ -50,9 +50,9 @@ const labels = () =>
   screen.UNSAFE_queryAllByType(Marker).map(({props}) => props.accessibilityLabel);
 
 /** Reports a portrait map this many degrees wide. */
-function show(degrees: number) {
+function show(degrees: number, latitude = CLINIC.lat) {
   fireEvent(screen.UNSAFE_getByType(NativeMap), 'regionChangeComplete', {
-    latitude: CLINIC.lat,
+    latitude,
     longitude: CLINIC.lng,
     latitudeDelta: degrees * 1.5,
     longitudeDelta: degrees,
@@ -70,7 +70,7 @@ test('pins cluster from afar, part when the cluster is pressed, and open the she
   act(() => screen.UNSAFE_getByType(Marker).props.onPress());
   const [region] = mockAnimate.mock.lastCall;
   expect(region.latitude).toBeCloseTo(CLINIC.lat + 0.005);
-  show(region.longitudeDelta);
+  show(region.longitudeDelta, region.latitude);
   expect(labels().sort()).toEqual([
     'Town clinic, Hospital, Not scored',
     'Town school, School, Not scored',
