@@ -132,7 +132,7 @@ test('a closed app opens on the same question with its note and photo, and its a
   await expect(card).toContainText('1 of 5 photos');
   await card.getByRole('button', {name: 'Add note'}).click();
   await page.keyboard.type('Blocked by scooters');
-  const question = app.heading((await card.getByRole('heading').textContent())!);
+  const question = app.heading(await card.getByRole('heading').innerText());
 
   await app.open();
   await expect(question).toBeFocused();

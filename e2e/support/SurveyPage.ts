@@ -11,11 +11,11 @@ export class SurveyPage {
   }
 
   /** From Audit Setup. `only` names the categories to keep. */
-  async start(only?: string[]) {
+  async start(only: string[] = []) {
     await this.page.getByRole('checkbox').first().waitFor();
-    for (const box of only ? await this.page.getByRole('checkbox').all() : []) {
+    for (const box of only.length > 0 ? await this.page.getByRole('checkbox').all() : []) {
       const label = await box.getAttribute('aria-label');
-      await box.setChecked(only!.some(title => label!.startsWith(`${title},`)));
+      await box.setChecked(only.some(title => label?.startsWith(`${title},`)));
     }
     await this.page.getByRole('button', {name: 'Start', exact: true}).click();
     await this.card(0).waitFor();
