@@ -39,9 +39,11 @@ export class SurveyPage {
   /** Answers the cards of the open category: all alike, or one choice each. */
   async answerCategory(choices: Choice | Choice[]) {
     const total = Number(
-      (await this.card(0)
-        .getByText(/^Question 1 of/)
-        .textContent())!
+      (
+        await this.card(0)
+          .getByText(/^Question 1 of/)
+          .innerText()
+      )
         .split(' ')
         .pop(),
     );
