@@ -199,20 +199,21 @@ test('what two tabs queue at once all arrives, and each item is sent by only one
   expect([arrived.length, new Set(arrived).size]).toEqual([8, 8]);
 });
 
-test('an answer tells only its own question, and writes only its own draft', async () => {
+test('an answer leaves the other answers untouched, and writes only its own draft', async () => {
   const {app, device} = await inTheField({online: false});
   await submitAudit(app);
   const editor = await fillDraft(app, {value: null});
   const [first, second] = keysOf(editor);
-  const [own, other, outbox, written] = [vi.fn(), vi.fn(), vi.fn(), vi.fn()];
+  const [told, outbox, written] = [vi.fn(), vi.fn(), vi.fn()];
   const head = editor.head();
-  editor.subscribeTo(first, own);
-  editor.subscribeTo(second, other);
+  const other = editor.answer(second);
+  editor.subscribe(told);
   app.account.outboxState.subscribe(outbox);
   device.beforeWrite = written;
 
   editor.change(first, {value: 'yes'});
-  expect([own, other, outbox, written].map(spy => spy.mock.calls.length)).toEqual([1, 0, 0, 1]);
+  expect([told, outbox, written].map(spy => spy.mock.calls.length)).toEqual([1, 0, 1]);
+  expect(editor.answer(second)).toBe(other);
   expect(editor.head()).toBe(head);
 });
 

@@ -48,7 +48,7 @@ const AWKWARD = [
   [[]],
 ];
 
-export const awkward: fc.Arbitrary<unknown> = fc.constantFrom(...AWKWARD);
+const awkward: fc.Arbitrary<unknown> = fc.constantFrom(...AWKWARD);
 
 function fitting(schema: JsonSchema, ids: string[]): fc.Arbitrary<unknown> {
   if (schema.enum) return fc.constantFrom(...schema.enum);

@@ -16,7 +16,7 @@ function isUnauthenticated(error: unknown): boolean {
   return isRefusal(error) && error.status === 401;
 }
 
-export function tokensKey(userId: string): string {
+function tokensKey(userId: string): string {
   return `tokens.${userId}`;
 }
 

@@ -1,7 +1,7 @@
 import type {Category, CategoryResult} from '@audit/core';
 import {useQuery} from '@tanstack/react-query';
-import {useCallback, useSyncExternalStore} from 'react';
-import type {DraftAnswer, DraftEditor, DraftHead} from '@/sync';
+import {useSyncExternalStore} from 'react';
+import type {DraftEditor, DraftHead} from '@/sync';
 import {useAccount} from './services';
 
 interface OpenDraft {
@@ -24,14 +24,6 @@ export function useDraftEditor(id: string): OpenDraft {
     queryFn: async () => (await drafts.open(id)) ?? null,
   });
   return {editor: data ?? undefined, loading: isPending, error, refetch: () => void refetch()};
-}
-
-/** Renders again only when this question's answer changes. */
-export function useAnswer(editor: DraftEditor, questionKey: string): DraftAnswer {
-  return useSyncExternalStore(
-    useCallback(listener => editor.subscribeTo(questionKey, listener), [editor, questionKey]),
-    () => editor.answer(questionKey),
-  );
 }
 
 export function useDraftHead(editor: DraftEditor): DraftHead {

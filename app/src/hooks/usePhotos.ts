@@ -14,7 +14,7 @@ interface PhotoActions {
   openSettings: (() => void) | null;
 }
 
-/** The photos themselves are `useAnswer(editor, questionKey).photoIds`. */
+/** The photos themselves are `editor.answer(questionKey).photoIds`. */
 export function usePhotoActions(editor: DraftEditor, questionKey: string): PhotoActions {
   const {drafts} = useAccount();
   return useMemo(

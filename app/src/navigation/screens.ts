@@ -15,7 +15,7 @@ import type {Routes, ScreenProps, TabRoutes} from './routes';
 export type ScreenTable = {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
 
 /** Keeps a screen out of the browser's first load. */
-export function onDemand<Props extends object>(
+function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
   return lazy(async () => ({default: await load()}));

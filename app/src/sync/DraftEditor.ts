@@ -9,7 +9,6 @@ import {
   type QuestionSet,
   type ValueOf,
 } from '@audit/core';
-import type {Unsubscribe} from '../device/types';
 import type {Draft, DraftAnswer} from './format';
 import type {Workspace} from './Sender';
 import {Signal} from './Signal';
@@ -41,7 +40,7 @@ function clipped(change: Partial<DraftAnswer>): Partial<DraftAnswer> {
   };
 }
 
-/** An open draft. Every change is written before the call returns, and only its own question is told. */
+/** An open draft. Every change is written before the call returns. */
 export class DraftEditor {
   readonly id: string;
   readonly set: QuestionSet;
@@ -49,7 +48,6 @@ export class DraftEditor {
   draft: Draft;
   private readonly workspace: Workspace;
   private readonly changed = new Signal();
-  private readonly answerSignals = new Map<string, Signal>();
   private readonly categoryOf = new Map<string, Category>();
   private readonly results = new Map<Category, CategoryResult>();
   private unsaved: {fields: Fields; answers: AnswerChanges} = {fields: {}, answers: {}};
@@ -79,12 +77,6 @@ export class DraftEditor {
   readonly progress = (): Draft['progress'] => this.draft.progress;
   readonly currentKey = (): string | null => this.draft.currentKey;
   readonly valueOf: ValueOf = key => this.draft.answers[key]?.value;
-
-  subscribeTo(questionKey: string, listener: () => void): Unsubscribe {
-    const signal = this.answerSignals.get(questionKey) ?? new Signal();
-    this.answerSignals.set(questionKey, signal);
-    return signal.subscribe(listener);
-  }
 
   answer(questionKey: string): DraftAnswer {
     return this.draft.answers[questionKey] ?? UNANSWERED;
@@ -133,11 +125,9 @@ export class DraftEditor {
   follow(): void {
     if (this.writing) return;
     const stored = this.workspace.store.audits.peek(this.id);
-    if (stored?.stage === 'draft') this.announce(this.rebase(stored));
-    else {
-      this.changeHead({saveState: 'gone'});
-      this.changed.emit();
-    }
+    if (stored?.stage === 'draft') this.rebase(stored);
+    else this.changeHead({saveState: 'gone'});
+    this.changed.emit();
   }
 
   private write(fields: Fields, answers: AnswerChanges = {}): void {
@@ -150,7 +140,7 @@ export class DraftEditor {
     Object.assign(this.unsaved.fields, fields);
     for (const [key, change] of Object.entries(answers))
       this.unsaved.answers[key] = {...this.unsaved.answers[key], ...change};
-    const touched = this.rebase(stored ?? this.draft, Object.keys(answers));
+    this.rebase(stored ?? this.draft, Object.keys(answers));
     this.draft = {...this.draft, edited: clock.stamp()};
     this.writing = true;
     try {
@@ -161,23 +151,18 @@ export class DraftEditor {
       this.changeHead({saveState: 'failed'});
     }
     this.writing = false;
-    this.announce(touched);
+    this.changed.emit();
   }
 
-  /** Rebuilds the visible draft on a stored one, and returns the questions that changed. */
-  private rebase(stored: Draft, suspects?: string[]): string[] {
+  /** Rebuilds the visible draft on a stored one. `suspects` names the only answers that can differ. */
+  private rebase(stored: Draft, suspects?: string[]): void {
     const before = this.draft;
     const answers = {...stored.answers};
     for (const [key, change] of Object.entries(this.unsaved.answers))
       answers[key] = {...UNANSWERED, ...answers[key], ...change};
-    const touched =
-      suspects ??
-      Object.keys(answers).filter(
-        key => JSON.stringify(answers[key]) !== JSON.stringify(before.answers[key]),
-      );
     this.draft = {...stored, ...this.unsaved.fields, answers};
 
-    for (const key of touched) {
+    for (const key of suspects ?? Object.keys(answers)) {
       const category = this.categoryOf.get(key);
       const revalued = (answers[key]?.value ?? null) !== (before.answers[key]?.value ?? null);
       if (category && revalued) this.results.delete(category);
@@ -186,7 +171,6 @@ export class DraftEditor {
     if (categoryKeys.join() !== this.currentHead.categoryKeys.join())
       this.changeHead({categoryKeys, categories: selectCategories(this.set, categoryKeys)});
     this.draft.progress = this.count(before.progress);
-    return touched;
   }
 
   private count(previous: Draft['progress']): Draft['progress'] {
@@ -205,10 +189,5 @@ export class DraftEditor {
     const keys = Object.keys(change) as (keyof DraftHead)[];
     if (keys.some(key => change[key] !== this.currentHead[key]))
       this.currentHead = {...this.currentHead, ...change};
-  }
-
-  private announce(questionKeys: string[]): void {
-    for (const key of questionKeys) this.answerSignals.get(key)?.emit();
-    this.changed.emit();
   }
 }

@@ -19,8 +19,8 @@ import type {AxiosAdapter} from 'axios';
 
 export type Mode = 'ok' | 'slow' | 'offline' | 401 | 422;
 
-export const SLOW_MS = 500;
-export const TOKENS = {accessToken: 'access', refreshToken: 'refresh'};
+const SLOW_MS = 500;
+const TOKENS = {accessToken: 'access', refreshToken: 'refresh'};
 
 const CANNED: Record<string, Detection[]> = {
   'ramp.jpg': [{feature: 'ramp', confidence: 0.87, description: 'A ramp'}],
