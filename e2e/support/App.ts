@@ -39,10 +39,10 @@ export class App {
     return this.page.getByRole('tab', {name, exact: true});
   }
 
-  async signIn({email}: {email: string}) {
+  async signIn({email}: {email: string}, password = PASSWORD) {
     await this.open('sign-in');
     await this.field('Email').fill(email);
-    await this.field('Password').fill(PASSWORD);
+    await this.field('Password').fill(password);
     await this.button('Sign in').click();
     await expect(this.page.getByRole('tab')).toHaveCount(4);
   }
