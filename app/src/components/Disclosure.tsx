@@ -15,7 +15,7 @@ export function Disclosure({
 }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
-    <View className="border-b border-hairline">
+    <View className="border-b border-divider">
       <Touchable
         role="button"
         label={detail ? `${title}, ${detail}` : title}

@@ -18,7 +18,7 @@ interface Props {
 
 export function ListRow({title, detail, lead, spoken, action, onPress}: Props): ReactElement {
   return (
-    <View className="flex-row items-center border-b border-hairline">
+    <View className="flex-row items-center border-b border-divider">
       {/* Outside the control, whose name must hold its visible words. The control reaches under it. */}
       {!!lead && (
         <View aria-hidden pointerEvents="none" className="mr-3">

@@ -38,7 +38,7 @@ export function Screen({
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined;
   const barsScroll = useWindowDimensions().height / textScale() < ROOMY && scroll;
   const actions = !!footer && (
-    <View className="gap-2 border-t border-hairline bg-white px-5 py-3">{footer}</View>
+    <View className="gap-2 border-t border-divider bg-white px-5 py-3">{footer}</View>
   );
   return (
     <View

@@ -20,7 +20,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps): ReactEle
   return (
     <View
       role="tablist"
-      className="flex-row flex-wrap border-t border-hairline bg-white"
+      className="flex-row flex-wrap border-t border-divider bg-white"
       style={{paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right}}
     >
       {state.routes.map((route, index) => {

@@ -9,7 +9,7 @@ export const colors = {
   secondary: '#555562',
   muted: '#696976',
   outline: '#858592',
-  hairline: '#EBEBEF',
+  divider: '#EBEBEF',
   fill: '#F2F2F5',
   pale: '#F7F7F9',
   scrim: '#00000080',

@@ -37,7 +37,7 @@ export function ChallengeCard({challenge, now}: {challenge: Challenge; now: numb
   const where = locationType ? t(`common:locationType.${locationType}`) : t('challenges.anyType');
 
   return (
-    <View className="gap-3 rounded-sheet border-2 border-hairline p-4">
+    <View className="gap-3 rounded-sheet border-2 border-divider p-4">
       <View className="flex-row flex-wrap gap-1.5">
         <Badge label={t(`challenges.phase.${phase}`)} {...PHASE_BADGES[phase]} />
         {!!joinedAt && (

@@ -23,7 +23,7 @@ function Story({item}: {item: NewsItem}): ReactElement {
   const title = localize(item.title);
   const body = localize(item.body);
   return (
-    <View className="gap-1 border-b border-hairline">
+    <View className="gap-1 border-b border-divider">
       <Heading level={3}>{title}</Heading>
       {open ? (
         <Prose text={body} />

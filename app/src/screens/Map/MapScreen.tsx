@@ -91,7 +91,7 @@ export function MapScreen(): ReactElement {
         <LocationList locations={found} from={camera.fix} header={header} onSelect={select} />
       ) : (
         <>
-          <View className="max-h-[55%] border-b border-hairline">
+          <View className="max-h-[55%] border-b border-divider">
             <ScrollView keyboardShouldPersistTaps="handled">{header}</ScrollView>
           </View>
           <LocationMap
