@@ -8,10 +8,13 @@ test('an announcement waits its turn instead of cutting speech off', () => {
   });
 });
 
-test('focus goes to a mounted element, and a missing one is ignored', () => {
+test('focus waits for its element’s view, and a missing element is ignored', () => {
+  jest.useFakeTimers();
   const element = {};
   moveFocusTo(null);
   moveFocusTo(element);
+  expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
+  jest.runAllTimers();
   expect(jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls).toEqual([
     [element, 'focus'],
   ]);

@@ -1,11 +1,12 @@
 import {AccessibilityInfo, type HostInstance} from 'react-native';
+import {onceMounted} from './onceMounted';
 
 export function announce(message: string): void {
   AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
 }
 
 export function moveFocusTo(element: HostInstance | null): void {
-  if (element) AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
+  if (element) onceMounted(() => AccessibilityInfo.sendAccessibilityEvent(element, 'focus'));
 }
 
 /** Phones take the language from each text's `accessibilityLanguage` or from its script. */

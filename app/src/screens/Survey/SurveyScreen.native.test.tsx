@@ -1,5 +1,5 @@
 import {builtInQuestionSet} from '@audit/core/content';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {CLINIC, signedInApp} from '../../../test/renderScreen';
 import {AuditResultScreen} from '../AuditResult/AuditResultScreen';
@@ -41,7 +41,7 @@ test('with the phone’s own controls and no signal, an audit goes from setup to
   expect(screen.getByRole('radio', {name: 'Yes'})).not.toBeChecked();
   fireEvent.changeText(screen.getByLabelText('Suggest change'), 'Add a ramp');
   await press('button', 'Next');
-  expect(focusedText()).toBe(parking.questions[0].text.en);
+  await waitFor(() => expect(focusedText()).toBe(parking.questions[0].text.en));
   await press('radio', 'Yes');
   await press('button', 'Review');
   await press('button', 'Submit');
@@ -60,7 +60,7 @@ test('Submit sends the screen reader to the first unanswered question', async ()
   await press('button', 'Submit');
 
   expect(await screen.findByText('Answer this question before you submit.')).toBeOnTheScreen();
-  expect(focusedText()).toBe(entrances.questions[0].text.en);
+  await waitFor(() => expect(focusedText()).toBe(entrances.questions[0].text.en));
 });
 
 test('a denied permission is explained, with a link to settings', async () => {
@@ -82,5 +82,5 @@ test('after the app was destroyed behind the camera, the card asks for a retake'
   await app.renderScreen(SCREENS, {draftId});
 
   expect(await screen.findByText(/take that photo again/)).toBeOnTheScreen();
-  expect(focusedText()).toBe(parking.questions[0].text.en);
+  await waitFor(() => expect(focusedText()).toBe(parking.questions[0].text.en));
 });

@@ -1,4 +1,5 @@
 import type {ScrollView, View} from 'react-native';
+import {onceMounted} from '@/device/onceMounted';
 
 /** Documented on ScrollView, but missing from its TypeScript declaration. */
 type WithContent = ScrollView & {getInnerViewRef(): View | null};
@@ -14,6 +15,6 @@ export function scrollToShow(
   child?.measureLayout(content, (x, y) => {
     const to =
       'top' in margin ? {y: Math.max(0, y - margin.top)} : {x: Math.max(0, x - margin.left)};
-    scroll.scrollTo({...to, animated: false});
+    onceMounted(() => scroll.scrollTo({...to, animated: false}));
   });
 }

@@ -1,0 +1,4 @@
+/** A page's elements exist by the time an effect runs. */
+export function onceMounted(task: () => void): void {
+  task();
+}
