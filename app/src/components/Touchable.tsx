@@ -21,10 +21,10 @@ export interface TouchableProps extends Pick<
 }
 
 /** The one way to make something tappable: it can't be written without a role and a label, and is never under 48 dp. */
-export function Touchable({label, className, ...props}: TouchableProps): ReactElement {
+export function Touchable({label, role, className, ...props}: TouchableProps): ReactElement {
   // react-native-web presses only buttons on Space.
   const keys = Platform.OS === 'web' &&
-    props.role !== 'button' && {
+    role !== 'button' && {
       onKeyDown(event: KeyboardEvent): void {
         if (event.key !== ' ') return;
         event.preventDefault();
@@ -33,6 +33,8 @@ export function Touchable({label, className, ...props}: TouchableProps): ReactEl
     };
   return (
     <Pressable
+      // iOS has no role for a tab, and VoiceOver would read one as plain text.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       className={clsx(
         'min-h-target min-w-target active:opacity-70',
