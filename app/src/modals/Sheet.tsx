@@ -1,10 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Modal, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FormScroll} from '@/components/FormScroll';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
+import {SheetLayer} from './SheetLayer';
 
 export interface SheetProps {
   title: string;
@@ -17,15 +18,14 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View className="flex-1 items-center bg-scrim" style={{paddingTop: top}}>
+    <SheetLayer title={title} onClose={onClose}>
+      <View
+        // A flattened view is not the parent of its children, and would miss VoiceOver's escape.
+        collapsable={false}
+        className="flex-1 items-center bg-scrim"
+        style={{paddingTop: top}}
+        onAccessibilityEscape={onClose}
+      >
         <View
           aria-hidden
           className="min-h-6 w-full flex-1"
@@ -35,9 +35,8 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
         <View
           className="w-full max-w-[480px] shrink rounded-t-sheet bg-white"
           style={{paddingBottom: bottom}}
-          onAccessibilityEscape={onClose}
         >
-          <FormScroll>
+          <FormScroll fitsContent>
             <View className="flex-row items-start pl-5 pr-2 pt-3">
               <Heading variant="title" className="min-w-0 flex-1 py-2.5">
                 {title}
@@ -48,6 +47,6 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
           </FormScroll>
         </View>
       </View>
-    </Modal>
+    </SheetLayer>
   );
 }
