@@ -7,6 +7,8 @@ const source = path.join(__dirname, 'src');
 const config = mergeConfig(getDefaultConfig(__dirname), {
   // Not the whole workspace: its data folder may hold thousands of photos.
   watchFolders: ['core', 'node_modules'].map(folder => path.join(__dirname, '..', folder)),
+  // A debug build asks for each `import()` by its path, which cannot lead out of this folder to core.
+  server: {rewriteRequestUrl: url => url.replace('lazy=true', 'lazy=false')},
   resolver: {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
