@@ -93,3 +93,15 @@ export function pageSchema<Item extends z.ZodType>(
 ): z.ZodObject<{items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString>}> {
   return z.object({items: z.array(item), nextCursor: z.string().nullable()});
 }
+
+/** A blank query parameter, as in `?type=&cursor=`, counts as left out. */
+export function optionalParameter<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodType<z.output<Schema> | undefined> {
+  return z
+    .preprocess(
+      value => (typeof value === 'string' ? value.trim() || undefined : value),
+      schema.optional(),
+    )
+    .optional();
+}

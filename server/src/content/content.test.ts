@@ -54,10 +54,10 @@ test.each([
   for (let count = 0; count < 5; count++) await admin.post(postUrl, body);
   const paged = [];
   for (let cursor = ''; ;) {
-    const page = (await admin.get(`${listUrl}?limit=2${cursor}`)).body;
+    const page = (await admin.get(`${listUrl}?limit=2&cursor=${cursor}`)).body;
     paged.push(...page.items);
     if (!page.nextCursor) break;
-    cursor = `&cursor=${page.nextCursor}`;
+    cursor = page.nextCursor;
   }
   expect(paged.length).toBeGreaterThanOrEqual(5);
   expect(paged).toEqual((await admin.get(listUrl)).body.items);

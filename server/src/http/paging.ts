@@ -1,4 +1,4 @@
-import {idSchema, type Page} from '@audit/core';
+import {idSchema, optionalParameter, type Page} from '@audit/core';
 import {sql, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
 
@@ -19,7 +19,7 @@ export function positionText(rank: number, id: string): string {
 }
 
 export const pageQuery = z.object({
-  cursor: positionSchema.optional(),
+  cursor: optionalParameter(positionSchema),
   limit: limitSchema(100, 200),
 });
 export type PageQuery = z.infer<typeof pageQuery>;

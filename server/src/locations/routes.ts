@@ -3,6 +3,7 @@ import {
   locationPageSchema,
   locationSchema,
   newLocationSchema,
+  optionalParameter,
 } from '@audit/core';
 import {z} from 'zod';
 import {auditPageQuery, auditPageSchema, listHistory} from '../audits/lists';
@@ -14,8 +15,8 @@ import {createLocation, hideLocation, listLocations, readLocation} from './queri
 const HISTORY_IN_DETAIL = 50;
 
 const listQuery = z.object({
-  since: positionSchema.optional(),
-  cursor: positionSchema.optional(),
+  since: optionalParameter(positionSchema),
+  cursor: optionalParameter(positionSchema),
   limit: limitSchema(500, 2000),
 });
 
