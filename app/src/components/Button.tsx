@@ -6,7 +6,7 @@ import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
-const FILLED = 'min-h-control justify-center rounded-card px-4 py-2';
+const FILLED = '!min-h-control justify-center rounded-card px-4 py-2';
 
 const KINDS = {
   primary: {box: `${FILLED} bg-primary`, color: 'white', variant: 'heading'},
