@@ -185,7 +185,9 @@ test('offline, each screen shows its stored copy, and a change says why it faile
   await expect(unreachable).toBeVisible();
   await expect(app.field('Your name')).toHaveValue('Typed offline');
 
-  await app.open('reset-password');
+  await app.signOut();
+  await app.button('Forgot your password?').click();
+  await app.field('Email').fill(admin.email);
   await app.button('Get a code').click();
   await expect(unreachable).toBeVisible();
 });

@@ -55,8 +55,10 @@ for (const [tag, large] of [['en'], ['hi'], ['ml'], ['ml', true]] as const) {
     await app.button(t('home:challenges.all')).click();
     await check('Earlier');
 
-    await app.open('reset-password');
+    await app.signOut(t);
+    await app.button(t('account:forgot')).click();
     await check(t('profile:reset.title'));
+    await app.field(t('account:email')).fill(admin.email);
     await app.button(t('profile:reset.request')).click();
     await app.button(t('profile:reset.confirm')).click();
     await expect(app.text(t('profile:reset.codeProblem'))).toBeVisible();

@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 import {SurveyPage} from './SurveyPage';
 import {PASSWORD} from './site';
+import {stringsIn} from './strings';
 
 /** The app in one browser tab, driven as a user would. */
 export class App {
@@ -45,6 +46,14 @@ export class App {
     await this.field('Password').fill(password);
     await this.button('Sign in').click();
     await expect(this.page.getByRole('tab')).toHaveCount(4);
+  }
+
+  async signOut(t = stringsIn('en')) {
+    const name = t('profile:signOut.action');
+    await this.open('profile');
+    await this.button(name).click();
+    await this.page.getByRole('dialog').getByRole('button', {name}).click();
+    await this.button(t('account:signIn')).waitFor();
   }
 
   /** After this, the app also opens with no connection. */

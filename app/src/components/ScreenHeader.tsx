@@ -1,9 +1,10 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {useFocusEffect} from '@react-navigation/native';
 import {clsx} from 'clsx';
 import {useCallback, useRef, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type Text} from 'react-native';
 import {declareTitle, moveFocusTo} from '@/device/screenReader';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {ColorName} from '@/theme/tokens';
 import {Heading} from './Heading';
 import {IconButton} from './IconButton';
@@ -28,7 +29,7 @@ export function ScreenHeader({
   color = 'heading',
 }: ScreenHeaderProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const navigation = useAppNavigation();
   const heading = useRef<Text>(null);
 
   useFocusEffect(
@@ -38,11 +39,15 @@ export function ScreenHeader({
   );
   useFocusEffect(useCallback(() => declareTitle(title), [title]));
 
+  // A browser that opens Sign up or Reset by its address has no screen underneath.
+  const goBack = (): void =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace('SignIn');
+
   return (
     <View
       className={clsx('min-h-control flex-row items-center gap-1 pr-2', root ? 'pl-5' : 'pl-1')}
     >
-      {!root && <IconButton icon="back" label={t('goBack')} onPress={() => navigation.goBack()} />}
+      {!root && <IconButton icon="back" label={t('goBack')} onPress={goBack} />}
       <Heading
         ref={heading}
         level={1}

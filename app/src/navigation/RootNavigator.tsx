@@ -1,11 +1,12 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement} from 'react';
+import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {LocationSync} from '@/components/places/LocationSync';
 import {SyncPrompts} from '@/components/sync/SyncPrompts';
 import {useSession} from '@/hooks/data';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
 import {colors} from '@/theme/tokens';
+import {DoubleTapGuard} from './DoubleTapGuard';
 import {linking} from './linking';
 import type {Routes} from './routes';
 import {withBoundary} from './ScreenBoundary';
@@ -26,6 +27,15 @@ function register(table: ScreenTable): ReactElement[] {
   ));
 }
 
+function layout(screen: {children: ReactNode}): ReactElement {
+  return (
+    <>
+      {withBoundary(screen)}
+      <DoubleTapGuard />
+    </>
+  );
+}
+
 export function RootNavigator(): ReactElement {
   const {user} = useSession();
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -36,12 +46,12 @@ export function RootNavigator(): ReactElement {
       documentTitle={{enabled: false}}
       {...useResume()}
     >
-      <Stack.Navigator screenOptions={{headerShown: false, animation}} screenLayout={withBoundary}>
+      <Stack.Navigator screenOptions={{headerShown: false, animation}} screenLayout={layout}>
         {/* The key drops every open screen when the account changes. */}
         <Stack.Group navigationKey={user?.id ?? 'guest'}>
           {user && register({Tabs, ...AUDITOR_SCREENS})}
           {user?.role === 'admin' && register(ADMIN_SCREENS)}
-          {register(ENTRY_SCREENS)}
+          {!user && register(ENTRY_SCREENS)}
         </Stack.Group>
       </Stack.Navigator>
       {user && <SyncPrompts key={user.id} />}

@@ -28,7 +28,6 @@ export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Profile: onDemand(() => import('@/screens/Profile/ProfileScreen').then(m => m.ProfileScreen)),
 };
 
-/** Also open to a signed-in user whose session has ended. */
 export const ENTRY_SCREENS: ScreenTable = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,

@@ -3,15 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
-import {useSession} from '@/hooks/data';
 import type {ScreenProps} from '@/navigation/routes';
 import {CodeRequestForm, type CodeRequest} from './CodeRequestForm';
 import {NewPasswordForm} from './NewPasswordForm';
 
 export function ResetPasswordScreen({navigation}: ScreenProps<'ResetPassword'>): ReactElement {
   const {t} = useTranslation(['profile', 'account']);
-  const {user} = useSession();
-  const [request, setRequest] = useState<CodeRequest>({email: user?.email ?? ''});
+  const [request, setRequest] = useState<CodeRequest>({email: ''});
   const [step, setStep] = useState<'request' | 'code' | 'done'>('request');
 
   return (

@@ -18,27 +18,24 @@ import {Welcome} from './Welcome';
 
 export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement {
   const {t} = useTranslation(['account', 'common']);
-  const {user, signIn} = useSession();
+  const {signIn} = useSession();
   const pickedLanguage = useRef(false);
   const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: {email: user?.email ?? '', password: ''},
+    defaultValues: {email: '', password: ''},
   });
   const enter = useAction(async (credentials: SignIn) => {
     const entered = await signIn(credentials);
-    if (entered.id === user?.id) navigation.goBack();
-    else if (!pickedLanguage.current) await chooseLanguage(entered.language);
+    if (!pickedLanguage.current) await chooseLanguage(entered.language);
   });
   const submit = (): void => void handleSubmit(credentials => enter.run(credentials))();
 
   return (
-    <Screen title={user ? t('signIn') : t('common:appName')} root={!user}>
-      {!user && (
-        <View className="gap-3">
-          <Welcome />
-          <Text color="secondary">{t('tagline')}</Text>
-        </View>
-      )}
+    <Screen title={t('common:appName')} root>
+      <View className="gap-3">
+        <Welcome />
+        <Text color="secondary">{t('tagline')}</Text>
+      </View>
       <EmailField
         control={control}
         name="email"
@@ -54,13 +51,11 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
       <Problem of={enter} />
       <View className="gap-2">
         <Button label={t('signIn')} busy={enter.busy} onPress={submit} />
-        {!user && (
-          <Button
-            kind="secondary"
-            label={t('signUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-        )}
+        <Button
+          kind="secondary"
+          label={t('signUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
         <Button
           kind="link"
           className="self-center"
@@ -68,7 +63,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>): ReactElement 
           onPress={() => navigation.navigate('ResetPassword')}
         />
       </View>
-      {!user && <LanguageField onChosen={() => (pickedLanguage.current = true)} />}
+      <LanguageField onChosen={() => (pickedLanguage.current = true)} />
     </Screen>
   );
 }
