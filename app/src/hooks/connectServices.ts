@@ -37,10 +37,13 @@ function throttled(task: () => void, ms: number): {run(): void; cancel(): void} 
 /** Tells sync about the link and the foreground, and tells the screens' queries about receipts. */
 export function connectServices(services: Services, client: QueryClient): Unsubscribe {
   const {engine, cache, connectivity} = services;
+  // Offline, the stored profile stands.
+  const refreshUser = (): void => void engine.refreshUser().catch(() => undefined);
+  // A receipt takes its audit out of Profile's pending totals, so the real ones can't wait their turn.
+  const recount = throttled(refreshUser, REFRESH_EVERY_MS);
   const refresh = throttled(() => {
     if (!engine.session) return;
-    // Offline, the stored profile stands.
-    engine.refreshUser().catch(() => undefined);
+    refreshUser();
     void client.invalidateQueries({queryKey: ['server']});
   }, REFRESH_EVERY_MS);
 
@@ -74,8 +77,10 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
     storeActiveSet();
     stopReceipts = session?.account.outbox.sender.received.subscribe(audit => {
       const fetchedAt = Date.now();
-      if (audit)
+      if (audit) {
         keepCopy({client, cache}, session.user.id, auditKey(audit.id), {data: audit, fetchedAt});
+        recount.run();
+      }
       refresh.run();
     });
   };
@@ -100,5 +105,6 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
     stopReceipts?.();
     appState.remove();
     refresh.cancel();
+    recount.cancel();
   };
 }
