@@ -1,6 +1,6 @@
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import {Icon} from '@/components/Icon';
@@ -8,12 +8,15 @@ import {Notice} from '@/components/Notice';
 import {askBeforeClosing} from '@/device/closing';
 import {textScale} from '@/device/textScale';
 
-/** With large text the words would crowd out the title, so only the sign shows. */
+/** Under this width, at the user's text size, the words would crowd out the title, so only the sign shows. */
+const ROOMY = 340;
+
 export function SaveState({saved}: {saved: boolean}): ReactElement {
   const {t} = useTranslation('survey');
   const label = t(saved ? 'saved' : 'notSaved');
   const [tone, icon] = saved ? (['green', 'done'] as const) : (['red', 'warning'] as const);
-  return textScale() > 1.3 ? (
+  const {width} = useWindowDimensions();
+  return width / textScale() < ROOMY ? (
     <View accessible role="img" aria-label={label} className="px-2">
       <Icon name={icon} color={tone} size={32} />
     </View>
