@@ -1,3 +1,4 @@
+import {ok} from '../server/test/client';
 import {expect, test} from './support/fixtures';
 
 test('a double tap on Review does not submit, and one on Submit stays on the result', async ({
@@ -14,6 +15,16 @@ test('a double tap on Review does not submit, and one on Submit stays on the res
   await expect(app.text('Sent · 10 points')).toBeVisible();
   await expect(app.text('Not scored').first()).toBeVisible();
   expect((await auditor.me()).auditCount).toBe(1);
+});
+
+test('a double tap on Publish does not answer the question that it opens', async ({app, site}) => {
+  const admin = await site.signUpAdmin();
+  const {id} = await ok<{id: string}>(admin.post('/admin/question-sets'));
+  await app.signIn(admin);
+  await app.open(`admin-editor?kind=question-sets&itemId=${id}`);
+  await app.button('Publish').dblclick({delay: 60});
+  await app.button('Cancel').click();
+  expect(await ok(admin.get('/question-sets/active'))).toMatchObject({version: 1});
 });
 
 test("the browser's Back and Forward keep typing and answers", async ({app, page, auditor}) => {

@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {FormScroll} from '@/components/FormScroll';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
@@ -46,6 +47,7 @@ export function Sheet({title, onClose, children}: SheetProps): ReactElement {
             <View className="gap-4 px-5 pb-5 pt-1">{children}</View>
           </FormScroll>
         </View>
+        <DoubleTapGuard />
       </View>
     </SheetLayer>
   );

@@ -1,12 +1,12 @@
-import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement, ReactNode} from 'react';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {LocationSync} from '@/components/places/LocationSync';
 import {SyncPrompts} from '@/components/sync/SyncPrompts';
 import {useSession} from '@/hooks/data';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
 import {colors} from '@/theme/tokens';
-import {DoubleTapGuard} from './DoubleTapGuard';
 import {linking} from './linking';
 import type {Routes} from './routes';
 import {withBoundary} from './ScreenBoundary';
@@ -27,11 +27,15 @@ function register(table: ScreenTable): ReactElement[] {
   ));
 }
 
+function ArrivalGuard(): ReactElement | null {
+  return useIsFocused() ? <DoubleTapGuard /> : null;
+}
+
 function layout(screen: {children: ReactNode}): ReactElement {
   return (
     <>
       {withBoundary(screen)}
-      <DoubleTapGuard />
+      <ArrivalGuard />
     </>
   );
 }
