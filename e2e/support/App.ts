@@ -31,9 +31,9 @@ export class App {
     return this.page.getByRole('heading', {name, exact: true});
   }
 
-  /** Screens further down the stack stay in the page, hidden. */
+  /** Screens further down the stack stay in the page, hidden, and announcements repeat what is shown. */
   text(text: string | RegExp) {
-    return this.page.getByText(text).filter({visible: true});
+    return this.page.getByText(text).and(this.page.locator(':visible:not(.sr-only *)'));
   }
 
   tab(name: string | RegExp) {

@@ -22,10 +22,14 @@ void i18n.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+let wanted: Language | undefined;
+
 export async function showLanguage(language: Language): Promise<void> {
+  wanted = language;
   const {strings} = await language.load();
   for (const [namespace, bundle] of Object.entries(strings)) {
     i18n.addResourceBundle(language.tag, namespace, bundle);
   }
-  await i18n.changeLanguage(language.tag);
+  // A later choice may have loaded sooner.
+  if (wanted === language) await i18n.changeLanguage(language.tag);
 }

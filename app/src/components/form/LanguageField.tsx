@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {chooseLanguage} from '@/i18n/chooseLanguage';
 import {LANGUAGES} from '@/i18n/languages';
@@ -8,14 +8,28 @@ import {RadioField} from './RadioField';
 const OPTIONS = LANGUAGES.map(({tag, name}) => ({value: tag, label: name}));
 
 export function LanguageField({onChosen}: {onChosen?: (tag: string) => void}): ReactElement {
-  const {t} = useTranslation();
+  const {t} = useTranslation(['common', 'errors']);
   const {tag} = useLanguage();
+  // Shown as chosen while the language loads.
+  const [asked, setAsked] = useState<string>();
+  const [failed, setFailed] = useState(false);
+
+  const choose = async (chosen: string): Promise<void> => {
+    setAsked(chosen);
+    setFailed(false);
+    await chooseLanguage(chosen).then(
+      () => onChosen?.(chosen),
+      () => setFailed(true),
+    );
+    setAsked(latest => (latest === chosen ? undefined : latest));
+  };
   return (
     <RadioField
       label={t('language')}
       options={OPTIONS}
-      value={tag}
-      onChange={chosen => void chooseLanguage(chosen).then(() => onChosen?.(chosen))}
+      value={asked ?? tag}
+      error={failed ? t('errors:unreachable') : undefined}
+      onChange={chosen => void choose(chosen)}
     />
   );
 }
