@@ -9,6 +9,8 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   watchFolders: ['core', 'node_modules'].map(folder => path.join(__dirname, '..', folder)),
   // A debug build asks for each `import()` by its path, which cannot lead out of this folder to core.
   server: {rewriteRequestUrl: url => url.replace('lazy=true', 'lazy=false')},
+  // Metro's cache is shared by every checkout on a machine, yet `import()` compiles to an absolute path.
+  cacheVersion: __dirname,
   resolver: {
     resolveRequest: (context, name, platform) =>
       context.resolveRequest(
