@@ -43,7 +43,7 @@ export type ChallengeInput = z.infer<typeof challengeInputSchema>;
 /** `joinedAt` and `progress` are the caller's own. */
 export const challengeSchema = challengeFields.extend({
   id: idSchema,
-  participantCount: z.int(),
+  participants: z.array(idSchema),
   joinedAt: timeSchema.nullable(),
   progress: z.int(),
 });

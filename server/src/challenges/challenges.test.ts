@@ -41,7 +41,7 @@ test('joining late counts from the first join', async () => {
   await server.advance(DAY);
   expect(await join()).toMatchObject({
     status: 200,
-    body: {joinedAt: iso(joinedAt), participantCount: 1},
+    body: {joinedAt: iso(joinedAt), participants: [asha.id]},
   });
   for (const at of [joinedAt - 1, joinedAt]) await asha.submit(location.id, {at});
   expect(await progress()).toBe(1);

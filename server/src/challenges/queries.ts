@@ -6,7 +6,7 @@ import {found, Refusal} from '../http/errors';
 import {pageBy, type PageQuery} from '../http/paging';
 import {iso} from '../time';
 
-type Row = ChallengeRow & {joinedAt: number | null; participantCount: number; progress: number};
+type Row = ChallengeRow & {joinedAt: number | null; participants: string | null; progress: number};
 
 /** Counted from the audits at each read, so a void, a late sync or an edited challenge needs no repair. */
 const progress = sql<number>`(
@@ -16,8 +16,8 @@ const progress = sql<number>`(
     and audits."submittedAt" >= participants."joinedAt"
     and (challenges."locationType" is null or challenges."locationType" = locations.type))`;
 
-const participantCount = sql<number>`(
-  select count(*) from participants as everyone where everyone."challengeId" = challenges.id)`;
+const participants = sql<string | null>`(
+  select string_agg(cast(everyone."userId" as text), ',') from participants as everyone where everyone."challengeId" = challenges.id)`;
 
 function selectChallenges(
   db: Database,
@@ -29,7 +29,7 @@ function selectChallenges(
       join.onRef('challengeId', '=', 'challenges.id').on('userId', '=', userId),
     )
     .selectAll('challenges')
-    .select(['joinedAt', progress.as('progress'), participantCount.as('participantCount')]);
+    .select(['joinedAt', progress.as('progress'), participants.as('participants')]);
 }
 
 function toChallenge(row: Row): Challenge {
@@ -38,6 +38,7 @@ function toChallenge(row: Row): Challenge {
     title: JSON.parse(row.title) as LocalizedText,
     startsAt: iso(row.startsAt),
     endsAt: iso(row.endsAt),
+    participants: row.participants?.split(',').sort() ?? [],
     joinedAt: row.joinedAt === null ? null : iso(row.joinedAt),
   };
 }
