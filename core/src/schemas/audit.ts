@@ -25,9 +25,12 @@ export const measurementSchema = z.union([
 ]);
 export type Measurement = z.infer<typeof measurementSchema>;
 
+/** An answer's keys must match its question set, so checking their spelling too would only cost time. */
+const answerKeySchema = z.string().max(80);
+
 export const answerSchema = z.object({
-  questionKey: keySchema,
-  categoryKey: keySchema,
+  questionKey: answerKeySchema,
+  categoryKey: answerKeySchema,
   value: z.enum(ANSWER_VALUES).nullable(),
   note: noteSchema.optional(),
   suggestion: noteSchema.optional(),

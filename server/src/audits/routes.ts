@@ -5,6 +5,7 @@ import {
   DEVICE_TIME_HEADER,
   voidRequestSchema,
 } from '@audit/core';
+import {z} from 'zod';
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
 import {auditPageQuery, auditPageSchema, listOwnAudits} from './lists';
@@ -29,8 +30,8 @@ export function auditRoutes(api: Api, context: Context): void {
       compress: false,
       schema: {
         description: 'Send the time on the device, in ISO 8601, in the X-Device-Time header.',
-        body: auditSubmissionSchema,
-        response: {200: auditReceiptSchema, 201: auditReceiptSchema},
+        body: z.compile(auditSubmissionSchema),
+        response: {200: auditReceiptSchema, 201: z.compile(auditReceiptSchema)},
       },
     },
     async ({actor, body, headers}, reply) => {

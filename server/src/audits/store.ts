@@ -6,6 +6,7 @@ import {
   type AuditSubmission,
   type LocationType,
 } from '@audit/core';
+import {sql, type RawBuilder} from 'kysely';
 import type {AuditRow, Database, UserRow} from '../db/tables';
 import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
@@ -45,36 +46,37 @@ function byId<Row extends {id: string}>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map(row => [row.id, row]));
 }
 
+type Found =
+  | {kind: 'author'; id: string; first: string; second: string | null; createdAt: number}
+  | {kind: 'audit'; id: string; first: string | null; second: string}
+  | {kind: 'location'; id: string; first: LocationType};
+
+/** Three look-ups in one statement, since every round trip here is spent holding the write lock. */
 async function lookUp(trx: Database, batch: Arrived[]): Promise<Known> {
-  const authors = await trx
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessions.id', 'displayName', 'phone', 'createdAt'])
-    .where(
-      'sessions.id',
-      'in',
-      batch.map(({actor}) => actor.sessionId),
-    )
-    .execute();
-  const audits = await trx
-    .selectFrom('audits')
-    .select(['id', 'auditorId', 'contentHash'])
-    .where(
-      'id',
-      'in',
-      batch.map(({head}) => head.id),
-    )
-    .execute();
-  const locations = await trx
-    .selectFrom('locations')
-    .select(['id', 'type'])
-    .where(
-      'id',
-      'in',
-      batch.map(({head}) => head.locationId),
-    )
-    .execute();
-  return {authorsBySession: byId(authors), audits: byId(audits), locations: byId(locations)};
+  const each = (pick: (arrived: Arrived) => string): RawBuilder<unknown> =>
+    sql.join(batch.map(pick));
+  const {rows} = await sql<Found>`
+    select 'author' as kind, sessions.id, "displayName" as first, phone as second, "createdAt"
+      from sessions join users on users.id = sessions."userId"
+      where sessions.id in (${each(({actor}) => actor.sessionId)})
+    union all select 'audit', id, cast("auditorId" as text), "contentHash", null
+      from audits where id in (${each(({head}) => head.id)})
+    union all select 'location', id, type, null, null
+      from locations where id in (${each(({head}) => head.locationId)})`.execute(trx);
+
+  const known: Known = {authorsBySession: new Map(), audits: new Map(), locations: new Map()};
+  for (const row of rows) {
+    if (row.kind === 'location') known.locations.set(row.id, {type: row.first});
+    else if (row.kind === 'audit')
+      known.audits.set(row.id, {auditorId: row.first, contentHash: row.second});
+    else
+      known.authorsBySession.set(row.id, {
+        displayName: row.first,
+        phone: row.second,
+        createdAt: row.createdAt,
+      });
+  }
+  return known;
 }
 
 function toRow(

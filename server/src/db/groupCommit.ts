@@ -46,8 +46,10 @@ export function groupCommit<Item, Result>(
   async function drain(): Promise<void> {
     draining = true;
     while (queue.length > 0) {
-      // Lets the requests that have already arrived join the queue.
-      await setImmediate();
+      // Lets requests join for as long as each turn of the event loop brings more.
+      for (let seen = 0; seen < queue.length && queue.length < MAX_BATCH; await setImmediate()) {
+        seen = queue.length;
+      }
       await commitBatch();
     }
     draining = false;
