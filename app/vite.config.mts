@@ -57,6 +57,7 @@ export default defineConfig({
   build: {
     outDir: '../dist/web',
     emptyOutDir: true,
+    rolldownOptions: {checks: {bundlerTimings: false}},
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2000,
   },

@@ -1,5 +1,6 @@
 import type {ResourceLanguage} from 'i18next';
 import type {Script} from '../theme/tokens';
+import * as english from './locales/en';
 
 export interface Language {
   tag: string;
@@ -13,7 +14,7 @@ export const ENGLISH: Language = {
   tag: 'en',
   name: 'English',
   script: 'latin',
-  load: () => import('./locales/en'),
+  load: async () => english,
 };
 
 export const LANGUAGES: readonly Language[] = [

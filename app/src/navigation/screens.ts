@@ -2,10 +2,15 @@ import {lazy, type ComponentType} from 'react';
 import {ArticleScreen} from '@/screens/Article/ArticleScreen';
 import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
 import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
+import {ChallengesScreen} from '@/screens/Challenges/ChallengesScreen';
+import {EditProfileScreen} from '@/screens/EditProfile/EditProfileScreen';
+import {HomeScreen} from '@/screens/Home/HomeScreen';
+import {LearnScreen} from '@/screens/Learn/LearnScreen';
 import {LocationDetailScreen} from '@/screens/LocationDetail/LocationDetailScreen';
 import {NewLocationScreen} from '@/screens/NewLocation/NewLocationScreen';
-import {HomeScreen} from '@/screens/Home/HomeScreen';
 import {OutboxScreen} from '@/screens/Outbox/OutboxScreen';
+import {ProfileScreen} from '@/screens/Profile/ProfileScreen';
+import {ResetPasswordScreen} from '@/screens/ResetPassword/ResetPasswordScreen';
 import {ReviewScreen} from '@/screens/Review/ReviewScreen';
 import {SignInScreen} from '@/screens/SignIn/SignInScreen';
 import {SignUpScreen} from '@/screens/SignUp/SignUpScreen';
@@ -14,7 +19,7 @@ import type {Routes, ScreenProps, TabRoutes} from './routes';
 
 export type ScreenTable = {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
 
-/** Keeps a screen out of the browser's first load. */
+/** Keeps a screen out of the browser's first load. React then holds its skeleton for 300 ms, so only large ones are worth it. */
 function onDemand<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
@@ -24,16 +29,14 @@ function onDemand<Props extends object>(
 export const TAB_SCREENS: Record<keyof TabRoutes, ComponentType> = {
   Home: HomeScreen,
   Map: onDemand(() => import('@/screens/Map/MapScreen').then(m => m.MapScreen)),
-  Learn: onDemand(() => import('@/screens/Learn/LearnScreen').then(m => m.LearnScreen)),
-  Profile: onDemand(() => import('@/screens/Profile/ProfileScreen').then(m => m.ProfileScreen)),
+  Learn: LearnScreen,
+  Profile: ProfileScreen,
 };
 
 export const ENTRY_SCREENS: ScreenTable = {
   SignIn: SignInScreen,
   SignUp: SignUpScreen,
-  ResetPassword: onDemand(() =>
-    import('@/screens/ResetPassword/ResetPasswordScreen').then(m => m.ResetPasswordScreen),
-  ),
+  ResetPassword: ResetPasswordScreen,
 };
 
 export const AUDITOR_SCREENS: ScreenTable = {
@@ -45,12 +48,8 @@ export const AUDITOR_SCREENS: ScreenTable = {
   AuditResult: AuditResultScreen,
   Article: ArticleScreen,
   Outbox: OutboxScreen,
-  Challenges: onDemand(() =>
-    import('@/screens/Challenges/ChallengesScreen').then(m => m.ChallengesScreen),
-  ),
-  EditProfile: onDemand(() =>
-    import('@/screens/EditProfile/EditProfileScreen').then(m => m.EditProfileScreen),
-  ),
+  Challenges: ChallengesScreen,
+  EditProfile: EditProfileScreen,
 };
 
 export const ADMIN_SCREENS: ScreenTable = {
