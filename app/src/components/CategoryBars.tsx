@@ -2,6 +2,7 @@ import {bandOf, type AuditScore, type Category} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import {ProgressBar} from './ProgressBar';
 import {Text} from './Text';
@@ -13,12 +14,13 @@ interface Props {
 
 export function CategoryBars({categories, scores}: Props): ReactElement {
   const {t} = useTranslation();
+  const format = useFormat();
   const localize = useLocalize();
   return (
     <View className="gap-4">
       {categories.map(({key, title}) => {
         const score = scores[key] ?? null;
-        const spoken = score === null ? t('score.none') : t('score.outOf', {score});
+        const spoken = format.score(score);
         return (
           <View
             key={key}

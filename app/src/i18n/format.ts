@@ -1,3 +1,4 @@
+import type {AuditSummary} from '@audit/core';
 import {i18n} from './i18n';
 
 export interface Format {
@@ -5,6 +6,9 @@ export interface Format {
   dateTime(time: string | number): string;
   /** "3 hours ago", from a duration in milliseconds. */
   ago(elapsed: number): string;
+  /** A score as a screen reader says it. */
+  score(score: number | null): string;
+  auditor(audit: Pick<AuditSummary, 'auditorId' | 'auditorName'>): string;
 }
 
 const MINUTE = 60_000;
@@ -24,6 +28,8 @@ export function formatFor(tag: string): Format {
   return {
     date: time => date.format(new Date(time)),
     dateTime: time => dateTime.format(new Date(time)),
+    score: score => (score === null ? t('score.none') : t('score.outOf', {score})),
+    auditor: ({auditorId, auditorName}) => (auditorId ? auditorName : t('formerAuditor')),
     ago(elapsed) {
       if (elapsed < MINUTE) return t('ago.now');
       if (elapsed < HOUR) return t('ago.minutes', {count: Math.floor(elapsed / MINUTE)});

@@ -35,10 +35,6 @@ interface Wording {
   format: Format;
 }
 
-function nameOf({auditorId, auditorName}: OwnAudit, {t}: Wording): string {
-  return auditorId ? auditorName : t('common:formerAuditor');
-}
-
 function summary(
   score: number | null,
   coverage: Coverage | null,
@@ -103,7 +99,7 @@ function result(location: Location, findings: Findings, wording: Wording): Marku
   const {audit, fixes, answers} = findings;
   const byline = t('auditedBy', {
     date: format.date(audit.submittedAt),
-    name: nameOf(audit, wording),
+    name: format.auditor(audit),
   });
   return markup`
 ${summary(audit.overallScore, audit.coverage, audit.criticalBarriers, byline, wording)}
@@ -130,7 +126,7 @@ function historyTable({history, missingAudits}: Report, wording: Wording): Marku
     audit => markup`<tr class="${bandOf(audit.overallScore)}">
   <td class="whole">${format.date(audit.submittedAt)}</td>
   <td>${t(audit.isReaudit ? 'history.reaudit' : 'history.first')}</td>
-  <td>${nameOf(audit, wording)}</td>
+  <td>${format.auditor(audit)}</td>
   <td class="whole">${(audit.isReaudit && audit.auditorPhone) || '–'}</td>
   <td class="figure">${audit.overallScore ?? t('common:score.none')}</td>
 </tr>`,

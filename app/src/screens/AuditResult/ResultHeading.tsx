@@ -15,12 +15,13 @@ import {useAppNavigation} from '@/navigation/useAppNavigation';
 export function ResultHeading({audit}: {audit: AuditView}): ReactElement {
   const {t} = useTranslation(['result', 'common']);
   const navigation = useAppNavigation();
-  const date = useFormat().date(audit.submittedAt);
+  const format = useFormat();
+  const date = format.date(audit.submittedAt);
   const isOwn = useSession().user?.id === audit.auditorId;
   const refused = useOutbox().items.some(
     item => item.id === audit.id && item.state === 'attention',
   );
-  const auditor = audit.auditorId ? audit.auditorName : t('common:formerAuditor');
+  const auditor = format.auditor(audit);
   const {points, status} = audit;
 
   return (

@@ -26,7 +26,7 @@ export function AuditHistory({history}: {history: History}): ReactElement {
 
   const row = (audit: AuditRow): ReactElement => {
     const {id, auditorId, receivedAt, isReaudit, overallScore: score} = audit;
-    const name = auditorId ? audit.auditorName : t('common:formerAuditor');
+    const name = format.auditor(audit);
     const date = format.date(audit.submittedAt);
     const about = `${name}, ${date}`;
     const voidable = user && receivedAt && !voidRefusal({auditorId, receivedAt}, user, now);
@@ -38,7 +38,7 @@ export function AuditHistory({history}: {history: History}): ReactElement {
         detail={[`${kind} · ${date}`, isReaudit && audit.auditorPhone, !receivedAt && t('unsent')]
           .filter(Boolean)
           .join('\n')}
-        spoken={score === null ? t('common:score.none') : t('common:score.outOf', {score})}
+        spoken={format.score(score)}
         lead={<ScoreBadge score={score} />}
         action={
           voidable && (

@@ -1,6 +1,7 @@
 import type {Location} from '@audit/core';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from '@/i18n/useFormat';
 
 interface Description {
   type: string;
@@ -12,12 +13,13 @@ interface Description {
 /** The words for what a pin shows by number, colour and mark. */
 export function useDescribe(): (location: Location) => Description {
   const {t} = useTranslation();
+  const format = useFormat();
   return useCallback(
     ({type, latestScore: score, latestCriticalBarriers: count}) => ({
       type: t(`locationType.${type}`),
-      score: score === null ? t('score.none') : t('score.outOf', {score}),
+      score: format.score(score),
       barriers: count > 0 ? t('score.barriers', {count}) : '',
     }),
-    [t],
+    [t, format],
   );
 }

@@ -20,7 +20,8 @@ const STEP = 20;
 function PastAudit({audit}: {audit: AuditRow}): ReactElement {
   const {t} = useTranslation(['profile', 'common']);
   const navigation = useAppNavigation();
-  const date = useFormat().date(audit.submittedAt);
+  const format = useFormat();
+  const date = format.date(audit.submittedAt);
   const {points, overallScore: score, criticalBarriers} = audit;
   const row = {
     title: audit.locationName,
@@ -45,7 +46,7 @@ function PastAudit({audit}: {audit: AuditRow}): ReactElement {
       {...row}
       lead={<ScoreBadge score={score} />}
       detail={lines.filter(Boolean).join('\n')}
-      spoken={score === null ? t('common:score.none') : t('common:score.outOf', {score})}
+      spoken={format.score(score)}
     />
   );
 }
