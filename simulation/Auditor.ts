@@ -1,5 +1,5 @@
 import {ANSWER_VALUES, type QuestionSet} from '@audit/core';
-import type {DraftEditor} from '../app/src/sync/DraftEditor';
+import type {DraftEditor} from '../app/src/sync/drafts/DraftEditor';
 import type {WorkError} from '../app/src/sync/WorkError';
 import {checkDraft, demand, entryOf, type Entry, type Ledger, type Survey} from './Ledger';
 import type {App, Phone} from './Phone';

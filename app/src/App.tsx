@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {NativeRoot} from './components/NativeRoot';
-import {DataProvider} from './hooks/DataProvider';
+import {DataProvider} from '@/data/DataProvider';
 import {LanguageProvider} from './i18n/LanguageProvider';
 import {RootNavigator} from './navigation/RootNavigator';
 import './theme/global.css';

@@ -4,7 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {timeoutManager} from '@tanstack/react-query';
 import {act, cleanup, render} from '@testing-library/react-native';
 import type {ComponentType} from 'react';
-import {ServicesProvider} from '../src/hooks/ServicesProvider';
+import {ServicesProvider} from '../src/data/ServicesProvider';
 import '../src/i18n/i18n';
 import type {Routes} from '../src/navigation/routes';
 import type {Mode} from './sync/ApiStandIn';

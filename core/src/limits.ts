@@ -12,6 +12,8 @@ export const LIMITS = {
   passwordMax: 200,
   categories: 100,
   questions: 2000,
+  spotsPerCategory: 30,
+  answers: 2000,
   jsonBytes: 5 * MEGABYTE,
   photoBytes: 20 * MEGABYTE,
   photoPixels: 100_000_000,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {ANSWER_VALUES, type AnswerValue, type Category} from '../src';
+import {ANSWER_VALUES, sectionOf, type AnswerValue, type Category} from '../src';
 
 export interface Sketch {
   weight: number;
@@ -25,7 +25,13 @@ export function survey(sketches: Sketch[]) {
       };
     }),
   }));
-  return {categories, values, valueOf: (key: string) => values.get(key)};
+  const valueOf = (key: string) => values.get(key);
+  return {categories, values, valueOf, sections: plain(categories, valueOf)};
+}
+
+/** Sections with one unnamed spot each. */
+export function plain(categories: Category[], valueOf: (key: string) => AnswerValue | undefined) {
+  return categories.map(category => sectionOf(category, valueOf, []));
 }
 
 export const sketches: fc.Arbitrary<Sketch[]> = fc.array(

@@ -18,6 +18,7 @@ export async function startSite(settings: Record<string, string> = {}) {
 
   const site = {
     origin,
+    dataDir: DATA_DIR,
     cli: (...args: string[]) => runCli(args, environment),
     /** An account made through the API, with a client to act as it. */
     signUp: (fields?: Partial<SignUp>) => signUp(transport, {password: PASSWORD, ...fields}),
@@ -28,8 +29,9 @@ export async function startSite(settings: Record<string, string> = {}) {
       return admin;
     },
     kill: () => running.stop('SIGKILL'),
-    /** On the same port and data. */
-    async restart() {
+    /** On the same port and data, unless `changed` says otherwise. */
+    async restart(changed: Record<string, string> = {}) {
+      Object.assign(environment, changed);
       await site.kill();
       running = await startProcess({...environment, PORT: new URL(origin).port}, MAIN);
     },

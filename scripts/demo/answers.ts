@@ -1,6 +1,6 @@
 import {
   defaultCategoryKeys,
-  followUpAnswers,
+  deriveFollowUps,
   selectCategories,
   type Answer,
   type AnswerValue,
@@ -19,15 +19,16 @@ export function answersFor(
   {pattern, findings = {}}: Visit,
 ): Pick<AuditSubmission, 'questionSetVersion' | 'categoryKeys' | 'answers'> {
   const categoryKeys = defaultCategoryKeys(set, type);
-  const implied = new Map<string, AnswerValue>();
+  const given = new Map<string, AnswerValue>();
   const answers: Answer[] = [];
   for (const category of selectCategories(set, categoryKeys)) {
     for (const {key, critical} of category.questions) {
       const letter = critical ? 'y' : pattern.charAt(answers.length % pattern.length);
       const finding = findings[key];
-      const value = finding?.value ?? implied.get(key) ?? LETTERS[letter] ?? 'yes';
+      const derived = deriveFollowUps(category, other => given.get(other)).get(key);
+      const value = finding?.value ?? derived?.value ?? LETTERS[letter] ?? 'yes';
       answers.push({...finding, questionKey: key, categoryKey: category.key, value});
-      for (const [next, answer] of followUpAnswers(category, key, value)) implied.set(next, answer);
+      given.set(key, value);
     }
   }
   return {questionSetVersion: set.version, categoryKeys, answers};

@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {textScale} from '@/device/textScale';
 import {FormScroll} from './FormScroll';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
-import {OfflineBanner} from './sync/OfflineBanner';
+import {OfflineBanner} from './OfflineBanner';
 
 interface Props extends ScreenHeaderProps {
   /** False for a list or a map, which then fills the screen with no gutter. */

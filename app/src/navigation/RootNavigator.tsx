@@ -2,9 +2,9 @@ import {DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement, ReactNode} from 'react';
 import {DoubleTapGuard} from '@/components/DoubleTapGuard';
-import {LocationSync} from '@/components/places/LocationSync';
-import {SyncPrompts} from '@/components/sync/SyncPrompts';
-import {useSession} from '@/hooks/data';
+import {LocationSync} from '@/data/LocationSync';
+import {SyncPrompts} from '@/features/account/SyncPrompts';
+import {useSession} from '@/features/account/useSession';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
 import {colors} from '@/theme/tokens';
 import {linking} from './linking';

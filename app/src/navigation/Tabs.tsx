@@ -1,6 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useLanguageReport} from '@/hooks/useLanguageReport';
+import {useLanguageReport} from '@/features/account/useLanguageReport';
 import type {TabRoutes} from './routes';
 import {withBoundary} from './ScreenBoundary';
 import {TAB_SCREENS} from './screens';

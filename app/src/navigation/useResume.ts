@@ -1,7 +1,7 @@
 import type {InitialState, NavigationState} from '@react-navigation/native';
 import {useState} from 'react';
 import {records} from '@/device/records';
-import {useServices} from '@/hooks/services';
+import {useServices} from '@/data/services';
 import {openedAtAddress} from './linking';
 import type {Routes} from './routes';
 

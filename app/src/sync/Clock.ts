@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import type {Records} from '../device/types';
-import {decode, encode, type Stamp} from './format';
+import {decode, encode} from './format';
+import type {Stamp} from './stamp';
 import type {Time} from './platform';
 
 const DRIFT_KEY = 'device/clock-drift';

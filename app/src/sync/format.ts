@@ -1,15 +1,15 @@
 import {
   analysisStatusSchema,
-  ANSWER_VALUES,
   auditReceiptSchema,
   auditSubmissionSchema,
   auditSummarySchema,
   detectionSchema,
   locationSchema,
-  measurementSchema,
   newLocationSchema,
 } from '@audit/core';
 import {z} from 'zod';
+import {draftSchema} from './drafts/shape';
+import {stampSchema} from './stamp';
 
 /** What the device stores. Every later release must open these shapes whole. */
 const FORMAT = 1;
@@ -33,16 +33,6 @@ export function decode<Value>(
   }
 }
 
-/** A reading of the device's clock, with what is needed to correct it later. */
-const stampSchema = z.object({
-  at: z.number(),
-  /** The sum of all clock jumps seen until then. */
-  drift: z.number(),
-  /** The last server time seen until then. */
-  notBefore: z.number().optional(),
-});
-export type Stamp = z.infer<typeof stampSchema>;
-
 const refusalSchema = z.object({code: z.string(), message: z.string()});
 export type Refusal = z.infer<typeof refusalSchema>;
 
@@ -53,35 +43,6 @@ export const locationRecordSchema = z.object({
   refusal: refusalSchema.optional(),
 });
 export type LocationRecord = z.infer<typeof locationRecordSchema>;
-
-/** Text is kept exactly as typed; it is trimmed at Submit. */
-const draftAnswerSchema = z.object({
-  value: z.enum(ANSWER_VALUES).nullable(),
-  note: z.string().optional(),
-  suggestion: z.string().optional(),
-  photoIds: z.array(z.string()).optional(),
-  measurement: measurementSchema.optional(),
-});
-export type DraftAnswer = z.infer<typeof draftAnswerSchema>;
-
-const draftSchema = z.object({
-  stage: z.literal('draft'),
-  id: z.string(),
-  location: newLocationSchema,
-  questionSetVersion: z.int(),
-  categoryKeys: z.array(z.string()),
-  previousAuditId: z.string().nullable(),
-  started: stampSchema,
-  edited: stampSchema,
-  progress: z.object({answered: z.int(), total: z.int()}),
-  currentKey: z.string().nullable(),
-  /** The question whose camera is open. Still set at launch, it means that the photo was lost. */
-  cameraKey: z.string().nullable(),
-  /** The refused audit that this draft replaces. */
-  replaces: z.string().optional(),
-  answers: z.record(z.string(), draftAnswerSchema),
-});
-export type Draft = z.infer<typeof draftSchema>;
 
 const queuedSchema = z.object({
   stage: z.literal('queued'),

@@ -1,5 +1,6 @@
 import type {PhotoUpload} from '@audit/core';
-import type {AuditRecord, Draft, PhotoRecord, QueuedAudit} from './format';
+import type {AuditRecord, PhotoRecord, QueuedAudit} from './format';
+import type {Draft} from './drafts/shape';
 
 const known = new WeakMap<Draft | QueuedAudit, PhotoUpload[]>();
 

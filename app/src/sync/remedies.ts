@@ -1,5 +1,6 @@
 import type {NewLocation} from '@audit/core';
-import type {Draft, QueuedAudit} from './format';
+import type {Draft} from './drafts/shape';
+import type {QueuedAudit} from './format';
 import {forgetPhotos, photoLock} from './housekeeping';
 import {photoIdsOf} from './photoProgress';
 import type {Workspace} from './Sender';

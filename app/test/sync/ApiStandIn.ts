@@ -1,11 +1,9 @@
 import {
-  coverageOf,
+  appraise,
   ERRORS,
   pointsFor,
-  scoreAudit,
-  selectCategories,
+  sectionsOf,
   SERVER_TIME_HEADER,
-  valuesOf,
   type Audit,
   type AuditSubmission,
   type Detection,
@@ -128,8 +126,7 @@ export class ApiStandIn {
     const location = this.locations.get(body.locationId);
     if (!location) return refuse('unknown_location');
     if (!this.audits.has(body.id)) {
-      const selected = selectCategories(this.set, body.categoryKeys);
-      const score = scoreAudit(selected, valuesOf(body.answers));
+      const score = appraise(this.set.categories, location.type, sectionsOf(this.set, body));
       const points = pointsFor(0);
       this.audits.set(body.id, {
         ...body,
@@ -140,10 +137,7 @@ export class ApiStandIn {
         previousAuditId: location.latestAuditId,
         isReaudit: location.latestAuditId !== null,
         status: 'submitted',
-        categoryScores: score.categoryScores,
-        overallScore: score.overallScore,
-        criticalBarriers: score.criticalBarriers,
-        coverage: coverageOf(this.set.categories, location.type, score.categoryScores),
+        ...score,
         points,
         receivedAt: new Date().toISOString(),
       });

@@ -1,9 +1,10 @@
 import {createHash} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {looksLikeCentimetres} from '../rules/measure';
+import {readMeasurement} from '../rules/measure';
+import {sectionOf} from '../rules/spots';
 import {LOCATION_TYPES} from '../schemas/fields';
 import {MEASURE_GUIDES, NEEDS, questionSetSchema} from '../schemas/questionSet';
-import {scoreAudit} from '../scoring/score';
+import {appraise} from '../scoring/appraisal';
 import {builtInQuestionSet} from './index';
 
 const {categories} = builtInQuestionSet;
@@ -82,7 +83,8 @@ test('a good length typed in centimetres is noticed on every question in millime
   const unguarded = measured.filter(
     ({measure}) =>
       measure.unit === 'mm' &&
-      !looksLikeCentimetres(measure, (measure.yes.max ?? measure.yes.min) / 10),
+      readMeasurement(measure, {amount: `${(measure.yes.max ?? measure.yes.min) / 10}`, unit: 'mm'})
+        .doubt?.likelyUnit !== 'cm',
   );
   expect(keysOf(unguarded)).toEqual([]);
 });
@@ -113,9 +115,9 @@ test('a level, one-storey office scores 100 with no ramp and no lift', () => {
   }
   expect(keysOf(questions).filter(key => /ramp|^lifts/.test(key))).toEqual(keysOf(skipped));
 
-  const score = scoreAudit(categoriesFor('government_office'), key =>
-    keysOf(skipped).includes(key) ? 'na' : 'yes',
-  );
+  const valueOf = key => (keysOf(skipped).includes(key) ? 'na' : 'yes');
+  const sections = categoriesFor('government_office').map(one => sectionOf(one, valueOf, []));
+  const score = appraise(categories, 'government_office', sections);
   expect(score).toMatchObject({
     overallScore: 100,
     criticalBarriers: 0,

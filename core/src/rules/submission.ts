@@ -2,7 +2,7 @@ import type {Answer} from '../schemas/audit';
 import type {LocationType} from '../schemas/fields';
 import type {Category, QuestionSet} from '../schemas/questionSet';
 import {needsFixing} from '../scoring/fixes';
-import type {ValueOf} from '../scoring/score';
+import {answerKey, type Section} from './spots';
 
 export function defaultCategoryKeys(set: QuestionSet, type: LocationType): string[] {
   return set.categories
@@ -15,9 +15,14 @@ export function selectCategories(set: QuestionSet, keys: readonly string[]): Cat
   return set.categories.filter(category => keys.includes(category.key));
 }
 
-export function unansweredKeys(selected: readonly Category[], valueOf: ValueOf): string[] {
-  return selected.flatMap(category =>
-    category.questions.filter(({key}) => !valueOf(key)).map(({key}) => key),
+/** The `answerKey` of every answer that is missing, in the order of asking. */
+export function unansweredKeys(sections: readonly Section[]): string[] {
+  return sections.flatMap(({category, spots, valueOf}) =>
+    spots.flatMap(spot =>
+      category.questions
+        .filter(({key}) => !valueOf(key, spot?.id))
+        .map(({key}) => answerKey(key, spot?.id)),
+    ),
   );
 }
 

@@ -8,6 +8,7 @@ import {
   noteSchema,
   phoneSchema,
   scoreSchema,
+  textSchema,
   timeSchema,
 } from './fields';
 import {versionSchema} from './questionSet';
@@ -18,7 +19,7 @@ export type AnswerValue = (typeof ANSWER_VALUES)[number];
 export const MAX_MEASUREMENT = 1_000_000;
 const lengthSchema = z.number().min(0).max(MAX_MEASUREMENT);
 
-/** A number in the question's unit, or a slope's rise and run in millimetres. */
+/** A number in the question's unit. A slope is the n of 1:n, or rise and run in millimetres. */
 export const measurementSchema = z.union([
   lengthSchema,
   z.object({rise: lengthSchema, run: lengthSchema.positive()}),
@@ -36,8 +37,17 @@ export const answerSchema = z.object({
   suggestion: noteSchema.optional(),
   photoIds: z.array(idSchema).max(LIMITS.photosPerQuestion).optional(),
   measurement: measurementSchema.optional(),
+  spotId: idSchema.optional(),
 });
 export type Answer = z.infer<typeof answerSchema>;
+
+/** A category asked once more, at one of several entrances or toilets. An empty name is shown as a number. */
+export const spotSchema = z.object({
+  id: idSchema,
+  categoryKey: keySchema,
+  name: textSchema(LIMITS.name),
+});
+export type Spot = z.infer<typeof spotSchema>;
 
 /** A device's clock may say anything, including a year of six digits, and an audit is never refused for that. */
 const deviceTimeSchema = z
@@ -54,13 +64,16 @@ export const auditSubmissionSchema = z.object({
   locationId: idSchema,
   questionSetVersion: versionSchema,
   categoryKeys: z.array(keySchema).min(1).max(LIMITS.categories),
-  answers: z.array(answerSchema).max(LIMITS.questions),
+  answers: z.array(answerSchema).max(LIMITS.answers),
   startedAt: deviceTimeSchema,
   submittedAt: deviceTimeSchema,
   notBefore: deviceTimeSchema.optional(),
   auditorName: nameSchema.optional(),
   /** Absent: the profile's number. Null: no number. */
   auditorPhone: phoneSchema.nullish(),
+  spots: z.array(spotSchema).max(LIMITS.answers).optional(),
+  /** Guards against a version number that was used again after a restore. */
+  questionSetId: idSchema.optional(),
 });
 export type AuditSubmission = z.infer<typeof auditSubmissionSchema>;
 
@@ -94,7 +107,10 @@ export const auditSummarySchema = z.object({
 });
 export type AuditSummary = z.infer<typeof auditSummarySchema>;
 
-export const auditSchema = auditSummarySchema.extend({answers: z.array(answerSchema)});
+export const auditSchema = auditSummarySchema.extend({
+  answers: z.array(answerSchema),
+  spots: z.array(spotSchema).optional(),
+});
 export type Audit = z.infer<typeof auditSchema>;
 
 export const auditReceiptSchema = auditSummarySchema.extend({missingPhotoIds: z.array(idSchema)});

@@ -14,6 +14,7 @@ export const photoUploadSchema = z.object({
   id: idSchema,
   auditId: idSchema,
   questionKey: keySchema,
+  spotId: idSchema.optional(),
 });
 export type PhotoUpload = z.infer<typeof photoUploadSchema>;
 

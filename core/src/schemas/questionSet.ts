@@ -16,6 +16,13 @@ export const MEASURE_UNITS = ['mm', 'm', 'seconds', 'slope'] as const;
 export const MEASURE_GUIDES = ['ramp_slope', 'door_width', 'turning_space', 'grab_bars'] as const;
 export type MeasureGuideName = (typeof MEASURE_GUIDES)[number];
 
+/** No cost, a small repair, or building work. */
+export const EFFORTS = ['free', 'repair', 'works'] as const;
+export type Effort = (typeof EFFORTS)[number];
+
+/** `any`: one usable spot serves the visitor. `all`: every spot must be usable. */
+export const SPOT_RULES = ['any', 'all'] as const;
+
 /** Both ends are included. */
 const rangeSchema = z
   .object({min: z.number().nonnegative().optional(), max: z.number().nonnegative().optional()})
@@ -31,6 +38,8 @@ export const measureSchema = z.object({
   unit: z.enum(MEASURE_UNITS),
   yes: rangeSchema,
   partial: rangeSchema.optional(),
+  /** What a real site could measure, where the default that follows from `yes` does not fit. */
+  plausible: rangeSchema.optional(),
   guide: z.enum(MEASURE_GUIDES).optional(),
 });
 export type Measure = z.infer<typeof measureSchema>;
@@ -46,10 +55,16 @@ export const questionSchema = z.object({
   criteria: z.object({yes: sentenceSchema, partial: sentenceSchema}).optional(),
   fix: sentenceSchema.optional(),
   critical: z.boolean().optional(),
+  /** It applies to every site, so Not applicable means that it was not checked. */
+  always: z.boolean().optional(),
+  hazard: z.boolean().optional(),
+  effort: z.enum(EFFORTS).optional(),
+  /** A few words for its No, such as "No step-free way in". */
+  barrier: localizedSchema(LIMITS.name).optional(),
   needs: z.array(z.enum(NEEDS)).max(NEEDS.length).optional(),
   source: textSchema(LIMITS.address).optional(),
   measure: measureSchema.optional(),
-  /** An earlier question of the same category, and the answer this one is offered when that is No. */
+  /** An earlier question of the same category, and the answer this one counts as when that is No. */
   dependsOn: z.object({questionKey: keySchema, whenNo: z.enum(['no', 'na'])}).optional(),
 });
 export type Question = z.infer<typeof questionSchema>;
@@ -63,6 +78,8 @@ export const categorySchema = z.object({
     .positive()
     .max(1000)
     .refine(weight => Number(weight.toFixed(2)) === weight, 'A weight has at most two decimals'),
+  /** Present if the category can be asked at several spots. */
+  spots: z.object({noun: localizedSchema(LIMITS.name), rule: z.enum(SPOT_RULES)}).optional(),
   questions: z.array(questionSchema).min(1).max(LIMITS.questions),
 });
 export type Category = z.infer<typeof categorySchema>;

@@ -1,16 +1,7 @@
-import type {AnswerValue, Coverage} from '../schemas/audit';
+import type {Section, ValueOf} from '../rules/spots';
+import type {Coverage} from '../schemas/audit';
 import type {LocationType} from '../schemas/fields';
 import type {Category} from '../schemas/questionSet';
-
-/** Looks up the answer to a question; null or undefined while it has none. */
-export type ValueOf = (questionKey: string) => AnswerValue | null | undefined;
-
-export function valuesOf(
-  answers: readonly {questionKey: string; value: AnswerValue | null}[],
-): ValueOf {
-  const values = new Map(answers.map(answer => [answer.questionKey, answer.value]));
-  return key => values.get(key);
-}
 
 /** Whole and half points only, which floating point holds exactly. */
 export interface Tally {
@@ -35,20 +26,20 @@ export interface CategoryResult extends Tally {
   category: Category;
   score: number | null;
   unanswered: number;
-  criticalBarriers: number;
 }
 
-export function scoreCategory(category: Category, valueOf: ValueOf): CategoryResult {
-  const totals = {earned: 0, possible: 0, unanswered: 0, criticalBarriers: 0};
-  for (const question of category.questions) {
-    const value = valueOf(question.key);
-    const {earned, possible} = tallyAnswer(question.weight, value);
-    totals.earned += earned;
-    totals.possible += possible;
-    if (!value) totals.unanswered += 1;
-    if (value === 'no' && question.critical) totals.criticalBarriers += 1;
-  }
-  return {category, ...totals, score: divideRounded(totals.earned * 100, totals.possible)};
+/** Pools the answers of all the category's spots. */
+export function scoreCategory({category, spots, valueOf}: Section): CategoryResult {
+  let [earned, possible, unanswered] = [0, 0, 0];
+  for (const spot of spots)
+    for (const {key, weight} of category.questions) {
+      const value = valueOf(key, spot?.id);
+      const tally = tallyAnswer(weight, value);
+      earned += tally.earned;
+      possible += tally.possible;
+      if (!value) unanswered += 1;
+    }
+  return {category, earned, possible, unanswered, score: divideRounded(earned * 100, possible)};
 }
 
 /** A category weight has at most two decimals, so in hundredths it is an integer. */
@@ -63,19 +54,16 @@ export interface AuditScore {
   weightedSum: number;
   weightSum: number;
   overallScore: number | null;
-  criticalBarriers: number;
 }
 
 /** Scores the selected categories. Unanswered questions are left out, so a draft can be scored too. */
-export function scoreAudit(selected: readonly Category[], valueOf: ValueOf): AuditScore {
-  const categories = selected.map(category => scoreCategory(category, valueOf));
+export function scoreAudit(sections: readonly Section[]): AuditScore {
+  const categories = sections.map(scoreCategory);
   const categoryScores: AuditScore['categoryScores'] = {};
   let weightedSum = 0;
   let weightSum = 0;
-  let criticalBarriers = 0;
   for (const result of categories) {
     categoryScores[result.category.key] = result.score;
-    criticalBarriers += result.criticalBarriers;
     if (result.score === null) continue;
     weightedSum += hundredths(result.category) * result.score;
     weightSum += hundredths(result.category);
@@ -85,7 +73,6 @@ export function scoreAudit(selected: readonly Category[], valueOf: ValueOf): Aud
     categoryScores,
     weightedSum,
     weightSum,
-    criticalBarriers,
     overallScore: divideRounded(weightedSum, weightSum),
   };
 }

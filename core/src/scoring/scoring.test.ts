@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import cases from '../../test/scoring-cases.json';
-import {sketches, survey, type Sketch} from '../../test/surveys';
-import {bandOf, compareAudits, coverageOf, rankFixes, scoreAudit} from '..';
+import {plain, sketches, survey, type Sketch} from '../../test/surveys';
+import {appraise, bandOf, compareAudits, coverageOf, rankFixes, scoreAudit} from '..';
 
 const holds = (property: (built: ReturnType<typeof survey>) => void) =>
   fc.assert(
@@ -12,7 +12,7 @@ const holds = (property: (built: ReturnType<typeof survey>) => void) =>
 
 test.each(cases)('$name', ({categories: drawn, categoryScores, overallScore, band}) => {
   const {categories, valueOf} = survey(drawn as Sketch[]);
-  const score = scoreAudit(categories, valueOf);
+  const score = scoreAudit(plain(categories, valueOf));
   expect(Object.values(score.categoryScores)).toEqual(categoryScores);
   expect(score.overallScore).toBe(overallScore);
   expect(bandOf(score.overallScore)).toBe(band);
@@ -21,7 +21,7 @@ test.each(cases)('$name', ({categories: drawn, categoryScores, overallScore, ban
 describe('for any survey', () => {
   test('scores are whole numbers from 0 to 100', () =>
     holds(({categories, valueOf}) => {
-      const {categoryScores, overallScore} = scoreAudit(categories, valueOf);
+      const {categoryScores, overallScore} = scoreAudit(plain(categories, valueOf));
       for (const score of [...Object.values(categoryScores), overallScore]) {
         expect(score === null || (Number.isInteger(score) && score >= 0 && score <= 100)).toBe(
           true,
@@ -31,11 +31,11 @@ describe('for any survey', () => {
 
   test('improving an answer never lowers a score', () =>
     holds(({categories, values, valueOf}) => {
-      const before = scoreAudit(categories, valueOf);
+      const before = scoreAudit(plain(categories, valueOf));
       for (const [key, value] of values) {
         if (value === 'na' || value === 'yes') continue;
-        const after = scoreAudit(categories, k =>
-          k === key ? (value === 'no' ? 'partial' : 'yes') : valueOf(k),
+        const after = scoreAudit(
+          plain(categories, k => (k === key ? (value === 'no' ? 'partial' : 'yes') : valueOf(k))),
         );
         expect(after.overallScore).toBeGreaterThanOrEqual(before.overallScore ?? 0);
         expect(
@@ -49,26 +49,27 @@ describe('for any survey', () => {
       const reversed = categories
         .map(c => ({...c, questions: [...c.questions].reverse()}))
         .reverse();
-      const {categoryScores, overallScore} = scoreAudit(categories, valueOf);
-      expect(scoreAudit(reversed, valueOf)).toMatchObject({categoryScores, overallScore});
+      const {categoryScores, overallScore} = scoreAudit(plain(categories, valueOf));
+      expect(scoreAudit(plain(reversed, valueOf))).toMatchObject({categoryScores, overallScore});
     }));
 
   test('every No and Partial is a fix, and wins what it promises', () =>
     holds(({categories, values, valueOf}) => {
-      const before = scoreAudit(categories, valueOf).overallScore ?? 0;
-      const fixes = rankFixes(categories, valueOf);
+      const before = scoreAudit(plain(categories, valueOf)).overallScore ?? 0;
+      const fixes = rankFixes(plain(categories, valueOf));
       expect(fixes).toHaveLength(
         [...values.values()].filter(v => v === 'no' || v === 'partial').length,
       );
       for (const {question, gain} of fixes) {
         expect(
-          scoreAudit(categories, k => (k === question.key ? 'yes' : valueOf(k))).overallScore,
+          scoreAudit(plain(categories, k => (k === question.key ? 'yes' : valueOf(k))))
+            .overallScore,
         ).toBe(before + gain);
       }
     }));
 });
 
-test('a critical barrier is listed before a fix that wins more', () => {
+test('a critical No and a critical Partial are listed before a fix that wins more', () => {
   const {categories, valueOf} = survey([
     {
       weight: 1,
@@ -81,13 +82,13 @@ test('a critical barrier is listed before a fix that wins more', () => {
     },
   ]);
   expect(
-    rankFixes(categories, valueOf).map(fix => [fix.question.key, fix.gain, fix.critical]),
+    rankFixes(plain(categories, valueOf)).map(fix => [fix.question.key, fix.gain, fix.urgency]),
   ).toEqual([
-    ['c0q2', 12, true],
-    ['c0q1', 37, false],
-    ['c0q0', 12, false],
+    ['c0q2', 12, 'barrier'],
+    ['c0q0', 12, 'critical_partial'],
+    ['c0q1', 37, 'other'],
   ]);
-  expect(scoreAudit(categories, valueOf).criticalBarriers).toBe(1);
+  expect(appraise(categories, 'hospital', plain(categories, valueOf)).criticalBarriers).toBe(1);
 });
 
 test('coverage counts skipped and unscored categories as applying, and added ones too', () => {
@@ -96,7 +97,7 @@ test('coverage counts skipped and unscored categories as applying, and added one
   expect(coverageOf(categories, 'park', {c2: 50})).toEqual({scored: 1, applicable: 1});
 });
 
-test('a re-audit is compared by key, against the scores that were stored', () => {
+test('a re-audit is compared by key, each side scored on its own questions', () => {
   const earlier = survey([
     {
       weight: 1,
@@ -121,15 +122,13 @@ test('a re-audit is compared by key, against the scores that were stored', () =>
     },
     {weight: 1, answers: [[1, 'yes']]},
   ]);
-  expect(
-    compareAudits(
-      {valueOf: earlier.valueOf, categoryScores: {c0: 41}},
-      later.categories,
-      later.valueOf,
-    ),
-  ).toMatchObject({
+  expect(compareAudits(earlier.sections, later.sections)).toMatchObject({
     improved: [{question: {key: 'c0q0'}, before: 'no', after: 'yes'}],
     worsened: [{question: {key: 'c0q1'}, before: 'yes', after: 'partial'}],
-    categories: [{category: {key: 'c0'}, before: 41, after: 50}],
+    newlyApplies: [{question: {key: 'c0q2'}, before: 'na', after: 'no'}],
+    categories: [
+      {category: {key: 'c0'}, before: 50, after: 50},
+      {category: {key: 'c1'}, before: null, after: 100},
+    ],
   });
 });

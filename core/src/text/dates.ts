@@ -10,10 +10,8 @@ function monthNamed(word: string, languages: readonly string[]): number {
   const formats = languages.map(
     language => new Intl.DateTimeFormat(language, {month: 'long', timeZone: 'UTC'}),
   );
-  // Hindi is typed with and without the nukta.
-  const plain = (text: string): string => searchKey(text).replace(/\u093c/g, '');
   const months = Array.from({length: 12}, (_, n) => n + 1).filter(month =>
-    formats.some(format => plain(format.format(Date.UTC(2001, month - 1))).startsWith(plain(word))),
+    formats.some(format => searchKey(format.format(Date.UTC(2001, month - 1))).startsWith(word)),
   );
   return months.length === 1 ? (months[0] ?? 0) : 0;
 }

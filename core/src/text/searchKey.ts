@@ -10,12 +10,12 @@ const CHILLU: Record<string, string> = {
   '\u0d7f': '\u0d15\u0d4d',
 };
 
-/** A form of the text for matching only: two spellings that look alike get the same key. */
+/** A form of the text for matching only: two spellings that look alike get the same key, with or without a nukta. */
 export function searchKey(text: string): string {
   return toAsciiDigits(text.normalize('NFKD'))
     .toLowerCase()
     .replace(/[\u0d7a-\u0d7f]/g, letter => CHILLU[letter] ?? letter)
-    .replace(/\p{Cf}|[\u0300-\u036f]/gu, '')
+    .replace(/\p{Cf}|[\u0300-\u036f]|\u093c/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,10 +1,9 @@
 import {
-  scoreAudit,
+  sectionsOf,
   unansweredKeys,
-  valuesOf,
-  type AuditScore,
   type AuditSubmission,
   type Problem,
+  type Section,
 } from '@audit/core';
 import {Refusal} from '../http/errors';
 import type {PublishedSet} from '../questionSets/publishedSets';
@@ -33,21 +32,17 @@ function mismatches({categoryKeys, answers}: AuditSubmission, set: PublishedSet)
   return problems;
 }
 
-/** Scores a submission against its own question set, or refuses it with every reason. */
-export function assess(submission: AuditSubmission, set: PublishedSet): AuditScore {
+/** Reads a submission with its own question set, or refuses it with every reason. */
+export function assess(submission: AuditSubmission, set: PublishedSet): Section[] {
   const problems = mismatches(submission, set);
   if (problems.length > 0) throw new Refusal('invalid_answers', {problems});
 
-  const selected = set.categories.filter(({key}) => submission.categoryKeys.includes(key));
-  const valueOf = valuesOf(submission.answers);
-  const score = scoreAudit(selected, valueOf);
-  if (score.categories.some(({unanswered}) => unanswered > 0)) {
+  const sections = sectionsOf(set, submission);
+  const gaps = unansweredKeys(sections);
+  if (gaps.length > 0) {
     throw new Refusal('incomplete_audit', {
-      problems: unansweredKeys(selected, valueOf).map(key => ({
-        path: 'answers',
-        message: `${key} has no answer`,
-      })),
+      problems: gaps.map(key => ({path: 'answers', message: `${key} has no answer`})),
     });
   }
-  return score;
+  return sections;
 }

@@ -1,10 +1,10 @@
 import {
-  coverageOf,
+  appraise,
   pointsFor,
   type AuditReceipt,
-  type AuditScore,
   type AuditSubmission,
   type LocationType,
+  type Section,
 } from '@audit/core';
 import {sql, type RawBuilder} from 'kysely';
 import type {AuditRow, Database, UserRow} from '../db/tables';
@@ -21,7 +21,7 @@ export interface Arrived {
   actor: Actor;
   head: Omit<AuditSubmission, 'answers'>;
   set: PublishedSet;
-  score: AuditScore;
+  sections: Section[];
   answersJson: string;
   contentHash: string;
   photoIds: string[];
@@ -85,8 +85,8 @@ function toRow(
   type: LocationType,
   photos: ListedPhotos,
 ): AuditRow {
-  const {actor, head, set, score, receivedAt, deviceTime} = arrived;
-  const coverage = coverageOf(set.categories, type, score.categoryScores);
+  const {actor, head, set, sections, receivedAt, deviceTime} = arrived;
+  const {coverage, ...score} = appraise(set.categories, type, sections);
   return {
     id: head.id,
     locationId: head.locationId,

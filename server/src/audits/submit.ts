@@ -17,14 +17,14 @@ export function auditSubmitter(context: Context): Submit {
     const receivedAt = context.now();
     const set = await context.questionSets.get(submission.questionSetVersion);
     if (!set) throw new Refusal('unknown_question_set');
-    const score = assess(submission, set);
+    const sections = assess(submission, set);
     const {answers, ...head} = submission;
     const answersJson = JSON.stringify(answers);
     return store({
       actor,
       head,
       set,
-      score,
+      sections,
       answersJson,
       receivedAt,
       deviceTime,

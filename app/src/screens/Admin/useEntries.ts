@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import type {Api} from '@/api';
 import type {Read} from '@/components/Loaded';
-import {useCachedQuery} from '@/hooks/data';
+import {useCachedQuery} from '@/data/useCachedQuery';
 import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {Kind} from './kinds';

@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import type {Api} from '@/api';
 import type {Read} from '@/components/Loaded';
-import {useApi} from '@/hooks/data';
+import {useApi} from '@/data/services';
 
 /** Reads from the server once, and never from a stored copy: saving an old copy would undo newer edits. */
 export function useFreshRead<Data>(

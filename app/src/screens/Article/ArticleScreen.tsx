@@ -5,7 +5,7 @@ import {Heading} from '@/components/Heading';
 import {Loaded} from '@/components/Loaded';
 import {Prose} from '@/components/Prose';
 import {Screen} from '@/components/Screen';
-import {useArticles} from '@/hooks/useArticles';
+import {useArticles} from '@/data/useArticles';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {ScreenProps} from '@/navigation/routes';
 

@@ -7,7 +7,9 @@ import {Button} from '@/components/Button';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import {useOutbox, useSession, type AuditView} from '@/hooks/data';
+import {useOutbox} from '@/features/outbox/useOutbox';
+import {useSession} from '@/features/account/useSession';
+import type {AuditView} from '@/data/useAudits';
 import {useFormat} from '@/i18n/useFormat';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 

@@ -1,9 +1,9 @@
 import type {Location} from '@audit/core';
 import type {ReactElement} from 'react';
-import {PdfButton} from '@/components/places/PdfButton';
-import type {AuditView} from '@/hooks/data';
-import {useLocation} from '@/hooks/useLocation';
-import {useLocationRecord} from '@/hooks/useLocationRecord';
+import {PdfButton} from '@/features/findings/PdfButton';
+import type {AuditView} from '@/data/useAudits';
+import {useLocation} from '@/data/useLocation';
+import {useLocationRecord} from '@/data/useLocationRecord';
 
 function AuditPdf({location, auditId}: {location: Location; auditId: string}): ReactElement {
   return <PdfButton record={useLocationRecord(location, auditId)} />;

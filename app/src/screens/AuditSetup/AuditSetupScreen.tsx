@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
-import {useActiveQuestionSet} from '@/hooks/data';
-import {useLocation} from '@/hooks/useLocation';
+import {useActiveQuestionSet} from '@/data/useQuestionSet';
+import {useLocation} from '@/data/useLocation';
 import type {ScreenProps} from '@/navigation/routes';
 import {SetupForm} from './SetupForm';
 

@@ -3,14 +3,15 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
-import {CategoryPicker} from '@/components/form/CategoryPicker';
+import {CategoryPicker} from '@/features/drafts/CategoryPicker';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {Problem} from '@/components/Problem';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useAudit, useDraftActions, useDrafts} from '@/hooks/data';
+import {useAudit} from '@/data/useAudits';
+import {useDraftActions, useDrafts} from '@/features/drafts/useDrafts';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 

@@ -1,14 +1,14 @@
 import type {Challenge} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChallengeCard} from '@/components/challenges/ChallengeCard';
-import {phaseOf, type Phase} from '@/components/challenges/phase';
+import {ChallengeCard} from '@/features/challenges/ChallengeCard';
+import {phaseOf, type Phase} from '@/features/challenges/phase';
 import {EmptyState} from '@/components/EmptyState';
 import {Loaded} from '@/components/Loaded';
-import {Gradually} from '@/components/result/Gradually';
+import {Gradually} from '@/features/findings/Gradually';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
-import {useChallenges} from '@/hooks/useChallenges';
+import {useChallenges} from '@/data/useChallenges';
 import {useNow} from '@/hooks/useNow';
 import type {ScreenProps} from '@/navigation/routes';
 

@@ -6,9 +6,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/Button';
 import {FormScroll} from '@/components/FormScroll';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {OfflineBanner} from '@/components/sync/OfflineBanner';
+import {OfflineBanner} from '@/components/OfflineBanner';
 import {Text} from '@/components/Text';
-import {useSession} from '@/hooks/data';
+import {useSession} from '@/features/account/useSession';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 const FILLS_SCREEN = {flexGrow: 1};

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ChallengeSection} from '@/components/challenges/ChallengeSection';
-import {phaseOf} from '@/components/challenges/phase';
-import {DraftList} from '@/components/DraftList';
-import {UnsentWork} from '@/components/sync/UnsentWork';
+import {ChallengeSection} from '@/features/challenges/ChallengeSection';
+import {phaseOf} from '@/features/challenges/phase';
+import {DraftList} from '@/features/drafts/DraftList';
+import {UnsentWork} from '@/features/outbox/UnsentWork';
 import {HomeFrame} from './HomeFrame';
 import {NewsPanel} from './NewsPanel';
 import {StartTile} from './StartTile';

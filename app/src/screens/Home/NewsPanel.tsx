@@ -8,7 +8,7 @@ import {Loaded} from '@/components/Loaded';
 import {Prose} from '@/components/Prose';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useCachedQuery} from '@/hooks/data';
+import {useCachedQuery} from '@/data/useCachedQuery';
 import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import {excerptOf} from './excerpt';

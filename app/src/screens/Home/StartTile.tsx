@@ -4,7 +4,9 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Heading} from '@/components/Heading';
 import {Text} from '@/components/Text';
-import {useDrafts, useMyAudits, useSession} from '@/hooks/data';
+import {useDrafts} from '@/features/drafts/useDrafts';
+import {useMyAudits} from '@/data/useAudits';
+import {useSession} from '@/features/account/useSession';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 export function StartTile(): ReactElement {

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
-import {useLocation} from '@/hooks/useLocation';
+import {useLocation} from '@/data/useLocation';
 import type {ScreenProps} from '@/navigation/routes';
 import {LocationPage} from './LocationPage';
 

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Problem} from '@/components/Problem';
-import {useRefreshReads, useVoidAudit} from '@/hooks/data';
+import {useRefreshReads} from '@/data/useCachedQuery';
+import {useVoidAudit} from '@/data/useAudits';
 import {useAction} from '@/hooks/useAction';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 

@@ -2,7 +2,7 @@ import type {Location} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@/components/ListRow';
-import {ScoreBadge} from '@/components/ScoreBadge';
+import {ScoreBadge} from '@/features/findings/ScoreBadge';
 import {useDescribe} from './useDescribe';
 
 interface Props {

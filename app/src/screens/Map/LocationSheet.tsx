@@ -5,9 +5,9 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
-import {LatestScore, LocationFacts} from '@/components/places/LocationSummary';
-import {PdfButton} from '@/components/places/PdfButton';
-import {useLocationRecord} from '@/hooks/useLocationRecord';
+import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
+import {PdfButton} from '@/features/findings/PdfButton';
+import {useLocationRecord} from '@/data/useLocationRecord';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {SwipeSheet} from './SwipeSheet';
 

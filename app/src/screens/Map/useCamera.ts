@@ -3,9 +3,9 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import type {Region} from '@/device/mapTypes';
-import {useLastRegion} from '@/hooks/useLastRegion';
-import {usePosition, type Fix, type PositionProblem} from '@/hooks/usePosition';
-import {DEFAULT_REGION, regionAround, STREET_ZOOM} from '@/places/regions';
+import {useLastRegion} from '@/features/locations/useLastRegion';
+import {usePosition, type Fix, type PositionProblem} from '@/features/locations/usePosition';
+import {DEFAULT_REGION, regionAround, STREET_ZOOM} from '@/features/locations/regions';
 
 interface Camera {
   region: Region;

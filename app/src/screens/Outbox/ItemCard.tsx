@@ -7,7 +7,7 @@ import {Card} from '@/components/Card';
 import {Heading} from '@/components/Heading';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
-import {useOnline} from '@/hooks/data';
+import {useOnline} from '@/data/services';
 import {useFormat} from '@/i18n/useFormat';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem} from '@/sync';

@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {AccessibilityInfo, Text} from 'react-native';
 import {signedInApp} from '../../../test/renderScreen';
-import {SyncPrompts} from '../../components/sync/SyncPrompts';
+import {SyncPrompts} from '@/features/account/SyncPrompts';
 import {OutboxScreen} from './OutboxScreen';
 
 const Outbox = () => (

@@ -6,7 +6,7 @@ import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import {useOutboxActions} from '@/hooks/data';
+import {useOutboxActions} from '@/features/outbox/useOutbox';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem, PhotoProblem} from '@/sync';

@@ -5,7 +5,7 @@ import {Disclosure} from '@/components/Disclosure';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import {useOutboxActions} from '@/hooks/data';
+import {useOutboxActions} from '@/features/outbox/useOutbox';
 import type {Unreadable} from '@/sync/Collection';
 import {DiscardButton} from './DiscardButton';
 

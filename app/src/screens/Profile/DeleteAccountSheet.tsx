@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Problem} from '@/components/Problem';
 import {Text} from '@/components/Text';
-import {useSession} from '@/hooks/data';
+import {useSession} from '@/features/account/useSession';
 import {useAction} from '@/hooks/useAction';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {WorkWarning} from './WorkWarning';

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
-import {useDeviceAudits} from '@/hooks/data';
+import {useDeviceAudits} from '@/data/useAudits';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 function Total({sum, pending}: {sum: string; pending: string | false}): ReactElement {

@@ -3,7 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
-import {useDrafts, useOnline, useOutbox, useOutboxActions} from '@/hooks/data';
+import {useDrafts} from '@/features/drafts/useDrafts';
+import {useOnline} from '@/data/services';
+import {useOutbox, useOutboxActions} from '@/features/outbox/useOutbox';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 interface Props {

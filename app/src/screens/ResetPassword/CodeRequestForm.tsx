@@ -5,10 +5,10 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
-import {EmailField} from '@/components/form/AccountFields';
+import {EmailField} from '@/features/account/AccountFields';
 import {Problem} from '@/components/Problem';
 import {Text} from '@/components/Text';
-import {usePublicRequest} from '@/hooks/data';
+import {usePublicRequest} from '@/data/services';
 import {useAction} from '@/hooks/useAction';
 
 /** Without `delivery`, the user already holds a code, which asking again would replace. */

@@ -6,11 +6,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {z} from 'zod';
 import {Button} from '@/components/Button';
-import {PasswordField} from '@/components/form/AccountFields';
+import {PasswordField} from '@/features/account/AccountFields';
 import {FormField} from '@/components/form/FormField';
 import {Notice} from '@/components/Notice';
 import {Problem} from '@/components/Problem';
-import {usePublicRequest} from '@/hooks/data';
+import {usePublicRequest} from '@/data/services';
 import {useAction} from '@/hooks/useAction';
 import type {CodeRequest} from './CodeRequestForm';
 

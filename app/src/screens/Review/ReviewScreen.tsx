@@ -1,19 +1,21 @@
-import {coverageOf, scoreAudit, unansweredKeys} from '@audit/core';
+import {coverageOf, appraise, unansweredKeys} from '@audit/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
-import {CategoryBars} from '@/components/CategoryBars';
+import {CategoryBars} from '@/features/findings/CategoryBars';
 import {Disclosure} from '@/components/Disclosure';
-import {DraftScreen} from '@/components/DraftScreen';
-import {CategoryPicker} from '@/components/form/CategoryPicker';
+import {DraftScreen} from '@/features/drafts/DraftScreen';
+import {CategoryPicker} from '@/features/drafts/CategoryPicker';
 import {Toggle} from '@/components/form/Toggle';
 import {Heading} from '@/components/Heading';
 import {Problem} from '@/components/Problem';
-import {ScoreSummary} from '@/components/ScoreSummary';
+import {ScoreSummary} from '@/features/findings/ScoreSummary';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useDraftActions, useDraftHead, useDraftValue, useSession} from '@/hooks/data';
+import {useDraftActions} from '@/features/drafts/useDrafts';
+import {useDraftHead, useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useSession} from '@/features/account/useSession';
 import {useAction} from '@/hooks/useAction';
 import type {ScreenProps} from '@/navigation/routes';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -30,8 +32,12 @@ function Review({editor}: {editor: DraftEditor}): ReactElement {
   useDraftValue(editor, () => editor.draft.answers);
   const [withPhone, setWithPhone] = useState(true);
 
-  const {overallScore, categoryScores, criticalBarriers} = scoreAudit(categories, editor.valueOf);
-  const gaps = unansweredKeys(categories, editor.valueOf);
+  const {overallScore, categoryScores, criticalBarriers} = appraise(
+    editor.set.categories,
+    location.type,
+    editor.sections(),
+  );
+  const gaps = unansweredKeys(editor.sections());
   const name = user?.displayName ?? '';
   const phone = user?.phone || null;
 

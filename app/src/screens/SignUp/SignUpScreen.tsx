@@ -4,11 +4,11 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
-import {EmailField, NameField, PasswordField, PhoneField} from '@/components/form/AccountFields';
-import {LanguageField} from '@/components/form/LanguageField';
+import {EmailField, NameField, PasswordField, PhoneField} from '@/features/account/AccountFields';
+import {LanguageField} from '@/features/account/LanguageField';
 import {Problem} from '@/components/Problem';
 import {Screen} from '@/components/Screen';
-import {useSession} from '@/hooks/data';
+import {useSession} from '@/features/account/useSession';
 import {useAction} from '@/hooks/useAction';
 import {useLanguage} from '@/i18n/useLanguage';
 

@@ -1,7 +1,7 @@
 import {LIMITS, type Article} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useActiveQuestionSet} from '@/hooks/data';
+import {useActiveQuestionSet} from '@/data/useQuestionSet';
 import {useLocalize} from '@/i18n/useLanguage';
 import {OneOfField} from '../form/choiceFields';
 import {Editor} from '../form/Editor';

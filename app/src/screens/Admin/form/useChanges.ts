@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {z} from 'zod';
-import {useApi, useRefreshReads} from '@/hooks/data';
+import {useApi} from '@/data/services';
+import {useRefreshReads} from '@/data/useCachedQuery';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {Kind} from '../kinds';
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Section} from '@/components/Section';
-import {useArticles} from '@/hooks/useArticles';
+import {useArticles} from '@/data/useArticles';
 import {useLocalize} from '@/i18n/useLanguage';
 import {OneOfField, OneOrNoneField, SomeOfField, SwitchField} from '../form/choiceFields';
 import {KeyField, LocalizedField, PlainField} from '../form/textFields';

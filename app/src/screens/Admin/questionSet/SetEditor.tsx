@@ -2,7 +2,7 @@ import type {ManagedQuestionSet} from '@audit/core';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '@/components/Notice';
-import {useActiveQuestionSet} from '@/hooks/data';
+import {useActiveQuestionSet} from '@/data/useQuestionSet';
 import {Editor} from '../form/Editor';
 import {Outline} from './Outline';
 import type {Place} from './place';

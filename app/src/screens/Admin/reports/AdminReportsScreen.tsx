@@ -17,7 +17,7 @@ import {Problem} from '@/components/Problem';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
 import {offerDownload} from '@/device/download';
-import {useApi} from '@/hooks/data';
+import {useApi} from '@/data/services';
 import {useAction} from '@/hooks/useAction';
 import {check} from '../form/check';
 import {TypeField} from '../form/choiceFields';

@@ -3,7 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RadioOptions} from '@/components/form/RadioOptions';
 import {Notice} from '@/components/Notice';
-import {useDraftValue} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftEditor} from '@/sync';
 import {FollowUpOffer} from './FollowUpOffer';

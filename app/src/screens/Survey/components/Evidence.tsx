@@ -6,7 +6,8 @@ import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
 import {Notice} from '@/components/Notice';
 import type {PhotoSource} from '@/device/types';
-import {useDraftValue, usePhotoActions} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
+import {usePhotoActions} from '@/features/photos/usePhotos';
 import type {AddOutcome, DraftEditor} from '@/sync';
 import {DraftPhotos} from './DraftPhotos';
 

@@ -1,10 +1,10 @@
-import {followUpAnswers, type AnswerValue, type Category} from '@audit/core';
+import {deriveFollowUps, type AnswerValue, type Category} from '@audit/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
-import {useDraftValue} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import type {DraftEditor} from '@/sync';
 import {useCardFocus} from '../hooks/useCardFocus';
 
@@ -13,6 +13,15 @@ interface Props {
   category: Category;
   questionKey: string;
   value: AnswerValue | null;
+}
+
+function followUpAnswers(
+  category: Category,
+  key: string,
+  value: AnswerValue | null,
+): Map<string, AnswerValue> {
+  const derived = deriveFollowUps(category, other => (other === key ? value : null));
+  return new Map([...derived].map(([followUp, {value}]) => [followUp, value]));
 }
 
 /** Offers to fill a question's unanswered follow-ups, or to clear those that went with its earlier answer. */

@@ -1,11 +1,11 @@
-import {looksLikeCentimetres, proposeAnswer, type Measure, type Measurement} from '@audit/core';
+import {readMeasurement, proposeAnswer, type Measure, type Measurement} from '@audit/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
 import {Text} from '@/components/Text';
-import {useDraftValue} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {measurementText} from '@/i18n/measurementText';
 import type {DraftEditor} from '@/sync';
 import {useCardFocus} from '../hooks/useCardFocus';
@@ -38,7 +38,10 @@ function Proposal({
     <>
       <Text variant="label" aria-live="polite">
         {t('measure.proposal', {measured: measurementText(t, measure.unit, measurement), answer})}
-        {looksLikeCentimetres(measure, measurement) && ` ${t('measure.centimetres')}`}
+        {measure.unit === 'mm' &&
+          'doubt' in
+            readMeasurement(measure, {amount: String(measurement), unit: 'mm', form: 'rise_run'}) &&
+          ` ${t('measure.centimetres')}`}
       </Text>
       {!accepted && (
         <Button kind="outline" label={t('measure.confirm', {answer})} onPress={confirm} />

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
-import {useDraftValue} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftEditor} from '@/sync';
 

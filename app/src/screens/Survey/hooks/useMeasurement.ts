@@ -1,10 +1,10 @@
 import {readAmount, type AmountProblem, type Measure, type Measurement} from '@audit/core';
 import {useState} from 'react';
-import {useDraftValue} from '@/hooks/data';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import type {DraftEditor} from '@/sync';
 
 export type MeasureField = 'amount' | 'rise' | 'run';
-export type MeasureProblem = Exclude<AmountProblem, 'empty'> | 'zeroRun';
+export type MeasureProblem = Exclude<AmountProblem, 'empty' | 'two_amounts'> | 'zeroRun';
 type Typed = Record<MeasureField, string>;
 
 interface TypedMeasurement {
@@ -20,8 +20,13 @@ function read(
   unit: Measure['unit'],
 ): {value?: number; problem?: MeasureProblem} {
   const amount = readAmount(typed[field], unit === 'slope' ? 'mm' : unit);
-  if ('problem' in amount) return amount.problem === 'empty' ? {} : {problem: amount.problem};
-  return field === 'run' && amount.value === 0 ? {problem: 'zeroRun'} : amount;
+  if ('problem' in amount)
+    return amount.problem === 'empty'
+      ? {}
+      : {problem: amount.problem === 'two_amounts' ? 'not_a_number' : amount.problem};
+  return field === 'run' && amount.value === 0
+    ? {problem: 'zeroRun'}
+    : {value: amount.value / (unit === 'm' ? 1000 : 1)};
 }
 
 function measurementOf(typed: Typed, unit: Measure['unit']): Measurement | undefined {

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {useCategoryResult} from '@/hooks/data';
+import {useCategoryResult} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftEditor} from '@/sync';
 import {scrollToShow} from '../scrollToShow';

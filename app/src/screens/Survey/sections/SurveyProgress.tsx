@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
-import {useDraftProgress, useDraftValue} from '@/hooks/data';
+import {useDraftProgress, useDraftValue} from '@/features/drafts/useDraftEditor';
 import type {DraftEditor} from '@/sync';
 
 interface Props {

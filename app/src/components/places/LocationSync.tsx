@@ -1,7 +1,0 @@
-import {useLocationIndex} from '@/hooks/useLocations';
-
-/** Keeps every location on the device from sign-in on, so the map works offline before its first visit. */
-export function LocationSync(): null {
-  useLocationIndex();
-  return null;
-}

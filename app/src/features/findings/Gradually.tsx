@@ -1,0 +1,30 @@
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '@/components/Button';
+
+interface Props<Item> {
+  items: readonly Item[];
+  first: number;
+  children: (item: Item, index: number) => ReactNode;
+}
+
+const STEP = 20;
+
+/** The first few of a long list, and the rest on request. */
+export function Gradually<Item>({items, first, children}: Props<Item>): ReactElement {
+  const {t} = useTranslation('result');
+  const [shown, setShown] = useState(first);
+  const left = items.length - shown;
+  return (
+    <>
+      {items.slice(0, shown).map(children)}
+      {left > 0 && (
+        <Button
+          kind="secondary"
+          label={t('fixes.more', {left})}
+          onPress={() => setShown(shown + STEP)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import {useMemo} from 'react';
+import type {OutboxState} from '@/sync';
+import {useAccount, useDerived} from '@/data/services';
+
+export function useOutbox(): OutboxState {
+  return useDerived(useAccount().outboxState);
+}
+
+/** Those that write throw a `WorkError` when they cannot. */
+interface OutboxActions {
+  sendNow(): void;
+  /** Sends a refused item again, unchanged. */
+  tryAgain(id: string): void;
+  /** Replaces a refused audit with a draft, and gives the draft's id. */
+  editableCopy(auditId: string): Promise<string>;
+  /** Deletes a refused item from the device. */
+  discard(id: string): Promise<void>;
+  sendWithout(photoId: string): void;
+  discardUnreadable(key: string): void;
+}
+
+export function useOutboxActions(): OutboxActions {
+  const account = useAccount();
+  return useMemo(
+    () => ({
+      sendNow: () => void account.sendNow(),
+      tryAgain: id => account.tryAgain(id),
+      editableCopy: id => account.editableCopy(id),
+      discard: id => account.discard(id),
+      sendWithout: photoId => account.sendWithout(photoId),
+      discardUnreadable: key => account.store.discardUnreadable(key),
+    }),
+    [account],
+  );
+}

@@ -1,0 +1,19 @@
+import type {AnalysisStatus} from '@audit/core';
+import type {Flag, Json, Time} from './columns';
+
+export interface PhotoRow {
+  id: string;
+  auditId: string;
+  questionKey: string;
+  uploaderId: string | null;
+  contentHash: string;
+  storagePath: string;
+  listed: Flag;
+  analysisStatus: AnalysisStatus;
+  detections: Json;
+  uploadedAt: Time;
+}
+
+export interface PhotoTables {
+  photos: PhotoRow;
+}
