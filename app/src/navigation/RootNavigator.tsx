@@ -1,7 +1,6 @@
-import {DefaultTheme, NavigationContainer, useIsFocused} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement, ReactNode} from 'react';
-import {DoubleTapGuard} from '@/components/DoubleTapGuard';
+import type {ComponentType, ReactElement} from 'react';
 import {LocationSync} from '@/data/LocationSync';
 import {SyncPrompts} from '@/features/account/SyncPrompts';
 import {useSession} from '@/features/account/useSession';
@@ -27,19 +26,6 @@ function register(table: ScreenTable): ReactElement[] {
   ));
 }
 
-function ArrivalGuard(): ReactElement | null {
-  return useIsFocused() ? <DoubleTapGuard /> : null;
-}
-
-function layout(screen: {children: ReactNode}): ReactElement {
-  return (
-    <>
-      {withBoundary(screen)}
-      <ArrivalGuard />
-    </>
-  );
-}
-
 export function RootNavigator(): ReactElement {
   const {user} = useSession();
   const animation = useReducedMotion() ? 'none' : 'default';
@@ -50,7 +36,7 @@ export function RootNavigator(): ReactElement {
       documentTitle={{enabled: false}}
       {...useResume()}
     >
-      <Stack.Navigator screenOptions={{headerShown: false, animation}} screenLayout={layout}>
+      <Stack.Navigator screenOptions={{headerShown: false, animation}} screenLayout={withBoundary}>
         {/* The key drops every open screen when the account changes. */}
         <Stack.Group navigationKey={user?.id ?? 'guest'}>
           {user && register({Tabs, ...AUDITOR_SCREENS})}
