@@ -12,6 +12,8 @@ export interface PublishedSet {
 
 export interface PublishedSets {
   get(version: number): Promise<PublishedSet | undefined>;
+  /** A restore from a backup can free a version number for another set, but never an id. */
+  byId(id: string): Promise<PublishedSet | undefined>;
 }
 
 /** The active set is the one published last. */
@@ -25,25 +27,32 @@ export async function activeVersion(db: Database): Promise<number> {
 
 /** A published set never changes, so each process may keep the ones in use. */
 export function cachePublishedSets(db: Database): PublishedSets {
-  const cache = new LruMap<PublishedSet>(16);
+  const cache = new LruMap<PublishedSet>(32);
 
-  async function load(version: number): Promise<PublishedSet | undefined> {
+  async function load(
+    by: 'id' | 'version',
+    name: string | number,
+  ): Promise<PublishedSet | undefined> {
     const row = await db
       .selectFrom('questionSets')
-      .select(['id', 'categories'])
-      .where('version', '=', version)
+      .select(['id', 'version', 'categories'])
+      .where(by, '=', name)
       .executeTakeFirst();
-    if (!row) return undefined;
+    if (!row?.version) return undefined;
     const categories = JSON.parse(row.categories) as Category[];
     const categoryOf = new Map(
       categories.flatMap(category =>
         category.questions.map(({key}) => [key, category.key] as const),
       ),
     );
-    const set = {id: row.id, version, categories, categoryOf};
-    cache.set(version, set);
+    const set = {id: row.id, version: row.version, categories, categoryOf};
+    cache.set(set.id, set);
+    cache.set(set.version, set);
     return set;
   }
 
-  return {get: async version => cache.get(version) ?? load(version)};
+  return {
+    get: async version => cache.get(version) ?? load('version', version),
+    byId: async id => cache.get(id) ?? load('id', id),
+  };
 }

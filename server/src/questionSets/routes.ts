@@ -1,4 +1,5 @@
 import {
+  idSchema,
   managedQuestionSetSchema,
   pageSchema,
   questionSetInputSchema,
@@ -18,9 +19,13 @@ import {copyActiveSet, editSet, listSets, publishSet, readSet, removeSet} from '
 export function questionSetRoutes(api: Api, context: Context): void {
   const {db, questionSets} = context;
 
-  async function published(wanted?: number): Promise<QuestionSet> {
+  async function published(wanted?: number | string): Promise<QuestionSet> {
     const active = await activeVersion(db);
-    const {id, version, categories} = found(await questionSets.get(wanted ?? active));
+    const {id, version, categories} = found(
+      await (typeof wanted === 'string'
+        ? questionSets.byId(wanted)
+        : questionSets.get(wanted ?? active)),
+    );
     return {id, version, active: version === active, categories};
   }
 
@@ -32,7 +37,12 @@ export function questionSetRoutes(api: Api, context: Context): void {
     '/question-sets/:version',
     {
       schema: {
-        params: z.object({version: z.coerce.number().pipe(versionSchema)}),
+        params: z.object({
+          version: z.union(
+            [idSchema, z.coerce.number().pipe(versionSchema)],
+            'Give a version number or the id of a published set',
+          ),
+        }),
         response: {200: questionSetSchema},
       },
     },
