@@ -27,6 +27,7 @@ export const ERRORS = {
     message: 'Other people have audited this location, so it cannot be deleted.',
   },
   last_admin: {status: 409, message: 'The last admin cannot be deleted.'},
+  own_account: {status: 409, message: 'Ask another admin to do this to your own account.'},
   challenge_ended: {status: 409, message: 'This challenge has ended.'},
   question_set_published: {status: 409, message: 'A published question set cannot be changed.'},
   question_set_active: {status: 409, message: 'The active question set cannot be deleted.'},
@@ -44,6 +45,7 @@ export const ERRORS = {
   invalid_question_set: {status: 422, message: 'The question set has problems.'},
   invalid_photo: {status: 422, message: 'The file is not a readable JPEG, PNG or WebP image.'},
   invalid_list: {status: 422, message: 'The file cannot be read as a list of locations.'},
+  analysis_failed: {status: 422, message: 'This photo could not be analysed.'},
   report_too_large: {
     status: 422,
     message: 'Too many locations for a PDF. Narrow the filters or export CSV.',
