@@ -1,5 +1,6 @@
-import type {AuditSummary} from '@audit/core';
+import {localize, type AuditSummary, type Section, type Verdict} from '@audit/core';
 import {i18n} from './i18n';
+import {verdictWords, type Gaps, type VerdictWords} from './verdictWords';
 
 export interface Format {
   date(time: string | number): string;
@@ -7,7 +8,10 @@ export interface Format {
   /** "3 hours ago", from a duration in milliseconds. */
   ago(elapsed: number): string;
   /** A score as a screen reader says it. */
-  score(score: number | null): string;
+  score(score: number | null, partial?: boolean): string;
+  verdict(verdict: Verdict, gaps?: Gaps): VerdictWords;
+  /** The spot's own name, or else "Entrance 2". Empty for the one spot of a category that lists none. */
+  spot(section: Pick<Section, 'category' | 'spots'>, spotId: string | undefined): string;
   auditor(audit: Pick<AuditSummary, 'auditorId' | 'auditorName'>): string;
 }
 
@@ -28,7 +32,19 @@ export function formatFor(tag: string): Format {
   return {
     date: time => date.format(new Date(time)),
     dateTime: time => dateTime.format(new Date(time)),
-    score: score => (score === null ? t('score.none') : t('score.outOf', {score})),
+    score(score, partial) {
+      if (score === null) return t('score.none');
+      const words = t('score.outOf', {score});
+      return partial ? i18n.getFixedT(tag, 'verdict')('partial.spoken', {score: words}) : words;
+    },
+    verdict: (verdict, gaps) => verdictWords(tag, verdict, gaps),
+    spot({category, spots}, spotId) {
+      const index = spots.findIndex(spot => spot?.id === spotId);
+      const spot = spots[index];
+      if (!spot) return '';
+      const noun = localize(category.spots?.noun ?? category.title, tag);
+      return spot.name.trim() || `${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`;
+    },
     auditor: ({auditorId, auditorName}) => (auditorId ? auditorName : t('formerAuditor')),
     ago(elapsed) {
       if (elapsed < MINUTE) return t('ago.now');
