@@ -2,12 +2,13 @@ import {randomBytes} from 'node:crypto';
 import {Kysely, Migrator, type Dialect} from 'kysely';
 import {OperatorError, type Settings} from '../settings';
 import * as tables from './migrations/001-tables';
+import * as people from './migrations/003-people';
 import {postgresDialect} from './postgres';
 import {openSqliteFile, sqliteDialect} from './sqlite';
 import type {Database, Tables} from './tables';
 
 /** A released migration is never edited; a change of schema is the next entry. */
-const MIGRATIONS = {'001-tables': tables};
+const MIGRATIONS = {'001-tables': tables, '003-people': people};
 
 export function dialectFor({DATABASE_URL, DATA_DIR}: Settings): Dialect {
   return DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(openSqliteFile(DATA_DIR));
