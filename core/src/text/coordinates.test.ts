@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
+import typedInputs from '../../test/typed-inputs.json';
 import {coordinateText, readCoordinate, readCoordinatePair} from '..';
 
 test.each([
@@ -39,12 +40,34 @@ test.each([
   expect(readCoordinatePair(typed)).toEqual({lat: 9.5, lng: 76.25});
 });
 
-test.each(['9,98', '9.98', '9.98,', '91, 76', '1, 2, 3', 'Kochi, Kerala'])(
-  '"%s" is not a pair',
-  typed => {
-    expect(readCoordinatePair(typed)).toBeNull();
-  },
-);
+test.each([
+  ...Object.entries(typedInputs.positions),
+  ['Longitude: 76.28, Latitude: 9.98', [9.98, 76.28]],
+  ['S 9.98 W 76.28', [-9.98, -76.28]],
+  ['geo:0,0?q=9.98,76.28(Clinic)', [9.98, 76.28]],
+  ['Clinic https://maps.apple.com/?ll=9.98%2C76.28&z=17', [9.98, 76.28]],
+  ['https://www.google.com/maps/place/Clinic/@9.9,76.2,15z/data=!3d9.98!4d76.28', [9.98, 76.28]],
+  ['https://www.openstreetmap.org/?mlat=9.98&mlon=76.28#map=12/9.9/76.2', [9.98, 76.28]],
+])('"%s" is %j', (typed, [lat, lng]) => {
+  expect(readCoordinatePair(typed)).toEqual({lat, lng});
+});
+
+test.each([
+  '9 58',
+  '9 58 48',
+  '9 58.8',
+  "9° 58'",
+  '9° 58',
+  'https://maps.app.goo.gl/abc',
+  '9,98',
+  '9.98',
+  '9.98,',
+  '91, 76',
+  '1, 2, 3',
+  'Kochi, Kerala',
+])('"%s" is not a pair', typed => {
+  expect(readCoordinatePair(typed)).toBeNull();
+});
 
 test('any position reads back from its text', () => {
   const degrees = (limit: number) => fc.double({min: -limit, max: limit, noNaN: true});
