@@ -34,3 +34,4 @@ export * from './scoring/standing';
 export * from './scoring/verdict';
 export * from './text/amounts';
 export * from './text/slopes';
+export * from './schemas/people';
