@@ -14,9 +14,19 @@ interface Props {
   /** A control of its own after the row, in place of the chevron. */
   action?: ReactNode;
   onPress: () => void;
+  /** Drawn under the detail. Put what it says into `spoken`. */
+  children?: ReactNode;
 }
 
-export function ListRow({title, detail, lead, spoken, action, onPress}: Props): ReactElement {
+export function ListRow({
+  title,
+  detail,
+  lead,
+  spoken,
+  action,
+  onPress,
+  children,
+}: Props): ReactElement {
   return (
     <View className="flex-row items-center border-b border-divider">
       {/* Outside the control, whose name must hold its visible words. The control reaches under it. */}
@@ -38,6 +48,7 @@ export function ListRow({title, detail, lead, spoken, action, onPress}: Props): 
               {detail}
             </Text>
           )}
+          {children}
         </View>
         {!action && <Icon name="forward" color="muted" size={20} />}
       </Touchable>
