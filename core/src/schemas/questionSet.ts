@@ -52,7 +52,15 @@ export const questionSchema = z.object({
   weight: z.int().min(1).max(3),
   featureTags: z.array(z.enum(FEATURES)).max(FEATURES.length),
   articleId: idSchema.nullish(),
-  criteria: z.object({yes: sentenceSchema, partial: sentenceSchema}).optional(),
+  /** When to choose each answer. Without `no`, anything that is not Yes or Partial is No. */
+  criteria: z
+    .object({
+      yes: sentenceSchema,
+      partial: sentenceSchema,
+      no: sentenceSchema.optional(),
+      na: sentenceSchema.optional(),
+    })
+    .optional(),
   fix: sentenceSchema.optional(),
   critical: z.boolean().optional(),
   /** It applies to every site, so Not applicable means that it was not checked. */
