@@ -20,9 +20,10 @@ Settings are environment variables:
   DATA_DIR           The folder for the database, photos and model (./data)
   DATABASE_URL       Use PostgreSQL instead of the built-in database
   VISION_MODEL       A model name, a folder, or "off"
+  SIGN_UP_CODE       Let only those who know this code sign up
   S3_BUCKET_URL, S3_REGION, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY
   SMTP_URL, SMTP_FROM, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY
-  TILE_URL, TILE_ATTRIBUTION, WEB_DIR, LOG_LEVEL
+  TILE_URL, TILE_ATTRIBUTION, WEB_DIR, DISK_RESERVE_MB, LOG_LEVEL
 
 docs/operating.md describes each.`;
 

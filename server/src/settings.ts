@@ -1,12 +1,14 @@
 import {existsSync} from 'node:fs';
 import {resolve, sep} from 'node:path';
 import {fileURLToPath} from 'node:url';
+import {codeSchema} from '@audit/core';
 import {z} from 'zod';
 
 /** A fault in how the server was started. The operator sees its message as one line. */
 export class OperatorError extends Error {}
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+const RESERVE_RULE = 'must be a number of megabytes';
 const pathSchema = z.string().transform(path => resolve(path));
 
 const fileSchema = pathSchema.refine(path => existsSync(path), 'must name a file that exists');
@@ -60,6 +62,8 @@ const fieldsSchema = z.object({
     )
     .optional(),
   TILE_ATTRIBUTION: z.string().optional(),
+  SIGN_UP_CODE: codeSchema.min(6, 'must have at least 6 letters or digits').optional(),
+  DISK_RESERVE_MB: z.coerce.number(RESERVE_RULE).min(0, RESERVE_RULE).default(200),
   VISION_MODEL: z.string().default(''),
   LOG_LEVEL: z.enum(['silent', 'error', 'info'], 'must be silent, error or info').default('error'),
 });

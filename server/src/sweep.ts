@@ -1,5 +1,5 @@
 import type {Context} from './context';
-import {expirePhotos} from './photos/queries';
+import {expirePhotos} from './photos/removal';
 
 /** Removes what has expired. Any number of processes may run it at once. */
 export async function sweep(context: Context): Promise<void> {

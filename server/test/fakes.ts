@@ -29,7 +29,8 @@ export function memoryPhotoStore(): PhotoStore {
   const files = new Map<string, Buffer>();
   return {
     put: async (path, jpeg) => void files.set(path, jpeg),
-    get: async path => files.get(path) ?? Promise.reject(new Error(`No file at ${path}`)),
+    get: async path => files.get(path),
+    has: async path => files.has(path),
     remove: async path => void files.delete(path),
   };
 }

@@ -33,7 +33,19 @@ export const profileSchema = z.object({
 export const profileChangeSchema = profileSchema.partial();
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 
-export const signUpSchema = profileSchema.extend({email: emailSchema, password: passwordSchema});
+/** A code counts as the same whatever its case, spaces, dashes and script of digits. */
+export const codeSchema = shortInputSchema.overwrite(typed =>
+  toAsciiDigits(typed)
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+    .toUpperCase(),
+);
+
+export const signUpSchema = profileSchema.extend({
+  email: emailSchema,
+  password: passwordSchema,
+  /** Needed only where the operator has closed sign-up. */
+  code: codeSchema.optional(),
+});
 export type SignUp = z.infer<typeof signUpSchema>;
 
 export const signInSchema = z.object({
@@ -42,7 +54,11 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-export const refreshSchema = z.object({refreshToken: z.string().min(1).max(500)});
+export const refreshSchema = z.object({
+  refreshToken: z.string().min(1).max(500),
+  /** Lets the server tell an account that is gone from a session that has ended. */
+  userId: idSchema.optional(),
+});
 
 export const tokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
 export type Tokens = z.infer<typeof tokensSchema>;
@@ -52,16 +68,13 @@ export type Session = z.infer<typeof sessionSchema>;
 
 export const resetRequestSchema = z.object({email: emailSchema});
 
-/** How the code reaches the user. It depends on the server's settings, never on the address. */
+/** How the code reaches the user. It depends on whether the server can send mail, never on the address. */
 export const resetDeliverySchema = z.object({delivery: z.enum(['email', 'operator'])});
 export type ResetDelivery = z.infer<typeof resetDeliverySchema>;
 
 export const resetConfirmSchema = z.object({
   email: emailSchema,
-  code: shortInputSchema
-    .overwrite(typed => toAsciiDigits(typed).replace(/[\s-]/g, '').toUpperCase())
-    .min(1)
-    .max(40),
+  code: codeSchema.min(1).max(40),
   password: passwordSchema,
 });
 export type ResetConfirm = z.infer<typeof resetConfirmSchema>;

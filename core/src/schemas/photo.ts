@@ -21,6 +21,9 @@ export type PhotoUpload = z.infer<typeof photoUploadSchema>;
 export const analysisStatusSchema = z.enum(['pending', 'done', 'failed']);
 export type AnalysisStatus = z.infer<typeof analysisStatusSchema>;
 
+export const photoDetailsSchema = analysisSchema.extend({analysisStatus: analysisStatusSchema});
+export type PhotoDetails = z.infer<typeof photoDetailsSchema>;
+
 export const photoSchema = photoUploadSchema.extend({
   storagePath: z.string(),
   analysisStatus: analysisStatusSchema,

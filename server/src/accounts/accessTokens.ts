@@ -1,13 +1,13 @@
 import {createSecretKey} from 'node:crypto';
+import type {User} from '@audit/core';
 import {errors, jwtVerify, SignJWT} from 'jose';
 import {LruMap} from 'toad-cache';
 import type {Database} from '../db/tables';
-import type {Actor} from '../http/access';
 import {MINUTE} from '../time';
 
 const LIFETIME = 15 * MINUTE;
 
-export type Claims = Actor;
+export type Claims = Pick<User, 'id' | 'role'> & {sessionId: string};
 
 export interface AccessTokens {
   issue(claims: Claims): Promise<string>;

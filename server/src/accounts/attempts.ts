@@ -7,6 +7,7 @@ import {HOUR, MINUTE} from '../time';
 /** Limits by address are wide, because a hall of volunteers shares one. */
 const RULES = {
   signUpByAddress: {most: 1000, per: HOUR},
+  signUpCodeByAddress: {most: 500, per: 15 * MINUTE},
   guessByAddress: {most: 500, per: 15 * MINUTE},
   passwordByEmailAndAddress: {most: 10, per: 15 * MINUTE},
   passwordByEmail: {most: 50, per: 15 * MINUTE},

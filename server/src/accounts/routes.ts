@@ -20,6 +20,7 @@ import {countAttempts, forgetAttempts, limitGuess, type Attempt} from './attempt
 import {resetPassword} from './reset';
 import {mailResetCode} from './resetMail';
 import {endSession, refreshSession, startSession} from './sessions';
+import {checkSignUpCode} from './signUpCode';
 import {changeProfile, checkPassword, createUser, deleteUser, readUser} from './users';
 
 const ACCOUNT_BODY_BYTES = 64 * 1024;
@@ -41,6 +42,7 @@ function signInRoutes(api: Api, context: Context): void {
     '/auth/signup',
     {config: PUBLIC, schema: {body: signUpSchema, response: {201: sessionSchema}}},
     async ({body, ip}, reply) => {
+      await checkSignUpCode(context, body.code, ip);
       await countAttempts(context, [['signUpByAddress', ip]]);
       return reply.code(201).send(await signIn(await createUser(context, body)));
     },
@@ -58,7 +60,7 @@ function signInRoutes(api: Api, context: Context): void {
   api.post(
     '/auth/refresh',
     {config: PUBLIC, schema: {body: refreshSchema, response: {200: tokensSchema}}},
-    ({body}) => refreshSession(context, body.refreshToken),
+    ({body}) => refreshSession(context, body.refreshToken, body.userId),
   );
 
   api.post(

@@ -1,7 +1,7 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 import type {Tokens, User} from '@audit/core';
 import type {Context} from '../context';
-import type {UserRow} from '../db/tables';
+import type {Database, UserRow} from '../db/tables';
 import {write} from '../db/write';
 import {digest} from '../digest';
 import {Refusal} from '../http/errors';
@@ -17,11 +17,12 @@ export async function startSession(
   const sessionId = randomUUID();
   const refreshToken = randomBytes(32).toString('base64url');
   await write(context, async trx => {
-    await trx
+    const {suspendedAt} = await trx
       .selectFrom('users')
-      .select('id')
+      .select('suspendedAt')
       .where(where => where.and({id, passwordHash}))
       .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
+    if (suspendedAt !== null) throw new Refusal('account_suspended');
     await trx
       .insertInto('sessions')
       .values({
@@ -48,8 +49,26 @@ export async function sessionRole(
   return row?.role;
 }
 
+/** The answer to a call whose session is not there. */
+export async function whyEnded(
+  db: Database,
+  userId: string,
+  otherwise: 'unauthenticated' | 'session_ended' = 'unauthenticated',
+): Promise<Refusal> {
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return new Refusal(user ? otherwise : 'account_gone');
+}
+
 /** The refresh token stays the same, so a lost reply or several calls at once can sign nobody out. */
-export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {
+export async function refreshSession(
+  context: Context,
+  refreshToken: string,
+  userId?: string,
+): Promise<Tokens> {
   const {db, now, accessTokens} = context;
   const session = await db
     .updateTable('sessions')
@@ -59,7 +78,9 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
     .returning(['id', 'userId'])
     .executeTakeFirst();
   const role = session && (await sessionRole(context, session.id));
-  if (!session || !role) throw new Refusal('session_ended');
+  if (!session || !role) {
+    throw userId ? await whyEnded(db, userId, 'session_ended') : new Refusal('session_ended');
+  }
   const accessToken = await accessTokens.issue({id: session.userId, sessionId: session.id, role});
   return {accessToken, refreshToken};
 }

@@ -10,14 +10,16 @@ import {iso} from '../time';
 
 export async function createUser(
   {db, now, hashOptions}: Context,
-  {password, phone, ...profile}: SignUp,
+  {password, phone, email, displayName, language}: SignUp,
 ): Promise<UserRow> {
   const passwordHash = await hash(password, hashOptions);
   return db
     .insertInto('users')
     .values({
-      ...profile,
       id: randomUUID(),
+      email,
+      displayName,
+      language,
       phone: phone || null,
       passwordHash,
       role: 'auditor',
@@ -67,7 +69,7 @@ export async function readUser(db: Database, id: string): Promise<User> {
       'auditCount',
     ])
     .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => new Refusal('unauthenticated'));
+    .executeTakeFirstOrThrow(() => new Refusal('account_gone'));
   return {...user, createdAt: iso(user.createdAt)};
 }
 

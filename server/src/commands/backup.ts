@@ -16,14 +16,14 @@ async function copyPhotos(snapshot: Sqlite.Database, from: string, to: string): 
   for (const photo of snapshot
     .prepare<[], StoredPhoto>('select id, storagePath, listed from photos')
     .all()) {
-    try {
-      for (const path of filesOf(photo.storagePath)) await target.put(path, await source.get(path));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
-      if (photo.listed) lost.push(photo.id);
-      // An unlisted upload may have expired since the snapshot; its device will send it again.
-      else snapshot.prepare('delete from photos where id = ?').run(photo.id);
+    let whole = true;
+    for (const path of filesOf(photo.storagePath)) {
+      const jpeg = await source.get(path);
+      if (jpeg) await target.put(path, jpeg);
+      else whole = false;
     }
+    // An unlisted upload may have expired since the snapshot; its device will send it again.
+    if (!whole && photo.listed) lost.push(photo.id);
   }
   return lost;
 }
@@ -46,6 +46,8 @@ export async function backup(settings: Settings, folder: string): Promise<void> 
   await chmod(partial, 0o600);
 
   const snapshot = new Sqlite(partial);
+  snapshot.exec('pragma secure_delete = on; delete from sessions');
+  snapshot.exec('update users set resetCodeHash = null, resetExpiresAt = null');
   const lost = settings.S3_BUCKET_URL ? [] : await copyPhotos(snapshot, settings.DATA_DIR, target);
   snapshot.close();
   await rename(partial, sqliteFile(target));

@@ -1,7 +1,6 @@
-import type {User} from '@audit/core';
 import type {FastifyContextConfig, FastifyRequest} from 'fastify';
 import type {Claims} from '../accounts/accessTokens';
-import {sessionRole} from '../accounts/sessions';
+import {sessionRole, whyEnded} from '../accounts/sessions';
 import type {Context} from '../context';
 import type {Api} from './api';
 import {Refusal} from './errors';
@@ -9,7 +8,7 @@ import {Refusal} from './errors';
 /** `token` checks only the signature, for a route that confirms the session in its own transaction. */
 export type Access = 'public' | 'token' | 'session' | 'admin';
 
-export type Actor = Pick<User, 'id' | 'role'> & {sessionId: string};
+export type Actor = Claims;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -30,7 +29,7 @@ export function accessOf(url: string, config?: FastifyContextConfig): Access {
 
 async function confirm(context: Context, claims: Claims, access: Access): Promise<Actor> {
   const role = await sessionRole(context, claims.sessionId);
-  if (!role) throw new Refusal('unauthenticated');
+  if (!role) throw await whyEnded(context.db, claims.id);
   if (access === 'admin' && role !== 'admin') throw new Refusal('forbidden');
   // Made an admin since this token was issued: a 401 has the client fetch one with the new role.
   if (access === 'admin' && claims.role !== 'admin') throw new Refusal('unauthenticated');

@@ -14,6 +14,8 @@ interface Particulars {
   message?: string;
   problems?: Problem[];
   retryAfterSeconds?: number;
+  /** What went wrong on the server, for the log alone. */
+  fault?: unknown;
 }
 
 /** An answer from the error catalogue. Anything else that is thrown becomes a 500. */
@@ -73,9 +75,10 @@ export function loggable(error: unknown): {kind: string; code?: unknown; at?: st
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = toRefusal(error, request);
-  if (!refusal) {
+  const fault = refusal ? refusal.particulars.fault : error;
+  if (fault) {
     const route = `${request.method} ${request.routeOptions.url}`;
-    request.log.error({route, error: loggable(error)}, 'request failed');
+    request.log.error({route, error: loggable(fault)}, refusal?.message ?? 'request failed');
   }
   const {code, message, particulars} = refusal ?? new Refusal('internal');
   if (particulars.retryAfterSeconds) reply.header('retry-after', particulars.retryAfterSeconds);

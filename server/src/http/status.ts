@@ -1,6 +1,7 @@
-import {serverSettingsSchema} from '@audit/core';
-import {z} from 'zod';
+import {healthSchema, serverSettingsSchema, type Health} from '@audit/core';
+import {readServerId} from '../accounts/serverId';
 import type {Context} from '../context';
+import {diskIsLow} from '../disk';
 import {PUBLIC} from './access';
 import type {Api} from './api';
 import {Refusal} from './errors';
@@ -8,15 +9,15 @@ import {Refusal} from './errors';
 export function statusRoutes(api: Api, {db, settings, analyser}: Context): void {
   api.get(
     '/health',
-    {config: PUBLIC, schema: {response: {200: z.object({status: z.literal('ok')})}}},
-    async () => {
-      try {
-        await db.selectFrom('installation').select('id').execute();
-      } catch {
+    {config: PUBLIC, schema: {response: {200: healthSchema}}},
+    async (): Promise<Health> => ({
+      status: 'ok',
+      serverId: await readServerId(db).catch(() => {
         throw new Refusal('unavailable', {message: 'The database cannot be reached.'});
-      }
-      return {status: 'ok' as const};
-    },
+      }),
+      signUp: settings.SIGN_UP_CODE ? 'code' : 'open',
+      disk: (await diskIsLow(settings)) ? 'low' : 'ok',
+    }),
   );
 
   api.get('/settings', {schema: {response: {200: serverSettingsSchema}}}, () => ({

@@ -1,5 +1,48 @@
 import {pointsFor} from '@audit/core';
+import pLimit from 'p-limit';
 import type {Database} from '../db/tables';
+import {holdsFiles, type PhotoStore} from './store';
+
+const lookups = pLimit(16);
+
+export interface PhotoGaps {
+  /** To be sent, or sent again. */
+  missingPhotoIds: string[];
+  /** Taken down, and not wanted again. */
+  removedPhotoIds: string[];
+}
+
+/**
+ * The photos of an audit that the server does not hold, as a row and as files. One that cannot be
+ * looked for counts as missing. It may wait on a bucket, so call it outside the write lock.
+ */
+export async function photoGaps(
+  {db, photoStore}: {db: Database; photoStore: PhotoStore},
+  {id, photoIds}: {id: string; photoIds: string[]},
+): Promise<PhotoGaps> {
+  if (photoIds.length === 0) return {missingPhotoIds: [], removedPhotoIds: []};
+  const rows = await db
+    .selectFrom('photos')
+    .select(['id', 'storagePath'])
+    .where(where => where.and({auditId: id, listed: 1}))
+    .execute();
+  const held = new Set(
+    await lookups.map(
+      rows,
+      async row => (await holdsFiles(photoStore, row.storagePath).catch(() => false)) && row.id,
+    ),
+  );
+  const absent = photoIds.filter(photoId => !held.has(photoId));
+  const takenDown =
+    absent.length > 0
+      ? await db.selectFrom('removedPhotos').select('id').where('id', 'in', absent).execute()
+      : [];
+  const removed = new Set(takenDown.map(row => row.id));
+  return {
+    missingPhotoIds: absent.filter(photoId => !removed.has(photoId)),
+    removedPhotoIds: absent.filter(photoId => removed.has(photoId)),
+  };
+}
 
 export interface ListedPhotos {
   missingIds: string[];
@@ -37,5 +80,18 @@ export async function recountPoints(trx: Database, auditId: string): Promise<voi
     .updateTable('audits')
     .set({points: pointsFor(analysed)})
     .where(where => where.and({id: auditId, status: 'submitted'}))
+    .execute();
+}
+
+/** Has devices read the location again, since what its audit shows has changed. */
+export async function touchAuditLocation(
+  trx: Database,
+  change: number,
+  auditId: string,
+): Promise<void> {
+  await trx
+    .updateTable('locations')
+    .set({change})
+    .where('id', '=', trx.selectFrom('audits').select('locationId').where('id', '=', auditId))
     .execute();
 }

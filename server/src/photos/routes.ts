@@ -1,9 +1,12 @@
-import {analysisSchema, photoSchema, photoUploadSchema} from '@audit/core';
+import {analysisSchema, photoDetailsSchema, photoSchema, photoUploadSchema} from '@audit/core';
 import {z} from 'zod';
 import type {Context} from '../context';
-import {idParams, type Api} from '../http/api';
+import {idParams, noContent, type Api} from '../http/api';
+import {found} from '../http/errors';
+import {analysePhoto} from './analysis';
 import {acceptForms, readForm} from './form';
-import {analysePhoto, visiblePhoto} from './queries';
+import {toPhoto, visiblePhoto} from './queries';
+import {removePhoto} from './removal';
 import {thumbnailPath} from './store';
 import {uploadPhoto} from './upload';
 
@@ -25,7 +28,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       },
     },
     async ({actor, body: {file, ...fields}}, reply) => {
-      const {created, photo} = await uploadPhoto(context, actor.id, fields, file);
+      const {created, photo} = await uploadPhoto(context, actor, fields, file);
       return reply.code(created ? 201 : 200).send(photo);
     },
   );
@@ -44,7 +47,28 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       const jpeg = await context.photoStore.get(
         query.size === 'full' ? storagePath : thumbnailPath(storagePath),
       );
-      return reply.type('image/jpeg').send(jpeg);
+      return reply.type('image/jpeg').send(found(jpeg));
+    },
+  );
+
+  api.get(
+    '/photos/:id/details',
+    {schema: {params: idParams, response: {200: photoDetailsSchema}}},
+    async ({actor, params}) => toPhoto(await visiblePhoto(context.db, actor, params.id)),
+  );
+
+  api.delete(
+    '/photos/:id',
+    {
+      schema: {
+        params: idParams,
+        querystring: z.object({unlisted: z.enum(['true', 'false']).default('false')}),
+        response: noContent,
+      },
+    },
+    async ({actor, params, query}, reply) => {
+      await removePhoto(context, actor, params.id, {onlyOwnUnlisted: query.unlisted === 'true'});
+      return reply.code(204).send();
     },
   );
 

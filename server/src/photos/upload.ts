@@ -4,21 +4,28 @@ import type {Context} from '../context';
 import type {Database, PhotoRow} from '../db/tables';
 import {write} from '../db/write';
 import {digest} from '../digest';
+import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
-import {cleanPhoto} from './clean';
-import {findPhoto, removeFiles, toPhoto} from './queries';
-import {thumbnailPath} from './store';
+import {cleanPhoto, type CleanPhoto} from './clean';
+import {touchAuditLocation} from './listing';
+import {findPhoto, toPhoto} from './queries';
+import {holdsFiles, removeFiles, thumbnailPath, type PhotoStore} from './store';
 
 type Upload = PhotoUpload & Pick<PhotoRow, 'uploaderId' | 'contentHash'>;
 
-async function findRepeat(
-  db: Database,
-  {id, uploaderId, contentHash}: Upload,
-): Promise<PhotoRow | undefined> {
-  const row = await findPhoto(db, id);
-  if (row && (row.uploaderId !== uploaderId || row.contentHash !== contentHash))
-    throw new Refusal('id_conflict');
-  return row;
+/** A photo may be sent again with or without its spot, as when a draft gains spots meanwhile. */
+function isSame(row: PhotoRow, {uploaderId, contentHash, spotId}: Upload): boolean {
+  const sameSpot = !row.spotId || !spotId || row.spotId === spotId;
+  return row.uploaderId === uploaderId && row.contentHash === contentHash && sameSpot;
+}
+
+async function findRepeat(db: Database, upload: Upload): Promise<PhotoRow | undefined> {
+  const row = await findPhoto(db, upload.id);
+  if (row && !isSame(row, upload)) throw new Refusal('id_conflict');
+  if (row) return row;
+  const removed = db.selectFrom('removedPhotos').select('id').where('id', '=', upload.id);
+  if (await removed.executeTakeFirst()) throw new Refusal('photo_removed');
+  return undefined;
 }
 
 async function insertPhoto(
@@ -48,39 +55,71 @@ async function insertPhoto(
     .executeTakeFirstOrThrow();
 }
 
-/** The files are stored before the row, so a receipt always stands for a photo that can be read. */
+function movePhoto(trx: Database, id: string, storagePath: string): Promise<PhotoRow> {
+  return trx
+    .updateTable('photos')
+    .set({storagePath})
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Each attempt has its own path, so a parallel upload or an expiry can never touch these files. */
+async function storeFiles(
+  store: PhotoStore,
+  id: string,
+  {full, thumbnail}: CleanPhoto,
+): Promise<string> {
+  const storagePath = `photos/${id.slice(0, 2)}/${id}-${randomBytes(4).toString('hex')}.jpg`;
+  const puts = [store.put(storagePath, full), store.put(thumbnailPath(storagePath), thumbnail)];
+  try {
+    await Promise.all(puts);
+    return storagePath;
+  } catch (error) {
+    await Promise.allSettled(puts);
+    await removeFiles(store, storagePath).catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * The files are stored before the row, so a receipt always stands for a photo that can be read.
+ * A repeat of a photo whose files are lost stores them afresh.
+ */
 export async function uploadPhoto(
   context: Context,
-  uploaderId: string,
+  actor: Actor,
   fields: PhotoUpload,
   file: Buffer,
 ): Promise<{created: boolean; photo: Photo}> {
+  const {db, photoStore, now} = context;
   const upload = {
     ...fields,
-    uploaderId,
+    uploaderId: actor.id,
     contentHash: digest(fields.auditId, fields.questionKey, file),
   };
-  const repeat = await findRepeat(context.db, upload);
-  if (repeat) return {created: false, photo: toPhoto(repeat)};
+  const repeat = await findRepeat(db, upload);
+  if (repeat && (await holdsFiles(photoStore, repeat.storagePath)))
+    return {created: false, photo: toPhoto(repeat)};
 
-  const {full, thumbnail} = await cleanPhoto(file);
-  // Each attempt has its own path, so a parallel upload or an expiry can never touch these files.
-  const storagePath = `photos/${fields.id.slice(0, 2)}/${fields.id}-${randomBytes(4).toString('hex')}.jpg`;
-  await Promise.all([
-    context.photoStore.put(storagePath, full),
-    context.photoStore.put(thumbnailPath(storagePath), thumbnail),
-  ]);
-
-  const row = await write(
-    context,
-    async trx =>
-      (await findRepeat(trx, upload)) ?? insertPhoto(trx, upload, storagePath, context.now()),
-  ).catch(async (error: unknown) => {
+  const storagePath = await storeFiles(photoStore, fields.id, await cleanPhoto(file));
+  const {row, earlier} = await write(context, async (trx, change) => {
+    const earlier = await findRepeat(trx, upload);
+    // A parallel upload has stored or repaired it meanwhile.
+    if (earlier && earlier.storagePath !== repeat?.storagePath) return {row: earlier, earlier};
+    const row = earlier
+      ? await movePhoto(trx, upload.id, storagePath)
+      : await insertPhoto(trx, upload, storagePath, now());
+    if (row.listed) await touchAuditLocation(trx, change, row.auditId);
+    return {row, earlier};
+  }).catch(async (error: unknown) => {
     // After any other failure the commit may still have happened, so the files stay.
-    if (error instanceof Refusal) await removeFiles(context, storagePath);
+    if (error instanceof Refusal) await removeFiles(photoStore, storagePath);
     throw error;
   });
-  const created = row.storagePath === storagePath;
-  if (!created) await removeFiles(context, storagePath);
-  return {created, photo: toPhoto(row)};
+  if (earlier) {
+    const unused = row.storagePath === storagePath ? earlier.storagePath : storagePath;
+    await removeFiles(photoStore, unused);
+  }
+  return {created: !earlier, photo: toPhoto(row)};
 }

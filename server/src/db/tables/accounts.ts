@@ -1,4 +1,4 @@
-import type {User} from '@audit/core';
+import type {AdminActionKind, User} from '@audit/core';
 import type {Time} from './columns';
 
 export interface UserRow {
@@ -12,6 +12,7 @@ export interface UserRow {
   resetCodeHash: string | null;
   resetExpiresAt: Time | null;
   createdAt: Time;
+  suspendedAt: Time | null;
 }
 
 export interface SessionRow {
@@ -27,7 +28,19 @@ export interface AttemptRow {
   resetsAt: Time;
 }
 
+export interface AdminActionRow {
+  id: string;
+  /** Orders actions that share a moment. */
+  number: number;
+  at: Time;
+  actorId: string | null;
+  action: AdminActionKind;
+  subjectId: string | null;
+  subject: string | null;
+}
+
 export interface AccountTables {
+  adminActions: AdminActionRow;
   users: UserRow;
   sessions: SessionRow;
   attempts: AttemptRow;

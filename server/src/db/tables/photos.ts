@@ -5,6 +5,7 @@ export interface PhotoRow {
   id: string;
   auditId: string;
   questionKey: string;
+  spotId: string | null;
   uploaderId: string | null;
   contentHash: string;
   storagePath: string;
@@ -16,4 +17,6 @@ export interface PhotoRow {
 
 export interface PhotoTables {
   photos: PhotoRow;
+  /** Photos that were taken down, so that no device sends them again. */
+  removedPhotos: {id: string; auditId: string};
 }
