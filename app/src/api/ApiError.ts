@@ -7,6 +7,12 @@
  */
 export type FailureKind = 'refused' | 'not_now' | 'not_ours' | 'unreachable' | 'signed_out';
 
+/** The one refusal that is not our server's own: a proxy before it limits the size of a request. */
+export const PROXY_TOO_LARGE = {
+  code: 'proxy_too_large',
+  message: 'A proxy before the server refuses requests of this size.',
+} as const;
+
 interface Particulars {
   code?: string;
   message?: string;

@@ -1,3 +1,3 @@
 export type {Api} from './Api';
-export {ApiError, isRefusal, type FailureKind} from './ApiError';
+export {ApiError, isRefusal, PROXY_TOO_LARGE, type FailureKind} from './ApiError';
 export type {Call, Request} from './transport';

@@ -1,7 +1,7 @@
 import {errorBodySchema, SERVER_TIME_HEADER} from '@audit/core';
 import axios, {type AxiosAdapter, type AxiosResponse} from 'axios';
 import type {z} from 'zod';
-import {ApiError} from './ApiError';
+import {ApiError, PROXY_TOO_LARGE} from './ApiError';
 
 export interface Call<Reply> {
   method?: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -14,6 +14,8 @@ export interface Call<Reply> {
   schema: z.ZodType<Reply>;
   responseType?: 'json' | 'arraybuffer';
   timeoutMs?: number;
+  /** Aborting it fails the call as `unreachable`. The server may still have acted. */
+  signal?: AbortSignal;
 }
 
 /** Resolves to the parsed reply, or rejects with an `ApiError`. */
@@ -52,6 +54,7 @@ function failureOf({status, data, headers}: AxiosResponse, serverTime: number): 
     retryAfterMs: retryAfterMs(headers['retry-after'], serverTime),
   };
   if (status >= 500 || WAIT_STATUSES.includes(status)) return new ApiError('not_now', particulars);
+  if (status === 413 && !body) return new ApiError('refused', {status, ...PROXY_TOO_LARGE});
   return new ApiError(body && status >= 400 ? 'refused' : 'not_ours', particulars);
 }
 
@@ -69,6 +72,7 @@ export function createTransport({serverUrl, adapter, onServerTime}: TransportOpt
         headers: call.headers?.(),
         responseType: call.responseType,
         timeout: call.timeoutMs ?? TIMEOUT_MS,
+        signal: call.signal,
       })
       .catch((cause: unknown) => {
         throw new ApiError('unreachable', {cause});

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {v4 as newId} from 'uuid';
-import {cache} from '@/device/cache';
+import {cache, dropCache} from '@/device/cache';
 import {connectivity} from '@/device/connectivity';
 import {exclusive} from '@/device/exclusive';
 import {files} from '@/device/files';
@@ -22,6 +22,7 @@ function startServices(): Services {
     secrets,
     exclusive,
     pickPhotos,
+    dropCaches: () => Promise.all([dropCache(), forgetPictures()]),
     time: systemTime,
     random: Math.random,
     newId,

@@ -18,3 +18,9 @@ export const cache: Cache = {
     }
   },
 };
+
+export async function dropCache(): Promise<void> {
+  store.clearAll();
+  // Only this shrinks the file.
+  store.trim();
+}

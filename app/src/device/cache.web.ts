@@ -1,4 +1,4 @@
-import {createStore, get, promisifyRequest, set} from 'idb-keyval';
+import {clear, createStore, get, promisifyRequest, set} from 'idb-keyval';
 import type {Cache} from './types';
 
 const store = createStore('cache', 'values');
@@ -12,3 +12,7 @@ export const cache: Cache = {
       return promisifyRequest(values.transaction);
     }),
 };
+
+export function dropCache(): Promise<void> {
+  return clear(store);
+}

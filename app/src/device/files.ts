@@ -1,3 +1,4 @@
+import {fromByteArray, toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import type {Files} from './types';
 
@@ -41,9 +42,16 @@ export function writeBase64(path: string, contents: string): Promise<void> {
 export const files: Files = {
   async uploadPart(path) {
     const uri = await fileUri(path);
-    return uri === null ? null : {uri, name: 'photo.jpg', type: 'image/jpeg'};
+    if (uri === null) return null;
+    const {size} = await RNFS.stat(absolute(path));
+    return {uri, name: 'photo.jpg', type: 'image/jpeg', size};
   },
   displayUri: fileUri,
+  async read(path) {
+    if (!(await RNFS.exists(absolute(path)))) return null;
+    return toByteArray(await RNFS.readFile(absolute(path), 'base64'));
+  },
+  write: (path, bytes) => writeBase64(path, fromByteArray(bytes)),
   copy: (from, to) => create(to, target => RNFS.copyFile(absolute(from), target)),
   remove,
   async list(folder) {

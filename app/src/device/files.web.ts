@@ -13,6 +13,11 @@ export const files: Files = {
     objectUrls.set(path, url);
     return url;
   },
+  async read(path) {
+    const blob = await blobStore.read(path);
+    return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
+  },
+  write: (path, bytes) => blobStore.write(path, new Blob([bytes as Uint8Array<ArrayBuffer>])),
   async copy(from, to) {
     const blob = await blobStore.read(from);
     if (!blob) throw new Error(`There is no file at ${from}`);

@@ -1,28 +1,8 @@
 import {LIMITS} from '@audit/core';
 import {blobStore} from './blobStore';
+import {chooseFiles} from './chooseFiles';
 import {JPEG_QUALITY, savePhoto} from './savePhoto';
-import type {PhotoSource, PickPhotos} from './types';
-
-function chooseFiles(source: PhotoSource, limit: number): Promise<File[]> {
-  const input = document.createElement('input');
-  input.type = 'file';
-  input.accept = 'image/*';
-  input.multiple = source === 'gallery' && limit > 1;
-  input.hidden = true;
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  // Safari fires no event on an input that is outside the document.
-  document.body.append(input);
-
-  return new Promise(resolve => {
-    const finish = (): void => {
-      resolve([...(input.files ?? [])]);
-      input.remove();
-    };
-    input.addEventListener('change', finish);
-    input.addEventListener('cancel', finish);
-    input.click();
-  });
-}
+import type {PickPhotos} from './types';
 
 /** Decoding applies the orientation tag, and a canvas keeps only pixels. */
 async function encode(file: File): Promise<Blob> {
@@ -46,7 +26,11 @@ async function encode(file: File): Promise<Blob> {
 }
 
 export const pickPhotos: PickPhotos = async (source, limit) => {
-  const chosen = await chooseFiles(source, limit);
+  const chosen = await chooseFiles({
+    accept: 'image/*',
+    multiple: source === 'gallery' && limit > 1,
+    camera: source === 'camera',
+  });
   if (chosen.length === 0) return {outcome: 'cancelled'};
   const photos = chosen.slice(0, limit + 1).map(file => ({
     saveTo: (path: string): Promise<void> =>

@@ -3,6 +3,7 @@ import type {Records} from './types';
 const PREFIX = 'record:';
 
 export const records: Records = {
+  ownQuota: true,
   get: key => localStorage.getItem(PREFIX + key) ?? undefined,
   set: (key, value) => localStorage.setItem(PREFIX + key, value),
   remove: key => localStorage.removeItem(PREFIX + key),

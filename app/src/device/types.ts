@@ -4,6 +4,8 @@ export type Unsubscribe = () => void;
 
 /** Small durable records: drafts, the outbox and settings. Never a cache. */
 export interface Records {
+  /** True if the store has a limit of its own, so that dropping caches gives it no room. */
+  ownQuota?: boolean;
   get(key: string): string | undefined;
   /** Throws if the value was not stored, and then the earlier value stands. */
   set(key: string, value: string): void;
@@ -35,7 +37,7 @@ export interface Connectivity {
 export type Exclusive = <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
 
 /** What `FormData.append` takes for a file on this platform. */
-export type UploadPart = Blob | {uri: string; name: string; type: string};
+export type UploadPart = Blob | {uri: string; name: string; type: string; size: number};
 
 /** Durable files. Paths are relative to the documents folder, which an update may move. */
 export interface Files {
@@ -43,12 +45,29 @@ export interface Files {
   uploadPart(path: string): Promise<UploadPart | null>;
   /** An address that an image can show, or null if the file is gone. */
   displayUri(path: string): Promise<string | null>;
+  /** Null if the file is gone. */
+  read(path: string): Promise<Uint8Array | null>;
+  /** Stores all of the bytes, or rejects. */
+  write(path: string, bytes: Uint8Array): Promise<void>;
   copy(from: string, to: string): Promise<void>;
   /** Succeeds if the file is already gone. */
   remove(path: string): Promise<void>;
   /** The paths of the files directly inside a folder. */
   list(folder: string): Promise<string[]>;
 }
+
+export type DocumentType = 'csv' | 'xlsx' | 'zip';
+
+export interface PickedDocument {
+  name: string;
+  /** In bytes. */
+  size: number;
+  upload: UploadPart;
+  bytes(): Promise<Uint8Array>;
+}
+
+/** Null if the user cancelled. The types only guide the picker: any file may come back. */
+export type PickDocument = (options: {types: DocumentType[]}) => Promise<PickedDocument | null>;
 
 export type PhotoSource = 'camera' | 'gallery';
 

@@ -15,6 +15,7 @@ import {Account} from './Account';
 import {Clock} from './Clock';
 import {decode, encode} from './format';
 import type {Platform} from './platform';
+import {Room} from './transfer/Room';
 import {Signal} from './Signal';
 import {WorkError} from './WorkError';
 
@@ -34,6 +35,7 @@ export class Engine {
   /** For the calls that need no session. */
   readonly transport: Request;
   readonly changed = new Signal<SessionState | null>();
+  readonly room: Room;
   session: SessionState | null = null;
   private readonly platform: Platform;
   private readonly clock: Clock;
@@ -42,7 +44,8 @@ export class Engine {
   private stopClockWatch: Unsubscribe | undefined;
 
   constructor(platform: Platform) {
-    this.platform = platform;
+    this.room = new Room(platform, () => false);
+    this.platform = this.room.platform;
     this.clock = new Clock(platform.records, platform.time);
     this.transport = createTransport({
       serverUrl: platform.serverUrl,
@@ -110,6 +113,7 @@ export class Engine {
 
   close(): void {
     this.stopWatching();
+    this.room.close();
     this.stopClockWatch?.();
     this.session?.account.close();
   }

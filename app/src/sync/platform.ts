@@ -7,6 +7,8 @@ export interface Time {
   wall(): number;
   /** Never jumps, but stops while a phone sleeps. */
   monotonic(): number;
+  /** True on a computer, which can sleep while the app stays in the foreground. */
+  sleepsUnseen?: boolean;
   /** Returns a function that cancels the timer. */
   after(ms: number, task: () => void): Unsubscribe;
 }
@@ -21,6 +23,10 @@ export interface Platform {
   secrets: Secrets;
   exclusive: Exclusive;
   pickPhotos: PickPhotos;
+  /** Gives up everything that can be fetched again. */
+  dropCaches?(): Promise<unknown>;
+  /** Set by the engine. Calls back when a write that was refused is worth trying again. */
+  onRoom?(listener: () => void): Unsubscribe;
   time: Time;
   random(): number;
   newId(): string;

@@ -28,6 +28,8 @@ export const fileSystem = {
     for (let folder = path; folder; folder = parent(folder)) folders.add(folder);
   },
   writeFile: async (path: string, data: string) => write(path, data),
+  readFile: async (path: string) => read(path),
+  stat: async (path: string) => ({size: Buffer.from(read(path), 'base64').length}),
   copyFile: async (from: string, to: string) => copy(from, to),
   async moveFile(from: string, to: string): Promise<void> {
     copy(from, to);

@@ -13,6 +13,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@react-native-documents/picker', () => ({
+  ...jest.requireActual('../../../node_modules/@react-native-documents/picker/src/errors'),
+  ...jest.requireActual('../../../node_modules/@react-native-documents/picker/src/fileTypes'),
+  pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
+}));
 // Without Nitro, MMKV keeps its values in memory.
 jest.mock('react-native-nitro-modules', () => ({}));
 

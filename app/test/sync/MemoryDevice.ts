@@ -87,6 +87,11 @@ export class MemoryDevice {
       files: {
         uploadPart: async path => disk().files.get(path) ?? null,
         displayUri: async path => (disk().files.has(path) ? `file:///${path}` : null),
+        async read(path) {
+          const content = disk().files.get(path);
+          return content ? new Uint8Array(await content.arrayBuffer()) : null;
+        },
+        write: async (path, bytes) => process.saveFile(path, new Blob([bytes as BlobPart])),
         async copy(from, to) {
           const content = disk().files.get(from);
           if (!content) throw new Error(`There is no file at ${from}`);
