@@ -102,10 +102,24 @@ function compareGates({questions}: Category, a: Gate, b: Gate): number {
   );
 }
 
+/** A spot where every critical question is Not applicable serves nobody, so it can't stand in for a blocked one. */
+function spotsThatCount({category, spots, valueOf}: Section, audience: Audience): Section['spots'] {
+  if (spots.length === 1 || category.spots?.rule !== 'any') return spots;
+  const critical = askedIn(category).get(audience)?.critical ?? [];
+  const serving = spots.filter(spot =>
+    critical.some(
+      question => valueOf(question.key, spot?.id) !== 'na' || guidanceOf(question).always,
+    ),
+  );
+  return serving.length > 0 ? serving : spots;
+}
+
 /** The category's best spot under `any`. Otherwise its worst, with every spot that is as bad. */
 export function gateOf(section: Section, audience: Audience): Gate {
-  const {category, spots} = section;
-  const gates = spots.map(spot => countedOnce(section, gateAt(section, spot, audience)));
+  const {category} = section;
+  const gates = spotsThatCount(section, audience).map(spot =>
+    countedOnce(section, gateAt(section, spot, audience)),
+  );
   if (category.spots?.rule === 'any')
     return gates.reduce((best, gate) => (compareGates(category, gate, best) < 0 ? gate : best));
   return gates.reduce((worst, gate) => {

@@ -188,6 +188,14 @@ describe('with two entrances', () => {
   });
 });
 
+test('a toilet that is Not applicable does not stand in for a missing one', () => {
+  const restrooms = set.categories.find(({key}) => key === 'restrooms');
+  const category = {...restrooms, spots: {noun: {en: 'toilet'}, rule: 'any'}};
+  const spots = ['no', 'na'].map(value => spot('restrooms', value));
+  const {barriers} = verdictOf(judge([sectionOf(category, (_, id) => id, spots)], []));
+  expect(barriers).toEqual([{questionKey: 'restrooms.provided', spotId: 'no'}]);
+});
+
 describe('for any building', () => {
   test('it is blocked exactly when it has a critical barrier, and each is a critical No', () =>
     holdsForAll(built => {

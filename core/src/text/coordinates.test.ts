@@ -6,6 +6,7 @@ import {coordinateText, readCoordinate, readCoordinatePair} from '..';
 test.each([
   [' 9.98 ', 9.98],
   ['9,98', 9.98],
+  ['9,981', 9.981],
   ['൯.൯൮', 9.98],
   ['9.98° n', 9.98],
   ['9.98 S', -9.98],
@@ -20,7 +21,6 @@ test.each([
   ['90.1', 'out_of_range'],
   ['76.28 E', 'not_a_number'],
   ['9.98, 76.28', 'not_a_number'],
-  ['9,981', 'ambiguous_comma'],
 ])('the latitude "%s" is refused as %s', (typed, problem) => {
   expect(readCoordinate(typed, 'lat')).toEqual({problem});
 });

@@ -29,7 +29,8 @@ function plain(typed: string): string {
 
 function readDegrees(text: string): TypedCoordinate {
   const [, minus, ...parts] = SEXAGESIMAL.exec(text) ?? [];
-  if (minus === undefined) return readNumber(text.replace(/\s*°$/, ''));
+  // No coordinate reaches a thousand, so its comma is always a decimal one.
+  if (minus === undefined) return readNumber(text.replace(/\s*°$/, '').replace(',', '.'));
   const [degrees = 0, minutes = 0, seconds = 0] = parts.map(part =>
     Number(part?.replace(',', '.') ?? 0),
   );
