@@ -3,6 +3,13 @@ import {builtInQuestionSet} from '@audit/core/content';
 import type {Database} from '../src/db/tables';
 
 const CATEGORY_KEYS = builtInQuestionSet.categories.slice(0, 8).map(({key}) => key);
+const VERDICT = JSON.stringify({
+  status: 'blocked',
+  needs: {mobility: {status: 'blocked', score: 75}, vision: {status: 'limited', score: 75}},
+  barriers: [{questionKey: 'entrances.step_free'}],
+  barrierWords: {en: 'No step-free way in'},
+  stepFree: false,
+});
 
 /** Writes audited locations straight into the database. Every other one is a re-audited hospital. */
 export async function addManyLocations(db: Database, count: number, at = Date.parse('2027-02-01')) {
@@ -19,8 +26,13 @@ export async function addManyLocations(db: Database, count: number, at = Date.pa
       auditCount: 1 + (n % 2),
       latestAuditId: randomUUID(),
       change: 1,
+      creationHash: '',
+      revision: 1,
+      latestPartial: 1 as const,
+      standingIds: '[]',
+      verdict: VERDICT,
     }));
-    const audits = locations.flatMap(({id, auditCount, latestAuditId}) =>
+    const audits = locations.flatMap(({id, type, auditCount, latestAuditId}) =>
       [latestAuditId, randomUUID()].slice(0, auditCount).map((auditId, age) => ({
         id: auditId,
         locationId: id,
@@ -42,6 +54,13 @@ export async function addManyLocations(db: Database, count: number, at = Date.pa
         categoryScores: JSON.stringify(Object.fromEntries(CATEGORY_KEYS.map(key => [key, 75]))),
         photoIds: '[]',
         answers: '[]',
+        spots: '[]',
+        questionSetId: builtInQuestionSet.id,
+        locationType: type,
+        arrivedAsReaudit: age < auditCount - 1 ? (1 as const) : (0 as const),
+        notApplicableCount: 0,
+        partial: 1 as const,
+        verdict: VERDICT,
       })),
     );
     await db.insertInto('locations').values(locations).execute();

@@ -12,6 +12,7 @@ import {
   timeSchema,
 } from './fields';
 import {versionSchema} from './questionSet';
+import {verdictSchema} from './verdict';
 
 export const ANSWER_VALUES = ['yes', 'partial', 'no', 'na'] as const;
 export type AnswerValue = (typeof ANSWER_VALUES)[number];
@@ -77,6 +78,9 @@ export const auditSubmissionSchema = z.object({
 });
 export type AuditSubmission = z.infer<typeof auditSubmissionSchema>;
 
+/** For what is sent again after a restore: its earlier receipt's `submittedAt` or `createdAt`. */
+export const CORRECTED_TIME_HEADER = 'x-corrected-time';
+
 export const coverageSchema = z.object({scored: z.int(), applicable: z.int()});
 export type Coverage = z.infer<typeof coverageSchema>;
 
@@ -86,8 +90,12 @@ export const auditSummarySchema = z.object({
   id: idSchema,
   locationId: idSchema,
   locationName: z.string(),
+  /** The type that the location had when the audit arrived. */
   locationType: locationTypeSchema,
+  /** Present once the location is deleted. Then only the author and admins can open the audit. */
+  locationDeleted: z.literal(true).optional(),
   questionSetVersion: versionSchema,
+  questionSetId: idSchema,
   /** Null once the account is deleted. */
   auditorId: idSchema.nullable(),
   auditorName: z.string(),
@@ -100,6 +108,9 @@ export const auditSummarySchema = z.object({
   overallScore: scoreSchema,
   coverage: coverageSchema,
   criticalBarriers: z.int(),
+  /** A category that applies was left out. */
+  partial: z.boolean(),
+  verdict: verdictSchema,
   points: z.int(),
   startedAt: timeSchema,
   submittedAt: timeSchema,
@@ -110,10 +121,27 @@ export type AuditSummary = z.infer<typeof auditSummarySchema>;
 export const auditSchema = auditSummarySchema.extend({
   answers: z.array(answerSchema),
   spots: z.array(spotSchema).optional(),
+  /** For its author and admins: photos in `answers` that have not arrived. */
+  missingPhotoIds: z.array(idSchema).optional(),
+  voidReason: z.string().optional(),
 });
 export type Audit = z.infer<typeof auditSchema>;
 
-export const auditReceiptSchema = auditSummarySchema.extend({missingPhotoIds: z.array(idSchema)});
+export const auditReceiptSchema = auditSummarySchema.extend({
+  missingPhotoIds: z.array(idSchema),
+  /** Photos that were taken down, and must not be sent again. */
+  removedPhotoIds: z.array(idSchema).optional(),
+});
 export type AuditReceipt = z.infer<typeof auditReceiptSchema>;
+
+/** An audit with what helps an admin to spot a careless or false one. */
+export const auditOverviewSchema = auditSummarySchema.omit({auditorPhone: true}).extend({
+  /** Null once the account is deleted. `auditorName` is whatever the sender chose. */
+  account: z.object({id: idSchema, displayName: z.string(), email: z.string()}).nullable(),
+  durationSeconds: z.int(),
+  photoCount: z.int(),
+  notApplicableCount: z.int(),
+});
+export type AuditOverview = z.infer<typeof auditOverviewSchema>;
 
 export const voidRequestSchema = z.object({reason: noteSchema.optional()});

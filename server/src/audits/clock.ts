@@ -3,29 +3,45 @@ import type {AuditRow} from '../db/tables';
 
 type DeviceTimes = Pick<AuditSubmission, 'startedAt' | 'submittedAt' | 'notBefore'>;
 
-interface Arrival {
+/** What a request's headers say about time. */
+export interface TimeHints {
+  /** What the device's clock read when it sent. */
+  deviceTime?: number;
+  /** The time that this server gave the audit before it was restored from a backup. */
+  correctedTime?: number;
+}
+
+interface Arrival extends TimeHints {
   receivedAt: number;
-  /** What the device's clock read when it sent; NaN if it did not say. */
-  deviceTime: number;
   accountCreatedAt: number;
 }
 
-function clamp(time: number, earliest: number, latest: number): number {
-  return Math.min(Math.max(time, earliest, 0), latest);
+/** Only an ISO time counts: `Date.parse` alone would read a bare "1" as the year 2001. */
+export function readTimeHeader(header: unknown): number | undefined {
+  if (typeof header !== 'string' || !/-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(header)) return undefined;
+  const time = Date.parse(header);
+  return Number.isNaN(time) ? undefined : time;
+}
+
+export function clamp(time: number, earliest: number, latest: number): number {
+  return Math.min(Math.max(time, earliest), latest);
 }
 
 /** Shifts a device's times by its clock's error, then keeps them within what the server knows is possible. */
 export function correctTimes(
   {startedAt, submittedAt, notBefore}: DeviceTimes,
-  {receivedAt, deviceTime, accountCreatedAt}: Arrival,
+  {receivedAt, deviceTime = receivedAt, correctedTime, accountCreatedAt}: Arrival,
 ): Pick<AuditRow, 'startedAt' | 'submittedAt' | 'stampedAt' | 'receivedAt'> {
   const stampedAt = Date.parse(submittedAt);
-  const shift = Number.isNaN(deviceTime) ? 0 : receivedAt - deviceTime;
-  const earliest = notBefore === undefined ? accountCreatedAt : Date.parse(notBefore);
-  const corrected = clamp(stampedAt + shift, earliest, receivedAt);
+  const earliest = Math.max(accountCreatedAt, notBefore ? Date.parse(notBefore) : 0);
+  const corrected = clamp(
+    correctedTime ?? stampedAt + receivedAt - deviceTime,
+    earliest,
+    receivedAt,
+  );
   const duration = stampedAt - Date.parse(startedAt);
   return {
-    startedAt: clamp(corrected - duration, Math.min(earliest, accountCreatedAt), corrected),
+    startedAt: clamp(corrected - duration, accountCreatedAt, corrected),
     submittedAt: corrected,
     stampedAt,
     receivedAt,

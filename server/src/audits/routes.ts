@@ -1,23 +1,24 @@
 import {
+  auditOverviewSchema,
   auditReceiptSchema,
   auditSchema,
   auditSubmissionSchema,
+  CORRECTED_TIME_HEADER,
   DEVICE_TIME_HEADER,
+  idSchema,
+  optionalParameter,
+  pageSchema,
   voidRequestSchema,
 } from '@audit/core';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
-import {auditPageQuery, auditPageSchema, listOwnAudits} from './lists';
-import {readAudit, voidAudit} from './queries';
+import {pageQuery} from '../http/paging';
+import {readTimeHeader} from './clock';
+import {auditPageQuery, auditPageSchema, listOwnAudits, listRecentAudits} from './lists';
+import {readAudit} from './read';
 import {auditSubmitter} from './submit';
-
-/** NaN unless the header is an ISO time: `Date.parse` alone would read a bare "1" as the year 2001. */
-function readDeviceTime(header: unknown): number {
-  return typeof header === 'string' && /-\d\dT.+(Z|[+-]\d\d:\d\d)$/.test(header)
-    ? Date.parse(header)
-    : NaN;
-}
+import {voidAudit} from './voiding';
 
 export function auditRoutes(api: Api, context: Context): void {
   const {db} = context;
@@ -29,17 +30,18 @@ export function auditRoutes(api: Api, context: Context): void {
       config: {access: 'token'},
       compress: false,
       schema: {
-        description: 'Send the time on the device, in ISO 8601, in the X-Device-Time header.',
+        description:
+          'Send the time on the device, in ISO 8601, in the X-Device-Time header. To send an audit ' +
+          'again after a restore, put the submittedAt of its earlier receipt in X-Corrected-Time.',
         body: z.compile(auditSubmissionSchema),
         response: {200: auditReceiptSchema, 201: z.compile(auditReceiptSchema)},
       },
     },
     async ({actor, body, headers}, reply) => {
-      const {created, receipt} = await submit(
-        actor,
-        body,
-        readDeviceTime(headers[DEVICE_TIME_HEADER]),
-      );
+      const {created, receipt} = await submit(actor, body, {
+        deviceTime: readTimeHeader(headers[DEVICE_TIME_HEADER]),
+        correctedTime: readTimeHeader(headers[CORRECTED_TIME_HEADER]),
+      });
       return reply.code(created ? 201 : 200).send(receipt);
     },
   );
@@ -60,5 +62,16 @@ export function auditRoutes(api: Api, context: Context): void {
     '/me/audits',
     {schema: {querystring: auditPageQuery, response: {200: auditPageSchema}}},
     ({actor, query}) => listOwnAudits(db, actor.id, query),
+  );
+
+  api.get(
+    '/admin/audits',
+    {
+      schema: {
+        querystring: pageQuery.extend({auditorId: optionalParameter(idSchema)}),
+        response: {200: pageSchema(auditOverviewSchema)},
+      },
+    },
+    ({query}) => listRecentAudits(db, query),
   );
 }

@@ -1,184 +1,109 @@
-import {
-  appraise,
-  pointsFor,
-  type AuditReceipt,
-  type AuditSubmission,
-  type LocationType,
-  type Section,
-} from '@audit/core';
-import {sql, type RawBuilder} from 'kysely';
-import type {AuditRow, Database, UserRow} from '../db/tables';
-import type {Actor} from '../http/access';
+import type {AuditSummary} from '@audit/core';
+import type {Context} from '../context';
+import type {AllowanceRow, AuditRow, Database} from '../db/tables';
 import {Refusal} from '../http/errors';
-import {recountLocations} from '../locations/queries';
-import {listPhotos, type ListedPhotos} from '../photos/listing';
-import type {PublishedSet} from '../questionSets/publishedSets';
-import {correctTimes} from './clock';
+import {charge, storeAllowances} from '../limits/allowance';
+import {storeStanding} from '../locations/standing';
+import {listPhotos} from '../photos/listing';
+import {lookUp, type Known, type Place} from './lookUp';
+import {newestFirst} from './order';
+import {auditRow, type Arrived} from './row';
 import {selectSummaries, toSummary} from './summary';
 
-/** A submission that has been checked and scored. */
-export interface Arrived {
-  actor: Actor;
-  head: Omit<AuditSubmission, 'answers'>;
-  set: PublishedSet;
-  sections: Section[];
-  answersJson: string;
-  contentHash: string;
-  photoIds: string[];
-  receivedAt: number;
-  deviceTime: number;
-}
-
-export interface Outcome {
+export interface Stored {
   created: boolean;
-  receipt: AuditReceipt;
+  summary: AuditSummary;
 }
 
-type Author = Pick<UserRow, 'displayName' | 'phone' | 'createdAt'>;
-
-interface Known {
-  authorsBySession: Map<string, Author>;
-  audits: Map<string, Pick<AuditRow, 'auditorId' | 'contentHash'>>;
-  locations: Map<string, {type: LocationType}>;
+/** What a batch adds to the database. */
+interface Additions {
+  rows: AuditRow[];
+  places: Set<Place>;
+  days: Map<string, AllowanceRow>;
 }
 
-function byId<Row extends {id: string}>(rows: Row[]): Map<string, Row> {
-  return new Map(rows.map(row => [row.id, row]));
-}
-
-type Found =
-  | {kind: 'author'; id: string; first: string; second: string | null; createdAt: number}
-  | {kind: 'audit'; id: string; first: string | null; second: string}
-  | {kind: 'location'; id: string; first: LocationType};
-
-/** Three look-ups in one statement, since every round trip here is spent holding the write lock. */
-async function lookUp(trx: Database, batch: Arrived[]): Promise<Known> {
-  const each = (pick: (arrived: Arrived) => string): RawBuilder<unknown> =>
-    sql.join(batch.map(pick));
-  const {rows} = await sql<Found>`
-    select 'author' as kind, sessions.id, "displayName" as first, phone as second, "createdAt"
-      from sessions join users on users.id = sessions."userId"
-      where sessions.id in (${each(({actor}) => actor.sessionId)})
-    union all select 'audit', id, cast("auditorId" as text), "contentHash", null
-      from audits where id in (${each(({head}) => head.id)})
-    union all select 'location', id, type, null, null
-      from locations where id in (${each(({head}) => head.locationId)})`.execute(trx);
-
-  const known: Known = {authorsBySession: new Map(), audits: new Map(), locations: new Map()};
-  for (const row of rows) {
-    if (row.kind === 'location') known.locations.set(row.id, {type: row.first});
-    else if (row.kind === 'audit')
-      known.audits.set(row.id, {auditorId: row.first, contentHash: row.second});
-    else
-      known.authorsBySession.set(row.id, {
-        displayName: row.first,
-        phone: row.second,
-        createdAt: row.createdAt,
-      });
-  }
-  return known;
-}
-
-function toRow(
+/** Null if the session has ended. */
+async function admit(
+  trx: Database,
+  known: Known,
+  added: Additions,
   arrived: Arrived,
-  author: Author,
-  type: LocationType,
-  photos: ListedPhotos,
-): AuditRow {
-  const {actor, head, set, sections, receivedAt, deviceTime} = arrived;
-  const {coverage, ...score} = appraise(set.categories, type, sections);
-  return {
-    id: head.id,
-    locationId: head.locationId,
-    auditorId: actor.id,
-    auditorName: head.auditorName ?? author.displayName,
-    auditorPhone: head.auditorPhone === undefined ? author.phone : head.auditorPhone || null,
-    questionSetVersion: set.version,
-    status: 'submitted',
-    overallScore: score.overallScore,
-    scoredCategories: coverage.scored,
-    applicableCategories: coverage.applicable,
-    criticalBarriers: score.criticalBarriers,
-    points: pointsFor(photos.analysed),
-    voidedAt: null,
-    voidReason: null,
-    contentHash: arrived.contentHash,
-    categoryKeys: JSON.stringify(head.categoryKeys),
-    categoryScores: JSON.stringify(score.categoryScores),
-    photoIds: JSON.stringify(arrived.photoIds),
-    answers: arrived.answersJson,
-    ...correctTimes(head, {receivedAt, deviceTime, accountCreatedAt: author.createdAt}),
-  };
-}
+): Promise<{id: string; created: boolean} | Refusal | null> {
+  const {actor, submission, photoIds} = arrived;
+  const {id} = submission;
+  const author = known.authorsBySession.get(actor.sessionId);
+  if (!author) return null;
 
-async function insertAudits(trx: Database, change: number, rows: AuditRow[]): Promise<void> {
-  if (rows.length === 0) return;
-  await trx.insertInto('audits').values(rows).execute();
-  const added = new Map<string, number>();
-  for (const {locationId} of rows) added.set(locationId, (added.get(locationId) ?? 0) + 1);
-  for (const count of new Set(added.values())) {
-    await recountLocations(
-      trx,
-      change,
-      [...added.keys()].filter(id => added.get(id) === count),
-      count,
-    );
+  const earlier = known.audits.get(id);
+  if (earlier) {
+    const same = earlier.auditorId === actor.id && earlier.contentHash === arrived.contentHash;
+    return same ? {id, created: false} : new Refusal('id_conflict');
   }
+  const place = known.placesBySentId.get(submission.locationId);
+  if (!place) return new Refusal('unknown_location');
+  if (place.hidden) return new Refusal('location_deleted');
+  const bytes = Buffer.byteLength(arrived.answersJson);
+  const day = charge(
+    {...author, ...added.days.get(author.id)},
+    {audits: 1, bytes},
+    arrived.receivedAt,
+  );
+  if (day instanceof Refusal) return day;
+
+  const {analysed} = await listPhotos(trx, {id, auditorId: actor.id, photoIds});
+  const row = auditRow(arrived, author, place, analysed);
+  known.audits.set(id, row);
+  place.auditCount += 1;
+  added.rows.push(row);
+  added.places.add(place);
+  added.days.set(author.id, day);
+  return {id, created: true};
 }
 
 /** Stores a batch with a fixed number of statements, plus one for each audit that has photos. */
 export async function storeAudits(
+  context: Context,
   trx: Database,
   change: number,
   batch: Arrived[],
-): Promise<(Outcome | Refusal)[]> {
+): Promise<(Stored | Refusal | null)[]> {
   const known = await lookUp(trx, batch);
-  const rows: AuditRow[] = [];
-
-  async function admit(
-    arrived: Arrived,
-  ): Promise<Refusal | {id: string; created: boolean; missingPhotoIds: string[]}> {
-    const {actor, head, contentHash} = arrived;
-    const author = known.authorsBySession.get(actor.sessionId);
-    const earlier = known.audits.get(head.id);
-    const location = known.locations.get(head.locationId);
-    if (!author) return new Refusal('unauthenticated');
-    if (earlier && (earlier.auditorId !== actor.id || earlier.contentHash !== contentHash)) {
-      return new Refusal('id_conflict');
-    }
-    if (!location) return new Refusal('unknown_location');
-
-    const photos = await listPhotos(trx, {
-      id: head.id,
-      auditorId: actor.id,
-      photoIds: arrived.photoIds,
-    });
-    if (!earlier) {
-      const row = toRow(arrived, author, location.type, photos);
-      rows.push(row);
-      known.audits.set(row.id, row);
-    }
-    return {id: head.id, created: !earlier, missingPhotoIds: photos.missingIds};
+  const added: Additions = {rows: [], places: new Set(), days: new Map()};
+  const outcomes = [];
+  for (const arrived of batch) outcomes.push(await admit(trx, known, added, arrived));
+  if (added.rows.length > 0) {
+    await trx.insertInto('audits').values(added.rows).execute();
+    await storeAllowances(trx, [...added.days.values()]);
   }
 
-  const verdicts = [];
-  for (const arrived of batch) verdicts.push(await admit(arrived));
-  await insertAudits(trx, change, rows);
-
-  const stored = byId(
-    await selectSummaries(trx)
-      .where(
-        'audits.id',
-        'in',
-        batch.map(({head}) => head.id),
-      )
-      .execute(),
+  // What stands after an arrival is among what stood before and what arrived.
+  const places = [...added.places];
+  const stoodIds = places.flatMap(({standingIds}) => JSON.parse(standingIds) as string[]);
+  const rows = await selectSummaries(trx)
+    .where('audits.id', 'in', [...batch.map(({submission}) => submission.id), ...stoodIds])
+    .orderBy(newestFirst())
+    .execute();
+  await storeStanding(
+    context,
+    trx,
+    change,
+    places,
+    rows.filter(row => row.status === 'submitted'),
   );
-  return verdicts.map(verdict => {
-    if (verdict instanceof Refusal) return verdict;
-    const {id, created, missingPhotoIds} = verdict;
-    const row = stored.get(id);
+
+  const byId = new Map(rows.map(row => [row.id, row]));
+  const backdated = added.rows.filter(
+    row => row.arrivedAsReaudit && !byId.get(row.id)?.previousAuditId,
+  );
+  if (backdated.length > 0) {
+    const ids = backdated.map(row => row.id);
+    await trx.updateTable('audits').set({arrivedAsReaudit: 0}).where('id', 'in', ids).execute();
+  }
+
+  return outcomes.map(outcome => {
+    if (!outcome || outcome instanceof Refusal) return outcome;
+    const row = byId.get(outcome.id);
     if (!row) throw new Error('An admitted audit was not stored');
-    return {created, receipt: {...toSummary(row, {withPhone: true}), missingPhotoIds}};
+    return {created: outcome.created, summary: toSummary(row, {withPhone: true})};
   });
 }

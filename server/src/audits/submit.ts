@@ -1,35 +1,50 @@
-import type {AuditSubmission} from '@audit/core';
+import type {AuditReceipt, AuditSubmission} from '@audit/core';
+import {whyEnded} from '../accounts/sessions';
 import type {Context} from '../context';
 import {groupCommit} from '../db/groupCommit';
-import {digest} from '../digest';
 import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
+import {photoGaps} from '../photos/listing';
 import {assess} from './assess';
-import {storeAudits, type Arrived, type Outcome} from './store';
+import type {TimeHints} from './clock';
+import {contentHashOf} from './contentHash';
+import type {Arrived} from './row';
+import {storeAudits, type Stored} from './store';
 
-type Submit = (actor: Actor, submission: AuditSubmission, deviceTime: number) => Promise<Outcome>;
+type Submit = (
+  actor: Actor,
+  submission: AuditSubmission,
+  hints: TimeHints,
+) => Promise<{created: boolean; receipt: AuditReceipt}>;
 
-/** Checks and scores each audit outside the write lock, then commits those that arrive together. */
+/** Checks each audit outside the write lock, then commits those that arrive together. */
 export function auditSubmitter(context: Context): Submit {
-  const store = groupCommit<Arrived, Outcome>(context, storeAudits);
+  const {db, questionSets} = context;
+  const store = groupCommit<Arrived, Stored | null>(context, (trx, change, batch) =>
+    storeAudits(context, trx, change, batch),
+  );
 
-  return async (actor, submission, deviceTime) => {
+  return async (actor, submission, hints) => {
     const receivedAt = context.now();
-    const set = await context.questionSets.get(submission.questionSetVersion);
+    const {id, questionSetId, questionSetVersion, answers} = submission;
+    const set = await (questionSetId
+      ? questionSets.byId(questionSetId)
+      : questionSets.get(questionSetVersion));
     if (!set) throw new Refusal('unknown_question_set');
-    const sections = assess(submission, set);
-    const {answers, ...head} = submission;
-    const answersJson = JSON.stringify(answers);
-    return store({
+    const photoIds = [...new Set(answers.flatMap(answer => answer.photoIds ?? []))];
+    const stored = await store({
       actor,
-      head,
+      submission,
       set,
-      sections,
-      answersJson,
+      sections: assess(submission, set),
+      answersJson: JSON.stringify(answers),
+      contentHash: contentHashOf(submission),
+      photoIds,
       receivedAt,
-      deviceTime,
-      contentHash: digest(JSON.stringify(head), answersJson),
-      photoIds: [...new Set(answers.flatMap(answer => answer.photoIds ?? []))],
+      hints,
     });
+    if (!stored) throw await whyEnded(db, actor.id);
+    const gaps = await photoGaps(context, {id, photoIds});
+    return {created: stored.created, receipt: {...stored.summary, ...gaps}};
   };
 }

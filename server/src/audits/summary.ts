@@ -1,19 +1,24 @@
-import type {AuditSummary, LocationType} from '@audit/core';
-import {sql, type SelectQueryBuilder} from 'kysely';
-import type {AuditRow, Database, Tables} from '../db/tables';
+import type {AuditSummary, Verdict} from '@audit/core';
+import type {SelectQueryBuilder} from 'kysely';
+import type {AuditRow, Database, LocationRow, Tables} from '../db/tables';
 import {iso} from '../time';
+import {previousAuditId} from './order';
 
 const COLUMNS = [
   'locationId',
+  'locationType',
   'auditorId',
   'auditorName',
   'auditorPhone',
+  'arrivedAsReaudit',
   'questionSetVersion',
+  'questionSetId',
   'status',
   'overallScore',
   'scoredCategories',
   'applicableCategories',
   'criticalBarriers',
+  'partial',
   'points',
   'startedAt',
   'submittedAt',
@@ -22,22 +27,13 @@ const COLUMNS = [
   'categoryScores',
 ] as const;
 
-export interface SummaryRow extends Pick<AuditRow, 'id' | (typeof COLUMNS)[number]> {
+export interface SummaryRow
+  extends Pick<AuditRow, 'id' | 'verdict' | (typeof COLUMNS)[number]>, Pick<LocationRow, 'hidden'> {
   locationName: string;
-  locationType: LocationType;
   previousAuditId: string | null;
 }
 
 export type SummaryQuery = SelectQueryBuilder<Tables, 'audits' | 'locations', SummaryRow>;
-
-/** The link is looked up, not stored, so it is right whatever order audits arrive or are voided in. */
-const previousAuditId = sql<string | null>`(
-  select earlier.id from audits as earlier
-  where audits.status = 'submitted'
-    and earlier."locationId" = audits."locationId" and earlier.status = 'submitted'
-    and (earlier."submittedAt", earlier."stampedAt", earlier.id)
-      < (audits."submittedAt", audits."stampedAt", audits.id)
-  order by earlier."submittedAt" desc, earlier."stampedAt" desc, earlier.id desc limit 1)`;
 
 export function selectSummaries(db: Database): SummaryQuery {
   return db
@@ -46,10 +42,18 @@ export function selectSummaries(db: Database): SummaryQuery {
     .select([
       ...COLUMNS,
       'audits.id',
+      'audits.verdict',
       'name as locationName',
-      'type as locationType',
-      previousAuditId.as('previousAuditId'),
+      'hidden',
+      previousAuditId().as('previousAuditId'),
     ]);
+}
+
+/** A re-auditor's number is for everyone to see, but no audit that arrives later can expose one. */
+export function hasPublicPhone(
+  audit: Pick<SummaryRow, 'arrivedAsReaudit' | 'previousAuditId'>,
+): boolean {
+  return audit.arrivedAsReaudit === 1 && audit.previousAuditId !== null;
 }
 
 /** Every caller says whether its reader may see the phone. */
@@ -59,7 +63,9 @@ export function toSummary(row: SummaryRow, {withPhone}: {withPhone: boolean}): A
     locationId: row.locationId,
     locationName: row.locationName,
     locationType: row.locationType,
+    locationDeleted: row.hidden ? true : undefined,
     questionSetVersion: row.questionSetVersion,
+    questionSetId: row.questionSetId,
     auditorId: row.auditorId,
     auditorName: row.auditorName,
     auditorPhone: withPhone ? row.auditorPhone : undefined,
@@ -71,6 +77,8 @@ export function toSummary(row: SummaryRow, {withPhone}: {withPhone: boolean}): A
     overallScore: row.overallScore,
     coverage: {scored: row.scoredCategories, applicable: row.applicableCategories},
     criticalBarriers: row.criticalBarriers,
+    partial: row.partial === 1,
+    verdict: JSON.parse(row.verdict) as Verdict,
     points: row.points,
     startedAt: iso(row.startedAt),
     submittedAt: iso(row.submittedAt),

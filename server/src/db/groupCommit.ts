@@ -1,7 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
-import type {Context} from '../context';
 import type {Database} from './tables';
-import {write} from './write';
+import {write, type Writer} from './write';
 
 const MAX_BATCH = 64;
 
@@ -17,7 +16,7 @@ interface Waiting<Item, Result> {
  * No call is answered before the commit.
  */
 export function groupCommit<Item, Result>(
-  context: Context,
+  writer: Writer,
   store: (trx: Database, change: number, items: Item[]) => Promise<(Result | Error)[]>,
 ): (item: Item) => Promise<Result> {
   const queue: Waiting<Item, Result>[] = [];
@@ -26,7 +25,7 @@ export function groupCommit<Item, Result>(
   async function commitBatch(): Promise<void> {
     let batch: Waiting<Item, Result>[] = [];
     try {
-      const results = await write(context, (trx, change) => {
+      const results = await write(writer, (trx, change) => {
         batch = queue.splice(0, MAX_BATCH);
         return store(
           trx,

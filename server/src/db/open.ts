@@ -1,21 +1,29 @@
 import {randomBytes} from 'node:crypto';
-import {Kysely, Migrator, type Dialect} from 'kysely';
+import {Kysely, Migrator, type Dialect, type Migration} from 'kysely';
 import {OperatorError, type Settings} from '../settings';
 import * as tables from './migrations/001-tables';
+import type {Progress} from './inPages';
+import * as verdicts from './migrations/002-verdicts';
 import * as people from './migrations/003-people';
 import {postgresDialect} from './postgres';
 import {openSqliteFile, sqliteDialect} from './sqlite';
 import type {Database, Tables} from './tables';
 
 /** A released migration is never edited; a change of schema is the next entry. */
-const MIGRATIONS = {'001-tables': tables, '003-people': people};
+function migrations(progress: Progress): Record<string, Migration> {
+  return {
+    '001-tables': tables,
+    '002-verdicts': {up: db => verdicts.up(db, progress)},
+    '003-people': people,
+  };
+}
 
 export function dialectFor({DATABASE_URL, DATA_DIR}: Settings): Dialect {
   return DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(openSqliteFile(DATA_DIR));
 }
 
-async function migrate(db: Database): Promise<void> {
-  const provider = {getMigrations: () => Promise.resolve(MIGRATIONS)};
+async function migrate(db: Database, progress: Progress): Promise<void> {
+  const provider = {getMigrations: () => Promise.resolve(migrations(progress))};
   const {error} = await new Migrator({db, provider}).migrateToLatest();
   if (error) {
     const {message, code} = error as NodeJS.ErrnoException;
@@ -32,10 +40,13 @@ async function migrate(db: Database): Promise<void> {
     .execute();
 }
 
-export async function openDatabase(dialect: Dialect): Promise<Database> {
+export async function openDatabase(
+  dialect: Dialect,
+  progress: Progress = console.error,
+): Promise<Database> {
   const db = new Kysely<Tables>({dialect});
   try {
-    await migrate(db);
+    await migrate(db, progress);
     return db;
   } catch (error) {
     await db.destroy();

@@ -1,0 +1,61 @@
+import type {AuditRow, Database, LocationRow, UserRow} from '../db/tables';
+import {ALLOWANCE_COLUMNS, type Spender} from '../limits/allowance';
+import {selectKept} from '../locations/read';
+import type {Arrived} from './row';
+
+type Author = Spender & Pick<UserRow, 'displayName' | 'phone' | 'createdAt'>;
+export type Place = Pick<LocationRow, 'id' | 'type' | 'hidden' | 'auditCount' | 'standingIds'>;
+
+/** What the database says about a batch. Two names for one account or location give one object. */
+export interface Known {
+  authorsBySession: Map<string, Author>;
+  audits: Map<string, Pick<AuditRow, 'auditorId' | 'contentHash'>>;
+  placesBySentId: Map<string, Place>;
+}
+
+function shared<Row extends {id: string; sentId: string}>(rows: Row[]): Map<string, Row> {
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return new Map(rows.map(row => [row.sentId, byId.get(row.id) ?? row]));
+}
+
+export async function lookUp(trx: Database, batch: Arrived[]): Promise<Known> {
+  const authors = await trx
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .leftJoin('allowances', 'allowances.userId', 'users.id')
+    .select(['sessions.id as sentId', 'users.id', 'role', 'displayName', 'phone', 'createdAt'])
+    .select(ALLOWANCE_COLUMNS)
+    .where(
+      'sessions.id',
+      'in',
+      batch.map(({actor}) => actor.sessionId),
+    )
+    .execute();
+  const audits = await trx
+    .selectFrom('audits')
+    .select(['id', 'auditorId', 'contentHash'])
+    .where(
+      'id',
+      'in',
+      batch.map(({submission}) => submission.id),
+    )
+    .execute();
+  const places = await selectKept(
+    trx,
+    batch.map(({submission}) => submission.locationId),
+  )
+    .select([
+      'sent.id as sentId',
+      'locations.id',
+      'locations.type',
+      'locations.hidden',
+      'locations.auditCount',
+      'locations.standingIds',
+    ])
+    .execute();
+  return {
+    authorsBySession: shared(authors),
+    audits: new Map(audits.map(audit => [audit.id, audit])),
+    placesBySentId: shared(places),
+  };
+}
