@@ -53,15 +53,35 @@
   border-radius: theme('borderRadius.control');
 }
 
+.map-marker .flagged {
+  box-shadow: 0 0 0 4px theme('colors.red');
+}
+
+.map-marker [data-caption]::before {
+  content: attr(data-caption);
+  position: absolute;
+  top: 80%;
+  left: 50%;
+  translate: -50%;
+  padding: 0 4px;
+  border: 1px solid theme('colors.outline');
+  border-radius: theme('borderRadius.badge');
+  background: theme('colors.white');
+  color: theme('colors.heading');
+  font-size: 12px;
+  line-height: 16px;
+  white-space: nowrap;
+}
+
 .map-marker .flagged::after {
   content: '!';
   position: absolute;
-  top: -1px;
-  right: -1px;
+  top: -5px;
+  right: -5px;
   width: 16px;
   border: 1.5px solid theme('colors.white');
   border-radius: 50%;
-  background: theme('colors.heading');
+  background: theme('colors.red');
   color: theme('colors.white');
   font-size: 12px;
   line-height: 16px;

@@ -1,18 +1,16 @@
 import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
-import {StyleSheet, Text, useWindowDimensions, View} from 'react-native';
-import NativeMap, {Marker, type Region as NativeRegion} from 'react-native-maps';
-import {textStyle} from '@/theme/textStyles';
-import {colors, radii, TARGET} from '@/theme/tokens';
-import {
-  markerKey,
-  TILE_SIZE,
-  type MapMarker,
-  type MapViewProps,
-  type Region,
-  type Viewport,
-} from './mapTypes';
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
+import NativeMap, {Marker, type Camera, type Region as NativeRegion} from 'react-native-maps';
+import {colors} from '@/theme/tokens';
+import {CENTRE, MapPin} from './MapPin';
+import {markerKey, TILE_SIZE, type MapViewProps, type Region, type Viewport} from './mapTypes';
 
-const CENTRE = {x: 0.5, y: 0.5};
+export const needsTiles: boolean = false;
+
+/** Google's map throws if it must fit a region before it has a size. A camera needs no size. */
+function toCamera({lat, lng, zoom}: Region): Camera {
+  return {center: {latitude: lat, longitude: lng}, zoom, heading: 0, pitch: 0};
+}
 
 /** The map shows at least the region it is given, so a thin one leaves the zoom to the width. */
 function toNative({lat, lng, zoom}: Region, width: number): NativeRegion {
@@ -31,50 +29,20 @@ function toViewport(shown: NativeRegion, width: number): Viewport {
   };
 }
 
-function Pin({marker, onPress}: {marker: MapMarker; onPress: () => void}): ReactElement {
-  const {lat, lng, label, text, shape, fill, ink, flagged} = marker;
-  // Android draws a marker into a bitmap, again and again for as long as it is told to track it.
-  const [drawn, setDrawn] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawn(true), 500);
-    return () => clearTimeout(timer);
-  }, []);
-  return (
-    <Marker
-      coordinate={{latitude: lat, longitude: lng}}
-      anchor={CENTRE}
-      accessibilityLabel={label}
-      tracksViewChanges={!drawn}
-      stopPropagation
-      onPress={onPress}
-    >
-      <View style={styles.target}>
-        <View style={[styles.body, styles[shape], {backgroundColor: fill}]}>
-          <Text maxFontSizeMultiplier={1.5} style={[styles.text, {color: ink}]}>
-            {text}
-          </Text>
-        </View>
-        {flagged && (
-          <Text allowFontScaling={false} style={styles.flag}>
-            !
-          </Text>
-        )}
-      </View>
-    </Marker>
-  );
-}
-
-/** On Android, mount it only when `hasMapKey`. */
-export function MapView(props: MapViewProps): ReactElement {
+function PlacedMap(props: MapViewProps): ReactElement {
   const {label, region, markers, dot, onViewport, onMarkerPress, onPress} = props;
   const {width, height} = useWindowDimensions();
   const map = useRef<NativeMap>(null);
   const [ready, setReady] = useState(false);
-  const [initialRegion] = useState(() => toNative(region, width));
+  const isGoogle = Platform.OS === 'android';
+  const [start] = useState(() =>
+    isGoogle ? {initialCamera: toCamera(region)} : {initialRegion: toNative(region, width)},
+  );
 
   const move = useEffectEvent(() => {
     const target = toNative(region, width);
-    map.current?.animateToRegion(target, 1);
+    if (isGoogle) map.current?.setCamera(toCamera(region));
+    else map.current?.animateToRegion(target, 1);
     // A map that is already there reports no change, and would be left without pins.
     onViewport(
       toViewport({...target, latitudeDelta: (target.longitudeDelta * height) / width}, width),
@@ -90,7 +58,7 @@ export function MapView(props: MapViewProps): ReactElement {
       ref={map}
       accessibilityLabel={label}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      {...start}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
@@ -110,22 +78,46 @@ export function MapView(props: MapViewProps): ReactElement {
         </Marker>
       )}
       {markers.map(marker => (
-        <Pin key={markerKey(marker)} marker={marker} onPress={() => onMarkerPress?.(marker.id)} />
+        <MapPin
+          key={markerKey(marker)}
+          marker={marker}
+          onPress={() => onMarkerPress?.(marker.id)}
+        />
       ))}
     </NativeMap>
   );
 }
 
+/**
+ * On Android, mount it only when `hasMapKey`. A map that is covered there before it is ready never
+ * gets its pins back, so each return starts a new one, where the last one stood.
+ */
+export function MapView(props: MapViewProps): ReactElement {
+  const {active, region, onViewport} = props;
+  const shown = useRef(region);
+  const [visit, setVisit] = useState({count: 0, active, asked: region, region});
+  if (visit.active !== active || visit.asked !== region) {
+    const returning = active && !visit.active && Platform.OS === 'android';
+    const kept = returning ? shown.current : visit.region;
+    setVisit({
+      count: visit.count + Number(returning),
+      active,
+      asked: region,
+      region: visit.asked === region ? kept : region,
+    });
+  }
+  useEffect(() => void (shown.current = region), [region]);
+  return (
+    <PlacedMap
+      {...props}
+      key={visit.count}
+      region={visit.region}
+      onViewport={viewport => onViewport((shown.current = viewport))}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  target: {minWidth: TARGET, minHeight: TARGET, padding: 4},
-  body: {
-    minWidth: 40,
-    minHeight: 40,
-    paddingHorizontal: 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-  },
   dot: {
     width: 18,
     height: 18,
@@ -133,19 +125,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.white,
     backgroundColor: colors.primary,
-  },
-  disc: {borderRadius: radii.full, borderColor: colors.white},
-  square: {borderRadius: radii.control, borderColor: colors.primary},
-  text: textStyle('latin', 'label', 'white'),
-  flag: {
-    ...textStyle('latin', 'badge', 'white'),
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    width: 16,
-    textAlign: 'center',
-    overflow: 'hidden',
-    borderRadius: 8,
-    backgroundColor: colors.heading,
   },
 });

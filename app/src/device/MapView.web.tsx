@@ -1,20 +1,20 @@
-import {serverSettingsSchema} from '@audit/core';
 import * as L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
-import {useCachedGet} from '@/data/useCachedQuery';
-import {escapeHtml} from '@/report/html';
 import {colors, TARGET} from '@/theme/tokens';
 import {markerKey, MAX_ZOOM, MIN_ZOOM, type MapMarker, type MapViewProps} from './mapTypes';
 import './MapView.css';
+
+export const needsTiles: boolean = true;
 
 /** From this zoom on, a plain grid replaces the outlines. */
 const CLOSE_ZOOM = 11;
 
 function drawMarker(marker: MapMarker, onPress: () => void): L.Marker {
-  const {lat, lng, label, text, shape, fill, ink, flagged} = marker;
+  const {lat, lng, label, text, shape, fill, ink, flagged, caption} = marker;
   const body = L.DomUtil.create('span', flagged ? `${shape} flagged` : shape);
   body.textContent = text;
+  if (caption) body.dataset.caption = caption;
   Object.assign(body.style, {background: fill, color: ink});
   const icon = L.divIcon({html: body, className: 'map-marker', iconSize: [TARGET, TARGET]});
   const drawn = L.marker([lat, lng], {icon});
@@ -55,7 +55,7 @@ function addOutlines(map: L.Map): () => void {
 /** Leaflet over bundled outlines. Tiles are fetched only if the operator has set their address. */
 export function MapView(props: MapViewProps): ReactElement {
   const {label, region, markers, dot} = props;
-  const {tileUrl, tileAttribution} = useCachedGet('/settings', serverSettingsSchema).data ?? {};
+  const {url: tileUrl, credit = ''} = props.tiles ?? {};
   const container = useRef<HTMLDivElement>(null);
   const drawn = useRef(new Map<string, L.Marker>());
   const [map, setMap] = useState<L.Map | null>(null);
@@ -106,11 +106,16 @@ export function MapView(props: MapViewProps): ReactElement {
     if (!map || !tileUrl) return;
     const pane = map.getPane('operator') ?? map.createPane('operator');
     pane.style.zIndex = '450';
-    const attribution = escapeHtml(tileAttribution ?? '');
+    // Leaflet takes the credit as markup.
+    const attribution = Object.assign(document.createElement('span'), {
+      textContent: credit,
+    }).innerHTML;
     const tiles = L.tileLayer(tileUrl, {pane: 'operator', maxZoom: MAX_ZOOM, attribution});
-    tiles.addTo(map);
+    tiles
+      .on('tileerror tileload', ({type}) => latest().onTilesFail?.(type === 'tileerror'))
+      .addTo(map);
     return () => void tiles.remove();
-  }, [map, tileUrl, tileAttribution]);
+  }, [map, tileUrl, credit]);
 
   useEffect(() => {
     if (!map || !dot) return;

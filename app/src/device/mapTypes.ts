@@ -22,8 +22,15 @@ export interface MapMarker extends Point {
   shape: 'disc' | 'square';
   fill: string;
   ink: string;
-  /** Adds an exclamation mark. */
+  /** Adds a red ring and an exclamation mark. */
   flagged?: boolean;
+  /** A word under the marker. */
+  caption?: string;
+}
+
+export interface Tiles {
+  url: string;
+  credit: string;
 }
 
 export interface MapViewProps {
@@ -33,6 +40,11 @@ export interface MapViewProps {
   markers: readonly MapMarker[];
   /** A small dot to get one's bearings by, such as the user's position. */
   dot?: Point | null;
+  /** False while another screen covers this one. */
+  active: boolean;
+  /** For a map that has no streets of its own. */
+  tiles?: Tiles | null;
+  onTilesFail?(failing: boolean): void;
   onViewport(viewport: Viewport): void;
   onMarkerPress?(id: string): void;
   onPress?(point: Point): void;

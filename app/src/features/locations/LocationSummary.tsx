@@ -33,7 +33,8 @@ export function LatestScore({location}: {location: Location}): ReactElement {
     <ScoreSummary
       score={location.latestScore}
       coverage={location.latestCoverage}
-      criticalBarriers={location.latestCriticalBarriers}
+      verdict={location.verdict}
+      partial={location.latestPartial}
     />
   );
 }

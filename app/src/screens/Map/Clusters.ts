@@ -2,7 +2,8 @@ import type {Location, Point} from '@audit/core';
 import Supercluster from 'supercluster';
 import {TILE_SIZE, type Viewport} from '@/device/mapTypes';
 
-export type Spot = {location: Location} | (Point & {clusterId: number; count: number});
+/** What one marker stands for. */
+export type Group = {location: Location} | (Point & {clusterId: number; count: number});
 
 /** Markers closer than this, in dp, would overlap. */
 const RADIUS = 52;
@@ -28,7 +29,7 @@ export class Clusters {
     );
   }
 
-  within(bounds: Viewport['bounds']): Spot[] {
+  within(bounds: Viewport['bounds']): Group[] {
     return this.index.getClusters(bounds, this.zoom).map(({properties, geometry}) => {
       if (!('cluster' in properties)) return properties;
       const [lng = 0, lat = 0] = geometry.coordinates;

@@ -1,4 +1,4 @@
-import {LIMITS, LOCATION_TYPES, type LocationType} from '@audit/core';
+import {LIMITS, LOCATION_TYPES} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
@@ -6,13 +6,11 @@ import {Chip} from '@/components/Chip';
 import {TextField} from '@/components/form/TextField';
 import {Icon} from '@/components/Icon';
 import {IconButton} from '@/components/IconButton';
+import {STATES, type Filter} from './filter';
 
-export interface Filter {
-  typed: string;
-  types: readonly LocationType[];
+function toggled<Value>(chosen: readonly Value[], value: Value): Value[] {
+  return chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value];
 }
-
-export const NO_FILTER: Filter = {typed: '', types: []};
 
 export function Filters({
   filter,
@@ -22,12 +20,7 @@ export function Filters({
   onChange: (filter: Filter) => void;
 }): ReactElement {
   const {t} = useTranslation(['places', 'common']);
-  const {typed, types} = filter;
-  const toggle = (type: LocationType): void =>
-    onChange({
-      typed,
-      types: types.includes(type) ? types.filter(other => other !== type) : [...types, type],
-    });
+  const {typed, types, states} = filter;
   return (
     <View className="gap-1 pt-1">
       <View className="px-5">
@@ -39,13 +32,13 @@ export function Filters({
           maxLength={LIMITS.name}
           autoCorrect={false}
           returnKeyType="search"
-          onChangeText={text => onChange({types, typed: text})}
+          onChangeText={text => onChange({...filter, typed: text})}
           accessory={
             typed ? (
               <IconButton
                 icon="close"
                 label={t('map.clearSearch')}
-                onPress={() => onChange({types, typed: ''})}
+                onPress={() => onChange({...filter, typed: ''})}
               />
             ) : (
               <View className="px-3">
@@ -60,13 +53,22 @@ export function Filters({
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View role="group" aria-label={t('form.type')} className="flex-row gap-2 px-5">
+        <View role="group" aria-label={t('map.filters')} className="flex-row gap-2 px-5">
+          {STATES.map(state => (
+            <Chip
+              key={state}
+              label={t(`map.state.${state}`)}
+              checked={states.includes(state)}
+              onPress={() => onChange({...filter, states: toggled(states, state)})}
+            />
+          ))}
+          <View className="my-3 w-px bg-outline" />
           {LOCATION_TYPES.map(type => (
             <Chip
               key={type}
               label={t(`common:locationType.${type}`)}
               checked={types.includes(type)}
-              onPress={() => toggle(type)}
+              onPress={() => onChange({...filter, types: toggled(types, type)})}
             />
           ))}
         </View>

@@ -1,7 +1,7 @@
 import {nearestFirst, type Location, type Point} from '@audit/core';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {LongList} from '@/components/LongList';
 import {LocationRow} from './LocationRow';
 
 interface Props {
@@ -19,11 +19,9 @@ export function LocationList({locations, from, header, onSelect}: Props): ReactE
     [locations, from],
   );
   return (
-    <FlashList
+    <LongList
       data={rows}
       keyExtractor={({place}) => place.id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
       ListHeaderComponent={header}
       renderItem={({item: {place, metres}}) => (
         <View className="px-5">

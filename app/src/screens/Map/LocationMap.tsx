@@ -6,7 +6,7 @@ import {MapPanel} from '@/features/locations/MapPanel';
 import {Gradually} from '@/features/findings/Gradually';
 import {MAX_ZOOM, type MapMarker, type Region, type Viewport} from '@/device/mapTypes';
 import {Sheet} from '@/modals/Sheet';
-import {Clusters, type Spot} from './Clusters';
+import {Clusters, type Group} from './Clusters';
 import {clampZoom, regionAround} from '@/features/locations/regions';
 import {colors} from '@/theme/tokens';
 import {LocationRow} from './LocationRow';
@@ -19,6 +19,7 @@ interface Props {
   onMove: (region: Region) => void;
   onViewport: (viewport: Viewport) => void;
   onSelect: (id: string) => void;
+  onShowList: () => void;
   children: ReactNode;
 }
 
@@ -31,41 +32,41 @@ const PINS = {
 const CLUSTER = {shape: 'square', fill: colors.white, ink: colors.primary} as const;
 
 /** No zoom separates locations this close, so they are listed. */
-const SAME_SPOT_METRES = 15;
+const SAME_PLACE_METRES = 15;
 
-function idOf(spot: Spot): string {
-  return 'location' in spot ? spot.location.id : String(spot.clusterId);
+function idOf(group: Group): string {
+  return 'location' in group ? group.location.id : String(group.clusterId);
 }
 
 export function LocationMap({locations, onViewport, onSelect, ...panel}: Props): ReactElement {
-  const {t} = useTranslation('places');
+  const {t} = useTranslation(['places', 'verdict']);
   const describe = useDescribe();
   const window = useWindowDimensions();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [together, setTogether] = useState<Location[] | null>(null);
   const zoom = clampZoom(Math.round(viewport?.zoom ?? panel.region.zoom));
   const clusters = useMemo(() => new Clusters(locations, zoom), [locations, zoom]);
-  const spots = useMemo(
+  const groups = useMemo(
     () => (viewport ? clusters.within(viewport.bounds) : []),
     [clusters, viewport],
   );
 
   const markers = useMemo(
     () =>
-      spots.map((spot): MapMarker => {
-        if (!('location' in spot)) {
-          const {lat, lng, count} = spot;
+      groups.map((group): MapMarker => {
+        if (!('location' in group)) {
+          const {lat, lng, count} = group;
           return {
             ...CLUSTER,
-            id: idOf(spot),
+            id: idOf(group),
             lat,
             lng,
             text: `×${count}`,
             label: t('map.count', {count}),
           };
         }
-        const {id, name, lat, lng, latestScore} = spot.location;
-        const {type, score, barriers} = describe(spot.location);
+        const {id, name, lat, lng, latestScore, latestPartial, verdict} = group.location;
+        const words = describe(group.location);
         return {
           id,
           lat,
@@ -73,20 +74,25 @@ export function LocationMap({locations, onViewport, onSelect, ...panel}: Props):
           shape: 'disc',
           ...PINS[bandOf(latestScore)],
           text: String(latestScore ?? '–'),
-          label: [name, type, score, barriers].filter(Boolean).join(', '),
-          flagged: !!barriers,
+          label: [name, words.type, words.score, words.verdict].filter(Boolean).join(', '),
+          flagged: verdict?.status === 'blocked',
+          caption: latestPartial
+            ? t('verdict:partial.mark')
+            : verdict?.status === 'unchecked'
+              ? t('map.unchecked')
+              : undefined,
         };
       }),
-    [spots, describe, t],
+    [groups, describe, t],
   );
 
   const press = (id: string): void => {
-    const spot = spots.find(other => idOf(other) === id);
-    if (!spot || 'location' in spot) return onSelect(id);
-    const members = clusters.members(spot.clusterId);
+    const group = groups.find(other => idOf(other) === id);
+    if (!group || 'location' in group) return onSelect(id);
+    const members = clusters.members(group.clusterId);
     if (
       zoom === MAX_ZOOM ||
-      members.every(member => metresBetween(member, spot) < SAME_SPOT_METRES)
+      members.every(member => metresBetween(member, group) < SAME_PLACE_METRES)
     )
       return setTogether(members);
     const around = regionAround(members, window, MAX_ZOOM);

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from '@/components/ListRow';
 import {ScoreBadge} from '@/features/findings/ScoreBadge';
+import {VerdictLine} from '@/features/findings/VerdictLine';
 import {useDescribe} from './useDescribe';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 
 export function LocationRow({location, metres, onSelect}: Props): ReactElement {
   const {t} = useTranslation('places');
-  const {type, score, barriers} = useDescribe()(location);
+  const {type, score, verdict} = useDescribe()(location);
   const distance =
     metres !== undefined &&
     (metres < 1000
@@ -23,10 +24,18 @@ export function LocationRow({location, metres, onSelect}: Props): ReactElement {
   return (
     <ListRow
       title={location.name}
-      detail={barriers ? `${facts}\n${barriers}` : facts}
-      spoken={score}
-      lead={<ScoreBadge score={location.latestScore} />}
+      detail={facts}
+      spoken={[verdict, score].filter(Boolean).join(', ')}
+      lead={
+        <ScoreBadge
+          score={location.latestScore}
+          verdict={location.verdict}
+          partial={location.latestPartial}
+        />
+      }
       onPress={() => onSelect(location.id)}
-    />
+    >
+      {location.verdict && <VerdictLine verdict={location.verdict} />}
+    </ListRow>
   );
 }

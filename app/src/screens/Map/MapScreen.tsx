@@ -12,8 +12,8 @@ import {Text} from '@/components/Text';
 import {hasMapKey} from '@/device/platform';
 import {useLocations} from '@/data/useLocations';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-import {findLocations} from '@/features/locations/search';
-import {Filters, NO_FILTER} from './Filters';
+import {applyFilter, NO_FILTER} from './filter';
+import {Filters} from './Filters';
 import {LocationList} from './LocationList';
 import {LocationMap} from './LocationMap';
 import {LocationSheet} from './LocationSheet';
@@ -28,9 +28,17 @@ export function MapScreen(): ReactElement {
 
   const [listed, setListed] = useState(!hasMapKey);
   const [filter, setFilter] = useState(NO_FILTER);
-  const {typed, types} = useDeferredValue(filter);
-  const found = useMemo(() => findLocations(all ?? [], typed, types), [all, typed, types]);
-  const camera = useCamera(found, typed.trim());
+  const applied = useDeferredValue(filter);
+  const found = useMemo(() => applyFilter(all ?? [], applied), [all, applied]);
+  const camera = useCamera(
+    found,
+    applied,
+    useCallback(() => setFilter(NO_FILTER), []),
+  );
+  const toggleList = (): void => {
+    camera.restore();
+    setListed(!listed);
+  };
 
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selected = useMemo(() => all?.find(({id}) => id === selectedId), [all, selectedId]);
@@ -77,10 +85,7 @@ export function MapScreen(): ReactElement {
             <IconButton
               icon={listed ? 'map' : 'list'}
               label={t(listed ? 'map.showMap' : 'map.showList')}
-              onPress={() => {
-                camera.restore();
-                setListed(!listed);
-              }}
+              onPress={toggleList}
             />
           )}
           <IconButton icon="plus" label={t('form.title')} onPress={add} />
@@ -101,6 +106,7 @@ export function MapScreen(): ReactElement {
             onMove={camera.moveTo}
             onViewport={camera.saw}
             onSelect={select}
+            onShowList={toggleList}
           >
             <IconButton
               icon="locate"

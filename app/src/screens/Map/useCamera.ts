@@ -1,11 +1,15 @@
-import type {Location} from '@audit/core';
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import type {Location, Point} from '@audit/core';
+import {useIsFocused} from '@react-navigation/native';
+import {useAtom} from 'jotai';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
 import type {Region} from '@/device/mapTypes';
 import {useLastRegion} from '@/features/locations/useLastRegion';
-import {usePosition, type Fix, type PositionProblem} from '@/features/locations/usePosition';
+import {newPinAtom} from '@/features/locations/newPin';
+import type {Fix, PositionProblem} from '@/features/locations/usePosition';
 import {DEFAULT_REGION, regionAround, STREET_ZOOM} from '@/features/locations/regions';
+import {isOpen, type Filter} from './filter';
+import {useOwnPosition} from './useOwnPosition';
 
 interface Camera {
   region: Region;
@@ -17,20 +21,23 @@ interface Camera {
   moveTo(region: Region): void;
   /** Records what is on screen. */
   saw(region: Region): void;
-  /** Returns to that, for a map that is mounted again. */
+  /** Returns to that, for a map that is mounted again, and takes the position afresh for the list. */
   restore(): void;
 }
 
 const NEIGHBOURHOOD_ZOOM = STREET_ZOOM - 2;
 
 /** The map opens on the last viewed region, or else around every location, and moves to the user if GPS allows. */
-export function useCamera(found: readonly Location[], search: string): Camera {
+export function useCamera(
+  found: readonly Location[],
+  filter: Filter,
+  clearFilter: () => void,
+): Camera {
   const last = useLastRegion();
   const window = useWindowDimensions();
   const [region, setRegion] = useState(() => last.read() ?? DEFAULT_REGION);
-  const [fix, setFix] = useState<Fix | null>(null);
   const [asked, setAsked] = useState(false);
-  const {find, problem, searching} = usePosition();
+  const {fix, find, refresh, problem, searching} = useOwnPosition();
   /** The user has chosen what to look at, so a late fix must not move the map. */
   const steered = useRef(false);
   const shown = useRef(region);
@@ -45,29 +52,31 @@ export function useCamera(found: readonly Location[], search: string): Camera {
   };
   const findUser = (): void =>
     find(here => {
-      setFix(here);
       if (!steered.current) show({lat: here.lat, lng: here.lng, zoom: NEIGHBOURHOOD_ZOOM});
     });
 
   const onOpen = useEffectEvent(findUser);
   useEffect(() => onOpen(), []);
 
-  // Saving a location elsewhere in the app points the last region at it.
-  useFocusEffect(
-    useCallback(() => {
-      const stored = last.read();
-      if (stored && !sameView(stored, shown.current)) setRegion(stored);
-    }, [last]),
-  );
+  const [newPin, setNewPin] = useAtom(newPinAtom);
+  const focused = useIsFocused();
+  const showNewPin = useEffectEvent(({lat, lng}: Point) => {
+    clearFilter();
+    moveTo({lat, lng, zoom: STREET_ZOOM});
+    setNewPin(null);
+  });
+  useEffect(() => {
+    if (newPin && focused) showNewPin(newPin);
+  }, [newPin, focused]);
 
   const any = found.length > 0;
   const frameFound = useEffectEvent(() => {
-    if (search) moveTo(regionAround(found, window));
+    if (!isOpen(filter)) moveTo(regionAround(found, window));
     else if (region === DEFAULT_REGION && !steered.current) show(regionAround(found, window));
   });
   useEffect(() => {
     if (any) frameFound();
-  }, [search, any]);
+  }, [filter, any]);
 
   return {
     region,
@@ -85,7 +94,10 @@ export function useCamera(found: readonly Location[], search: string): Camera {
       shown.current = now;
       if (steered.current || region !== DEFAULT_REGION) last.write(now);
     },
-    restore: () => show({...shown.current}),
+    restore() {
+      show({...shown.current});
+      refresh();
+    },
   };
 }
 

@@ -6,8 +6,8 @@ import {useFormat} from '@/i18n/useFormat';
 interface Description {
   type: string;
   score: string;
-  /** Empty when there are none. */
-  barriers: string;
+  /** Empty with no audit. */
+  verdict: string;
 }
 
 /** The words for what a pin shows by number, colour and mark. */
@@ -15,10 +15,10 @@ export function useDescribe(): (location: Location) => Description {
   const {t} = useTranslation();
   const format = useFormat();
   return useCallback(
-    ({type, latestScore: score, latestCriticalBarriers: count}) => ({
+    ({type, latestScore, latestPartial, verdict}) => ({
       type: t(`locationType.${type}`),
-      score: format.score(score),
-      barriers: count > 0 ? t('score.barriers', {count}) : '',
+      score: format.score(latestScore, latestPartial),
+      verdict: verdict ? format.verdict(verdict).line : '',
     }),
     [t, format],
   );

@@ -1,4 +1,4 @@
-import {readCoordinate, readCoordinatePair, type Axis, type Point} from '@audit/core';
+import {isLink, readCoordinate, readCoordinatePair, type Axis, type Point} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -28,6 +28,8 @@ export function CoordinateField({control, axis, onTyped, onPair}: Props): ReactE
     const read = readCoordinate(field.value, axis);
     if (!fieldState.error || 'value' in read) return undefined;
     if (read.problem === 'empty') return t('form.noPosition');
+    if (isLink(field.value)) return t('form.link');
+    if (read.problem === 'not_a_number') return t('form.notCoordinate');
     if (read.problem === 'out_of_range') return t(`form.range.${axis}`);
     return t(`common:number.${read.problem}`);
   };
@@ -40,7 +42,7 @@ export function CoordinateField({control, axis, onTyped, onPair}: Props): ReactE
       error={problem()}
       keyboardType={KEYPAD}
       autoCorrect={false}
-      maxLength={80}
+      maxLength={2000}
       onChangeText={text => {
         // A pair that is still being typed is split only when the field is left.
         const pasted = text.slice(0, -1) !== field.value && text !== field.value.slice(0, -1);
