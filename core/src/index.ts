@@ -35,3 +35,4 @@ export * from './scoring/verdict';
 export * from './text/amounts';
 export * from './text/slopes';
 export * from './schemas/people';
+export * from './schemas/list';
