@@ -7,7 +7,7 @@ import type {Verdict, VerdictStatus} from '../schemas/verdict';
 import {askedIn, gateAt, gateOf, severity, worse, type Audience, type Finding} from './gates';
 import {bandOf, divideRounded, scoreAudit, tallyAnswer, type Tally} from './score';
 
-export {gateAt, gateOf, worse, type Finding, type Gate} from './gates';
+export {askedIn, gateAt, gateOf, worse, type Audience, type Finding, type Gate} from './gates';
 
 const BY_BAND = {red: 'poor', amber: 'limited', green: 'good', grey: 'unchecked'} as const;
 const AUDIENCES: Audience[] = [...NEEDS, 'anyone'];
