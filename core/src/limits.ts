@@ -17,6 +17,7 @@ export const LIMITS = {
   jsonBytes: 5 * MEGABYTE,
   photoBytes: 20 * MEGABYTE,
   photoPixels: 100_000_000,
+  photoSide: 20_000,
   photoEdge: 1600,
   photosPerQuestion: 5,
 } as const;

@@ -63,7 +63,7 @@ const fieldsSchema = z.object({
     .optional(),
   TILE_ATTRIBUTION: z.string().optional(),
   SIGN_UP_CODE: codeSchema.min(6, 'must have at least 6 letters or digits').optional(),
-  DISK_RESERVE_MB: z.coerce.number(RESERVE_RULE).min(0, RESERVE_RULE).default(200),
+  DISK_RESERVE_MB: z.coerce.number(RESERVE_RULE).min(0, RESERVE_RULE).optional(),
   VISION_MODEL: z.string().default(''),
   LOG_LEVEL: z.enum(['silent', 'error', 'info'], 'must be silent, error or info').default('error'),
 });

@@ -63,7 +63,11 @@ export const refreshSchema = z.object({
 export const tokensSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
 export type Tokens = z.infer<typeof tokensSchema>;
 
-export const sessionSchema = tokensSchema.extend({user: userSchema});
+export const sessionSchema = tokensSchema.extend({
+  user: userSchema,
+  /** As in `GET /health`. Release 0.1.0 does not send it. */
+  serverId: z.string().optional(),
+});
 export type Session = z.infer<typeof sessionSchema>;
 
 export const resetRequestSchema = z.object({email: emailSchema});

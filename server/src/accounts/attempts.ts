@@ -18,27 +18,33 @@ const RULES = {
 
 export type Attempt = [rule: keyof typeof RULES, ...subject: string[]];
 
-/** Counts each attempt in the database, where every process sees it, and refuses past the limit. */
-export async function countAttempts({db, now}: Context, attempts: Attempt[]): Promise<void> {
-  for (const attempt of attempts) {
-    const {most, per} = RULES[attempt[0]];
+/**
+ * Counts an attempt against each rule, in the database, where every process sees it. Past any limit
+ * it counts against none, so hammering one email uses up nothing that others share, and the wait
+ * that it states is the longest.
+ */
+export function countAttempts({db, now}: Context, attempts: Attempt[]): Promise<void> {
+  return db.transaction().execute(async trx => {
     const time = now();
     const lapsed = sql`attempts."resetsAt" <= ${time}`;
-    const {count, resetsAt} = await db
-      .insertInto('attempts')
-      .values({key: digest(...attempt), count: 1, resetsAt: time + per})
-      .onConflict(conflict =>
-        conflict.column('key').doUpdateSet({
-          count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
-          resetsAt: sql`case when ${lapsed} then excluded."resetsAt" else attempts."resetsAt" end`,
-        }),
-      )
-      .returning(['count', 'resetsAt'])
-      .executeTakeFirstOrThrow();
-    if (count > most) {
-      throw new Refusal('rate_limited', {retryAfterSeconds: Math.ceil((resetsAt - time) / 1000)});
+    let wait = 0;
+    for (const attempt of attempts) {
+      const {most, per} = RULES[attempt[0]];
+      const {count, resetsAt} = await trx
+        .insertInto('attempts')
+        .values({key: digest(...attempt), count: 1, resetsAt: time + per})
+        .onConflict(conflict =>
+          conflict.column('key').doUpdateSet({
+            count: sql`case when ${lapsed} then 1 else attempts.count + 1 end`,
+            resetsAt: sql`case when ${lapsed} then excluded."resetsAt" else attempts."resetsAt" end`,
+          }),
+        )
+        .returning(['count', 'resetsAt'])
+        .executeTakeFirstOrThrow();
+      if (count > most) wait = Math.max(wait, resetsAt - time);
     }
-  }
+    if (wait > 0) throw new Refusal('rate_limited', {retryAfterSeconds: Math.ceil(wait / 1000)});
+  });
 }
 
 /** Counts before the guess runs, so parallel guesses cannot slip past; a right one is given back. */
@@ -49,14 +55,18 @@ export async function limitGuess<Result>(
 ): Promise<Result> {
   await countAttempts(context, attempts);
   const result = await guess();
+  await giveBack(context, attempts);
+  return result;
+}
+
+export async function giveBack({db}: Context, attempts: Attempt[]): Promise<void> {
   for (const attempt of attempts) {
-    await context.db
+    await db
       .updateTable('attempts')
       .set({count: sql`count - 1`})
       .where('key', '=', digest(...attempt))
       .execute();
   }
-  return result;
 }
 
 export async function forgetAttempts({db}: Context, attempts: Attempt[]): Promise<void> {

@@ -1,6 +1,6 @@
 import {randomInt} from 'node:crypto';
 import type {ResetConfirm} from '@audit/core';
-import {hash} from '@node-rs/argon2';
+import {hash, verify} from '@node-rs/argon2';
 import type {Context} from '../context';
 import {write} from '../db/write';
 import {digest} from '../digest';
@@ -33,19 +33,34 @@ export async function issueResetCode(
   return user && {code: `${code.slice(0, 4)}-${code.slice(4)}`, language: user.language};
 }
 
+/** What takes a code's place once it is used, until its hour is over. */
+function usedCodeHash(email: string, code: string): string {
+  return digest('used', email, code);
+}
+
+/** A used code sets no other password, but sending the same one again succeeds, for a lost reply. */
 export async function resetPassword(
   context: Context,
   {email, code, password}: ResetConfirm,
 ): Promise<void> {
   const passwordHash = await hash(password, context.hashOptions);
-  await write(context, async trx => {
-    const {id} = await trx
-      .updateTable('users')
-      .set({passwordHash, resetCodeHash: null, resetExpiresAt: null})
-      .where(where => where.and({email, resetCodeHash: digest(email, code)}))
+  const earlierHash = await write(context, async trx => {
+    const user = await trx
+      .selectFrom('users')
+      .select(['id', 'passwordHash', 'resetCodeHash'])
+      .where('email', '=', email)
       .where('resetExpiresAt', '>', context.now())
-      .returning('id')
-      .executeTakeFirstOrThrow(() => new Refusal('invalid_reset_code'));
-    await trx.deleteFrom('sessions').where('userId', '=', id).execute();
+      .executeTakeFirst();
+    if (user?.resetCodeHash === usedCodeHash(email, code)) return user.passwordHash;
+    if (user?.resetCodeHash !== digest(email, code)) throw new Refusal('invalid_reset_code');
+    await trx
+      .updateTable('users')
+      .set({passwordHash, resetCodeHash: usedCodeHash(email, code)})
+      .where('id', '=', user.id)
+      .execute();
+    await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    return undefined;
   });
+  if (earlierHash && !(await verify(earlierHash, password)))
+    throw new Refusal('invalid_reset_code');
 }

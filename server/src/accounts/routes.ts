@@ -16,9 +16,10 @@ import type {UserRow} from '../db/tables';
 import {PUBLIC} from '../http/access';
 import {noContent, type Api} from '../http/api';
 import {loggable} from '../http/errors';
-import {countAttempts, forgetAttempts, limitGuess, type Attempt} from './attempts';
+import {countAttempts, forgetAttempts, giveBack, limitGuess, type Attempt} from './attempts';
 import {resetPassword} from './reset';
-import {mailResetCode} from './resetMail';
+import {connectToMail, mailResetCode} from './resetMail';
+import {readServerId} from './serverId';
 import {endSession, refreshSession, startSession} from './sessions';
 import {checkSignUpCode} from './signUpCode';
 import {changeProfile, checkPassword, createUser, deleteUser, readUser} from './users';
@@ -36,6 +37,7 @@ function signInRoutes(api: Api, context: Context): void {
   const signIn = async (user: UserRow): Promise<Session> => ({
     ...(await startSession(context, user)),
     user: await readUser(context.db, user.id),
+    serverId: await readServerId(context.db),
   });
 
   api.post(
@@ -81,14 +83,20 @@ function resetRoutes(api: Api, context: Context): void {
     '/auth/reset',
     {config: PUBLIC, schema: {body: resetRequestSchema, response: {202: resetDeliverySchema}}},
     async ({body: {email}, ip, log}, reply) => {
-      if (!context.settings.SMTP_URL) return reply.code(202).send({delivery: 'operator'});
-      await countAttempts(context, [
-        ['resetByAddress', ip],
-        ['resetByEmail', email],
-      ]);
+      const {SMTP_URL} = context.settings;
+      if (!SMTP_URL) return reply.code(202).send({delivery: 'operator'});
+      const byEmail: Attempt = ['resetByEmail', email];
+      await countAttempts(context, [['resetByAddress', ip], byEmail]);
+      const failed = (error: unknown): void =>
+        log.error({error: loggable(error)}, 'reset mail failed');
+      const transport = await connectToMail(SMTP_URL).catch(failed);
+      if (!transport) {
+        await giveBack(context, [byEmail]);
+        return reply.code(202).send({delivery: 'operator'});
+      }
       // Not awaited: how long the reply takes must not tell whether the address is known.
-      const mail: Promise<unknown> = mailResetCode(context, email)
-        .catch((error: unknown) => log.error({error: loggable(error)}, 'reset mail failed'))
+      const mail: Promise<unknown> = mailResetCode(context, transport, email)
+        .catch(failed)
         .finally(() => mailing.delete(mail));
       mailing.add(mail);
       return reply.code(202).send({delivery: 'email'});

@@ -10,6 +10,9 @@ declare module 'fastify' {
 
 const MAX_PROBLEMS = 100;
 
+/** How a file system, SQLite and PostgreSQL each say that there is no room. */
+const NO_ROOM = new Set(['ENOSPC', 'EDQUOT', 'SQLITE_FULL', '53100']);
+
 interface Particulars {
   message?: string;
   problems?: Problem[];
@@ -37,12 +40,18 @@ export function tooLarge(what: string, limit: string): Refusal {
   return new Refusal('too_large', {message: `${what} is over the limit of ${limit}.`});
 }
 
+/** Always logged, since only the operator can put it right. */
+export function diskFull(fault = new Error()): Refusal {
+  return new Refusal('disk_full', {retryAfterSeconds: 60, fault});
+}
+
 export function sizeText(bytes: number): string {
   return bytes < 2 ** 20 ? `${bytes / 2 ** 10} kB` : `${bytes / 2 ** 20} MB`;
 }
 
 function toRefusal(error: FastifyError, request: FastifyRequest): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (NO_ROOM.has(error.code)) return diskFull(error);
   if (error.validation) {
     const problems = error.validation.slice(0, MAX_PROBLEMS).map(({instancePath, message}) => ({
       path: instancePath.slice(1).replaceAll('/', '.'),

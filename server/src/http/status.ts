@@ -1,23 +1,23 @@
 import {healthSchema, serverSettingsSchema, type Health} from '@audit/core';
 import {readServerId} from '../accounts/serverId';
 import type {Context} from '../context';
-import {diskIsLow} from '../disk';
+import {diskState} from '../disk';
 import {PUBLIC} from './access';
 import type {Api} from './api';
-import {Refusal} from './errors';
+import {diskFull, Refusal} from './errors';
 
 export function statusRoutes(api: Api, {db, settings, analyser}: Context): void {
   api.get(
     '/health',
     {config: PUBLIC, schema: {response: {200: healthSchema}}},
-    async (): Promise<Health> => ({
-      status: 'ok',
-      serverId: await readServerId(db).catch(() => {
+    async (): Promise<Health> => {
+      const disk = await diskState(settings);
+      if (disk === 'full') throw diskFull();
+      const serverId = await readServerId(db).catch(() => {
         throw new Refusal('unavailable', {message: 'The database cannot be reached.'});
-      }),
-      signUp: settings.SIGN_UP_CODE ? 'code' : 'open',
-      disk: (await diskIsLow(settings)) ? 'low' : 'ok',
-    }),
+      });
+      return {status: 'ok', serverId, signUp: settings.SIGN_UP_CODE ? 'code' : 'open', disk};
+    },
   );
 
   api.get('/settings', {schema: {response: {200: serverSettingsSchema}}}, () => ({

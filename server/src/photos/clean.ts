@@ -1,7 +1,9 @@
 import {LIMITS} from '@audit/core';
 import pLimit from 'p-limit';
 import sharp, {type Sharp} from 'sharp';
-import {Refusal, tooLarge} from '../http/errors';
+import {Refusal} from '../http/errors';
+import {checkImageSize} from './imageLimits';
+import {withoutPngText} from './pngText';
 
 const THUMBNAIL_EDGE = 320;
 const SMALL_PIXELS = LIMITS.photoEdge ** 2;
@@ -10,6 +12,10 @@ const SMALL_PIXELS = LIMITS.photoEdge ** 2;
 // Together they leave a thread of Node's four for files and passwords.
 const decodeSmall = pLimit(2);
 const decodeLarge = pLimit(1);
+
+/** Uploads wait for a decoder in memory, even after their sender has hung up. */
+const MOST_WAITING_BYTES = 100 * 2 ** 20;
+let waitingBytes = 0;
 
 // Uploads are untrusted, so no other decoder (SVG, TIFF, PDF) may even read their header.
 sharp.block({operation: ['VipsForeignLoad']});
@@ -32,17 +38,27 @@ function unreadable(): never {
   throw new Refusal('invalid_photo');
 }
 
-/** Upright, no longer than the limit on its long edge, and without metadata. */
-export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
-  if (upload.length === 0) unreadable();
+async function decode(upload: Buffer): Promise<CleanPhoto> {
   const image = sharp(upload, {limitInputPixels: false, autoOrient: true, failOn: 'error'});
-  const {width, height} = await image.metadata().catch(unreadable);
-  if (width * height > LIMITS.photoPixels)
-    throw tooLarge('The photo', `${LIMITS.photoPixels / 1e6} megapixels`);
-  return (width * height > SMALL_PIXELS ? decodeLarge : decodeSmall)(async () => {
+  const header = await decodeSmall(() => image.metadata()).catch(unreadable);
+  checkImageSize(header);
+  return (header.width * header.height > SMALL_PIXELS ? decodeLarge : decodeSmall)(async () => {
     const full = await shrink(image.flatten({background: 'white'}), LIMITS.photoEdge).catch(
       unreadable,
     );
     return {full, thumbnail: await shrink(sharp(full), THUMBNAIL_EDGE)};
   });
+}
+
+/** Upright, no longer than the limit on its long edge, and without metadata. It may alter `upload`. */
+export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
+  if (upload.length === 0) unreadable();
+  if (waitingBytes + upload.length > MOST_WAITING_BYTES)
+    throw new Refusal('unavailable', {retryAfterSeconds: 5});
+  waitingBytes += upload.length;
+  try {
+    return await decode(withoutPngText(upload));
+  } finally {
+    waitingBytes -= upload.length;
+  }
 }

@@ -1,21 +1,23 @@
-import {analysisSchema, photoDetailsSchema, photoSchema, photoUploadSchema} from '@audit/core';
+import {
+  analysisSchema,
+  LIMITS,
+  photoDetailsSchema,
+  photoSchema,
+  photoUploadSchema,
+} from '@audit/core';
 import {z} from 'zod';
 import type {Context} from '../context';
 import {idParams, noContent, type Api} from '../http/api';
 import {found} from '../http/errors';
+import {acceptForms, bytesSchema} from '../http/form';
 import {analysePhoto} from './analysis';
-import {acceptForms, readForm} from './form';
 import {toPhoto, visiblePhoto} from './queries';
 import {removePhoto} from './removal';
 import {thumbnailPath} from './store';
 import {uploadPhoto} from './upload';
 
-const bytesSchema = z
-  .custom<Buffer>(value => Buffer.isBuffer(value), 'Attach a file')
-  .meta({type: 'string', format: 'binary'});
-
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
-  await acceptForms(api);
+  const readForm = await acceptForms(api, {noun: 'photo', bytes: LIMITS.photoBytes});
 
   api.post(
     '/photos',

@@ -4,8 +4,9 @@ import type {Context} from '../context';
 import type {Database, PhotoRow} from '../db/tables';
 import {write} from '../db/write';
 import {digest} from '../digest';
+import {roomForPhotos} from '../disk';
 import type {Actor} from '../http/access';
-import {Refusal} from '../http/errors';
+import {diskFull, Refusal} from '../http/errors';
 import {cleanPhoto, type CleanPhoto} from './clean';
 import {touchAuditLocation} from './listing';
 import {findPhoto, toPhoto} from './queries';
@@ -102,6 +103,7 @@ export async function uploadPhoto(
   if (repeat && (await holdsFiles(photoStore, repeat.storagePath)))
     return {created: false, photo: toPhoto(repeat)};
 
+  if (!(await roomForPhotos(context.settings))) throw diskFull();
   const storagePath = await storeFiles(photoStore, fields.id, await cleanPhoto(file));
   const {row, earlier} = await write(context, async (trx, change) => {
     const earlier = await findRepeat(trx, upload);
