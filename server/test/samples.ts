@@ -1,11 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import type {
-  AnswerValue,
-  AuditSubmission,
-  Category,
-  ChallengeInput,
-  NewLocation,
-  SignUp,
+import {
+  sectionOf,
+  type AnswerValue,
+  type AuditSubmission,
+  type Category,
+  type ChallengeInput,
+  type NewLocation,
+  type SignUp,
+  type Spot,
 } from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import sharp from 'sharp';
@@ -34,9 +36,13 @@ export function locationBody(fields: Partial<NewLocation> = {}): NewLocation {
   };
 }
 
+export function spotsIn(categoryKey: string, ...names: string[]): Spot[] {
+  return names.map(name => ({id: randomUUID(), categoryKey, name}));
+}
+
 export interface AuditFields extends Partial<AuditSubmission> {
-  /** The answer to every question. */
-  value?: AnswerValue;
+  /** The answer to every question, at every spot. */
+  value?: AnswerValue | ((questionKey: string, spotId?: string) => AnswerValue);
   categories?: Category[];
   /** Spread over the first questions, five to each. */
   photoIds?: string[];
@@ -56,7 +62,14 @@ export function auditBody(
 ): AuditSubmission {
   const answers = categories
     .flatMap(category =>
-      category.questions.map(({key}) => ({questionKey: key, categoryKey: category.key, value})),
+      sectionOf(category, () => null, fields.spots ?? []).spots.flatMap(spot =>
+        category.questions.map(({key}) => ({
+          questionKey: key,
+          categoryKey: category.key,
+          value: typeof value === 'function' ? value(key, spot?.id) : value,
+          ...(spot && {spotId: spot.id}),
+        })),
+      ),
     )
     .map((answer, index) => {
       const own = photoIds.slice(index * 5, index * 5 + 5);

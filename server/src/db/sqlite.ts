@@ -41,6 +41,8 @@ export function sqliteDialect(database: Sqlite.Database): Dialect {
 
   const statements = new LruMap<SqliteStatement>(500);
   function prepare(text: string): SqliteStatement {
+    // On a full disk SQLite has rolled back by itself, and a second failure would hide the first.
+    if (text === 'rollback' && !database.inTransaction) return prepare('select 1');
     const cached = statements.get(text);
     if (cached) return cached;
     // Taking the write lock at once makes a second process wait for it instead of failing.
