@@ -1,7 +1,7 @@
 #!/usr/bin/env node
 import {parseArgs} from 'node:util';
 import {version} from '../../package.json';
-import {admin, resetCode} from './commands/accounts';
+import {admin, resetCode, signOutAll} from './commands/accounts';
 import {backup} from './commands/backup';
 import {serve} from './commands/serve';
 import {OperatorError, readSettings, type Settings} from './settings';
@@ -11,6 +11,7 @@ const HELP = `Usage: accessibility-audit [COMMAND]
   serve              Serve the app and its API (the default)
   admin EMAIL        Make an existing account an admin
   reset-code EMAIL   Print a code with which that account can choose a new password
+  sign-out-all       End every session, as is needed after restoring a pg_dump
   backup FOLDER      Copy the database and photos to a new folder, also while serving
   --help, --version
 
@@ -36,6 +37,7 @@ const COMMANDS = new Map<string, Command>([
   ['serve', {operands: [], run: serve}],
   ['admin', {operands: ['EMAIL'], run: admin}],
   ['reset-code', {operands: ['EMAIL'], run: resetCode}],
+  ['sign-out-all', {operands: [], run: signOutAll}],
   ['backup', {operands: ['FOLDER'], run: backup}],
 ]);
 

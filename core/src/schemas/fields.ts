@@ -11,7 +11,9 @@ export function textSchema(max: number): z.ZodString {
   return z.string().overwrite(storable).trim().max(max);
 }
 
-export const nameSchema = textSchema(LIMITS.name).min(1);
+/** A name that is passed on as it was stored, perhaps before names had to be visible. */
+export const storedNameSchema = textSchema(LIMITS.name).min(1);
+export const nameSchema = storedNameSchema;
 export const noteSchema = textSchema(LIMITS.note);
 
 export const idSchema = z.uuid().toLowerCase();

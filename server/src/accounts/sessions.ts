@@ -88,3 +88,9 @@ export async function refreshSession(
 export async function endSession({db}: Context, refreshToken: string): Promise<void> {
   await db.deleteFrom('sessions').where('refreshHash', '=', digest(refreshToken)).execute();
 }
+
+/** Reset codes go too, since each can start a session. Says how many sessions there were. */
+export async function endAllSessions(db: Database): Promise<number> {
+  await db.updateTable('users').set({resetCodeHash: null, resetExpiresAt: null}).execute();
+  return Number((await db.deleteFrom('sessions').executeTakeFirst()).numDeletedRows);
+}

@@ -6,6 +6,7 @@ import type {Context} from '../context';
 import type {Database, UserRow} from '../db/tables';
 import {write} from '../db/write';
 import {Refusal} from '../http/errors';
+import {touchLocationsOf} from '../locations/changes';
 import {iso} from '../time';
 
 export async function createUser(
@@ -87,10 +88,11 @@ export async function changeProfile(
     .execute();
 }
 
+/** It lifts a suspension too, so that the operator can always give someone a way in. */
 export async function makeAdmin(db: Database, email: string): Promise<boolean> {
   const {numUpdatedRows} = await db
     .updateTable('users')
-    .set({role: 'admin'})
+    .set({role: 'admin', suspendedAt: null})
     .where('email', '=', email)
     .executeTakeFirst();
   return numUpdatedRows > 0;
@@ -103,6 +105,7 @@ export async function deleteUser(context: Context, id: string): Promise<void> {
       .selectFrom('users')
       .select('id')
       .where('role', '=', 'admin')
+      .where('suspendedAt', 'is', null)
       .limit(2)
       .execute();
     if (admins.length === 1 && admins[0]?.id === id) throw new Refusal('last_admin');
@@ -111,7 +114,7 @@ export async function deleteUser(context: Context, id: string): Promise<void> {
       .set({auditorName: FORMER_AUDITOR, auditorPhone: null, contentHash: ''})
       .where('auditorId', '=', id)
       .execute();
-    await trx.updateTable('locations').set({change}).where('createdBy', '=', id).execute();
+    await touchLocationsOf(trx, change, id);
     await trx.deleteFrom('users').where('id', '=', id).execute();
   });
   // SQLite's log still holds the pages as they were.

@@ -1,6 +1,7 @@
 import {existsSync} from 'node:fs';
 import {emailSchema} from '@audit/core';
 import {issueResetCode} from '../accounts/reset';
+import {endAllSessions} from '../accounts/sessions';
 import {makeAdmin} from '../accounts/users';
 import {dialectFor, openDatabase} from '../db/open';
 import {sqliteFile} from '../db/sqlite';
@@ -15,6 +16,15 @@ export function requireData({DATABASE_URL, DATA_DIR}: Settings): void {
   );
 }
 
+async function withDatabase<Result>(
+  settings: Settings,
+  use: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  requireData(settings);
+  const db = await openDatabase(dialectFor(settings));
+  return use(db).finally(() => db.destroy());
+}
+
 /** `change` gives the line to print, or nothing if there is no such account. */
 async function changeAccount(
   settings: Settings,
@@ -23,9 +33,7 @@ async function changeAccount(
 ): Promise<void> {
   const {data: email} = emailSchema.safeParse(typed);
   if (!email) throw new OperatorError(`"${typed}" is not an email address.`);
-  requireData(settings);
-  const db = await openDatabase(dialectFor(settings));
-  const line = await change(db, email).finally(() => db.destroy());
+  const line = await withDatabase(settings, db => change(db, email));
   if (!line)
     throw new OperatorError(`No account has the email ${email}. Sign up in the app first.`);
   console.log(line);
@@ -36,6 +44,14 @@ export function admin(settings: Settings, typed: string): Promise<void> {
     settings,
     typed,
     async (db, email) => (await makeAdmin(db, email)) && `${email} is now an admin.`,
+  );
+}
+
+/** For a database restored from a dump, whose sessions include those that were ended since. */
+export async function signOutAll(settings: Settings): Promise<void> {
+  const ended = await withDatabase(settings, endAllSessions);
+  console.log(
+    `Ended ${ended} ${ended === 1 ? 'session' : 'sessions'}. Everyone has to sign in again.`,
   );
 }
 

@@ -1,8 +1,10 @@
 import {chmod, mkdir, readdir, rename} from 'node:fs/promises';
 import {resolve} from 'node:path';
 import Sqlite from 'better-sqlite3';
+import {Kysely, SqliteDialect} from 'kysely';
+import {endAllSessions} from '../accounts/sessions';
 import {sqliteFile} from '../db/sqlite';
-import type {PhotoRow} from '../db/tables';
+import type {PhotoRow, Tables} from '../db/tables';
 import {filesOf, folderStore} from '../photos/store';
 import {OperatorError, type Settings} from '../settings';
 import {requireData} from './accounts';
@@ -46,8 +48,9 @@ export async function backup(settings: Settings, folder: string): Promise<void> 
   await chmod(partial, 0o600);
 
   const snapshot = new Sqlite(partial);
-  snapshot.exec('pragma secure_delete = on; delete from sessions');
-  snapshot.exec('update users set resetCodeHash = null, resetExpiresAt = null');
+  // A copy must sign nobody in, and a restore must not revive a session that was ended since.
+  snapshot.pragma('secure_delete = ON');
+  await endAllSessions(new Kysely<Tables>({dialect: new SqliteDialect({database: snapshot})}));
   const lost = settings.S3_BUCKET_URL ? [] : await copyPhotos(snapshot, settings.DATA_DIR, target);
   snapshot.close();
   await rename(partial, sqliteFile(target));

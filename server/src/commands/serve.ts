@@ -1,5 +1,8 @@
 import type {AddressInfo} from 'node:net';
+import {ERRORS} from '@audit/core';
+import {diskState} from '../disk';
 import {loggable} from '../http/errors';
+import {sweepStrays} from '../photos/strays';
 import {createServer, type Server} from '../server';
 import {OperatorError, type Settings} from '../settings';
 import {sweep} from '../sweep';
@@ -24,6 +27,13 @@ async function listen({api, context: {settings}}: Server): Promise<string> {
   return `${TLS_CERT_FILE ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${bound.port}`;
 }
 
+/** Strays go first: that needs no room on the disk, and may make some. */
+async function upkeep({api, context}: Server): Promise<void> {
+  if ((await diskState(context.settings)) !== 'ok') api.log.error(ERRORS.disk_full.message);
+  await sweepStrays(context);
+  await sweep(context);
+}
+
 export async function serve(settings: Settings): Promise<void> {
   const analyser = startAnalyser({
     model: settings.VISION_MODEL,
@@ -36,11 +46,11 @@ export async function serve(settings: Settings): Promise<void> {
     throw error;
   }
   const server = await createServer({settings, analyser}).catch(abandon);
-  const {api, context} = server;
+  const {api} = server;
   const address = await listen(server).catch(abandon);
 
   const tidy = (): Promise<void> =>
-    sweep(context).catch((error: unknown) =>
+    upkeep(server).catch((error: unknown) =>
       api.log.error({error: loggable(error)}, 'sweep failed'),
     );
   let tidying = tidy();

@@ -1,6 +1,7 @@
 import {pointsFor} from '@audit/core';
 import pLimit from 'p-limit';
 import type {Database} from '../db/tables';
+import {touchLocations} from '../locations/changes';
 import {holdsFiles, type PhotoStore} from './store';
 
 const lookups = pLimit(16);
@@ -44,29 +45,20 @@ export async function photoGaps(
   };
 }
 
-export interface ListedPhotos {
-  missingIds: string[];
-  analysed: number;
-}
-
 /** Marks the author's uploads that the audit lists, which keeps them from expiring. */
 export async function listPhotos(
   trx: Database,
   {id, auditorId, photoIds}: {id: string; auditorId: string; photoIds: string[]},
-): Promise<ListedPhotos> {
-  if (photoIds.length === 0) return {missingIds: [], analysed: 0};
+): Promise<{analysed: number}> {
+  if (photoIds.length === 0) return {analysed: 0};
   const held = await trx
     .updateTable('photos')
     .set({listed: 1})
     .where(where => where.and({auditId: id, uploaderId: auditorId}))
     .where('id', 'in', photoIds)
-    .returning(['id', 'analysisStatus'])
+    .returning('analysisStatus')
     .execute();
-  const heldIds = new Set(held.map(photo => photo.id));
-  return {
-    missingIds: photoIds.filter(photoId => !heldIds.has(photoId)),
-    analysed: held.filter(photo => photo.analysisStatus === 'done').length,
-  };
+  return {analysed: held.filter(photo => photo.analysisStatus === 'done').length};
 }
 
 /** Counts afresh, so a photo can never earn its points twice. */
@@ -89,9 +81,14 @@ export async function touchAuditLocation(
   change: number,
   auditId: string,
 ): Promise<void> {
-  await trx
-    .updateTable('locations')
-    .set({change})
-    .where('id', '=', trx.selectFrom('audits').select('locationId').where('id', '=', auditId))
+  const audits = await trx
+    .selectFrom('audits')
+    .select('locationId')
+    .where('id', '=', auditId)
     .execute();
+  await touchLocations(
+    trx,
+    change,
+    audits.map(audit => audit.locationId),
+  );
 }

@@ -7,6 +7,7 @@ import {digest} from '../digest';
 import {roomForPhotos} from '../disk';
 import type {Actor} from '../http/access';
 import {diskFull, Refusal} from '../http/errors';
+import {checkAllowance, spendAllowance} from '../limits/allowance';
 import {cleanPhoto, type CleanPhoto} from './clean';
 import {touchAuditLocation} from './listing';
 import {findPhoto, toPhoto} from './queries';
@@ -103,12 +104,15 @@ export async function uploadPhoto(
   if (repeat && (await holdsFiles(photoStore, repeat.storagePath)))
     return {created: false, photo: toPhoto(repeat)};
 
+  const amounts = {bytes: file.length};
+  if (!repeat) await checkAllowance(db, now(), actor.id, amounts);
   if (!(await roomForPhotos(context.settings))) throw diskFull();
   const storagePath = await storeFiles(photoStore, fields.id, await cleanPhoto(file));
   const {row, earlier} = await write(context, async (trx, change) => {
     const earlier = await findRepeat(trx, upload);
     // A parallel upload has stored or repaired it meanwhile.
     if (earlier && earlier.storagePath !== repeat?.storagePath) return {row: earlier, earlier};
+    if (!earlier) await spendAllowance(trx, now(), actor.id, amounts);
     const row = earlier
       ? await movePhoto(trx, upload.id, storagePath)
       : await insertPhoto(trx, upload, storagePath, now());
