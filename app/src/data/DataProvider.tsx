@@ -4,9 +4,10 @@ import {cache, dropCache} from '@/device/cache';
 import {connectivity} from '@/device/connectivity';
 import {exclusive} from '@/device/exclusive';
 import {files} from '@/device/files';
+import {sweepLeftovers} from '@/device/leftovers';
 import {pickPhotos} from '@/device/photos';
 import {forgetPictures} from '@/device/Picture';
-import {requestPersistence, serverUrl} from '@/device/platform';
+import {requestPersistence, serverUrl, sleepsUnseen} from '@/device/platform';
 import {records} from '@/device/records';
 import {secrets} from '@/device/secrets';
 import {Engine} from '@/sync/Engine';
@@ -23,7 +24,7 @@ function startServices(): Services {
     exclusive,
     pickPhotos,
     dropCaches: () => Promise.all([dropCache(), forgetPictures()]),
-    time: systemTime,
+    time: {...systemTime, sleepsUnseen},
     random: Math.random,
     newId,
     builtInSet: async () => (await import('@audit/core/content')).builtInQuestionSet,
@@ -38,6 +39,7 @@ function startServices(): Services {
     if (!session) void forgetPictures();
   });
   if (engine.session) engine.changed.emit(engine.session);
+  void sweepLeftovers();
   return {engine, cache, connectivity};
 }
 

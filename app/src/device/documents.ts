@@ -8,10 +8,9 @@ import {
 import {toByteArray} from 'base64-js';
 import {Platform} from 'react-native';
 import RNFS from 'react-native-fs';
+import {PIECE_BYTES} from './files';
+import {sweepLeftovers} from './leftovers';
 import type {PickDocument} from './types';
-
-/** Bytes cross from the native side as base64, so a large file comes in pieces. */
-const PIECE_BYTES = 3 * 1024 * 1024;
 
 async function readWhole(uri: string, path: string, size: number): Promise<Uint8Array> {
   // On iOS, `RNFS.read` declares its numbers as pointers, which React Native refuses to pass.
@@ -28,6 +27,7 @@ async function readWhole(uri: string, path: string, size: number): Promise<Uint8
 }
 
 export const pickDocument: PickDocument = async ({types}) => {
+  await sweepLeftovers();
   const picked = await pick({type: types.flatMap(type => knownTypes[type])}).catch(
     (error: unknown) => {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

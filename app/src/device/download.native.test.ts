@@ -4,14 +4,13 @@ import {offerDownload} from './download';
 
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
-const bytes = Uint8Array.from({length: 500_001}, (_, n) => (n * 7) % 256);
+const bytes = Uint8Array.from({length: 3_500_001}, (_, n) => (n * 7) % 256);
 const report = {name: 'report.pdf', type: 'application/pdf', bytes: bytes.buffer};
 
 beforeEach(() => {
   disk.wipe();
   jest.restoreAllMocks();
   jest.mocked(Share.open).mockClear();
-  Object.assign(fileSystem, {CachesDirectoryPath: '/My Caches'});
 });
 
 test('a large file reaches the share sheet whole, from the cache folder', async () => {

@@ -1,5 +1,8 @@
+import {fromByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
+import {PIECE_BYTES} from './files';
+import {DOWNLOADS} from './leftovers';
 
 export interface Download {
   name: string;
@@ -7,22 +10,17 @@ export interface Download {
   bytes: ArrayBuffer;
 }
 
-/** A multiple of 3, so that the pieces of base64 join up, and few enough to pass as arguments. */
-const CHUNK_BYTES = 3 * 4096;
-
-function toBase64(bytes: Uint8Array): string {
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += CHUNK_BYTES)
-    pieces.push(btoa(String.fromCharCode(...bytes.subarray(start, start + CHUNK_BYTES))));
-  return pieces.join('');
-}
-
 /** Opens the share sheet, which on Android can reach only the cache folder. */
 export async function offerDownload({name, type, bytes}: Download): Promise<void> {
-  const folder = `${RNFS.CachesDirectoryPath}/downloads`;
+  const folder = `${RNFS.CachesDirectoryPath}/${DOWNLOADS}`;
   // The app it is shared with may read it later, so a file stays until the next one is made.
   if (await RNFS.exists(folder)) await RNFS.unlink(folder);
   await RNFS.mkdir(folder);
-  await RNFS.writeFile(`${folder}/${name}`, toBase64(new Uint8Array(bytes)), 'base64');
+  const whole = new Uint8Array(bytes);
+  await RNFS.writeFile(`${folder}/${name}`, '', 'base64');
+  for (let start = 0; start < whole.length; start += PIECE_BYTES) {
+    const piece = fromByteArray(whole.subarray(start, start + PIECE_BYTES));
+    await RNFS.appendFile(`${folder}/${name}`, piece, 'base64');
+  }
   await Share.open({url: encodeURI(`file://${folder}/${name}`), type, failOnCancel: false});
 }

@@ -2,6 +2,9 @@ import {fromByteArray, toByteArray} from 'base64-js';
 import RNFS from 'react-native-fs';
 import type {Files} from './types';
 
+/** Bytes cross to and from the native side as base64, so a large file goes in pieces. */
+export const PIECE_BYTES = 3 * 1024 * 1024;
+
 function absolute(path: string): string {
   return `${RNFS.DocumentDirectoryPath}/${path}`;
 }

@@ -17,12 +17,12 @@ interface Coordinates {
 }
 
 /** Stamped with the device's clock, since a fix's own time may come from the satellites. */
-export function freshFix({latitude, longitude, accuracy}: Coordinates): PositionResult {
+export function freshFix({latitude, longitude, accuracy}: Coordinates, ageMs = 0): PositionResult {
   return {
     outcome: 'fix',
     lat: latitude,
     lng: longitude,
     accuracyMetres: accuracy,
-    takenAt: Date.now(),
+    takenAt: Date.now() - ageMs,
   };
 }

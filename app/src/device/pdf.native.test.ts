@@ -20,6 +20,7 @@ test.each([
   const [options] = convert.mock.calls[0];
   expect(options).toMatchObject({width: 595, height: 842, bgColor: '#FFFFFF'});
   expect(options).not.toHaveProperty('directory');
+  expect(options).not.toHaveProperty('shouldPrintBackgrounds');
   expect(options.html.match(/data:font\/ttf;base64,AAEAAA/g)).toHaveLength(4);
   expect(share).toHaveBeenCalledWith(expect.objectContaining({...file, type: 'application/pdf'}));
 });
@@ -49,4 +50,15 @@ test('a second report waits for the first, and is made even if that fails', asyn
   await expect(first).rejects.toThrow('Timed out');
   await second;
   expect(share).toHaveBeenCalledTimes(1);
+});
+
+test('a report that never finishes fails in time, and the next one is made', async () => {
+  jest.useFakeTimers();
+  convert.mockReturnValueOnce(new Promise(() => {}));
+  const first = expect(sharePdf(job)).rejects.toThrow('not finished');
+  const second = sharePdf(job);
+  await jest.advanceTimersByTimeAsync(45_000);
+  await Promise.all([first, second]);
+  expect(share).toHaveBeenCalledTimes(1);
+  jest.useRealTimers();
 });

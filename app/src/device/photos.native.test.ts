@@ -89,3 +89,18 @@ test('photos saved together are decoded one at a time', async () => {
   await Promise.all(photos.map((photo, index) => photo.saveTo(`photos/${index}.jpg`)));
   expect([decoding.most, disk.contents.size]).toEqual([1, 3]);
 });
+
+test("no copy that Android's picker made of an original outlasts its photo", async () => {
+  const copy = (name: string) => `/My Caches/rn_image_picker_lib_temp_${name}.jpg`;
+  disk.wipe();
+  await fileSystem.mkdir('/My Caches');
+  await fileSystem.writeFile(copy('awaits-room'), 'original');
+  jest.mocked(launchImageLibrary).mockImplementationOnce(async () => {
+    for (const name of ['reported', 'second']) await fileSystem.writeFile(copy(name), 'original');
+    return {assets: [{...ASSET, uri: encodeURI(`file://${copy('reported')}`)}]};
+  });
+  const pick = await pickPhotos('gallery', 5);
+  expect([...disk.contents.keys()]).toEqual([copy('awaits-room'), copy('reported')]);
+  if (pick.outcome === 'picked') await pick.photos[0].saveTo('photos/a.jpg');
+  expect([...disk.contents.keys()]).toEqual([copy('awaits-room'), '/Documents/photos/a.jpg']);
+});

@@ -1,11 +1,11 @@
 import {LIMITS} from '@audit/core';
 import {Platform} from 'react-native';
 import {Image} from 'react-native-compressor';
-import RNFS from 'react-native-fs';
 import {launchCamera, launchImageLibrary, type Asset} from 'react-native-image-picker';
 import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
 import {writeBase64} from './files';
 import {withoutMetadata} from './jpegMetadata';
+import {discard, pickerCopies, sweepLeftovers} from './leftovers';
 import {JPEG_QUALITY, savePhoto} from './savePhoto';
 import type {PickedPhoto, PickPhotos} from './types';
 
@@ -24,6 +24,15 @@ async function encode({uri, width = 0}: Asset): Promise<string> {
   return withoutMetadata(jpeg);
 }
 
+function pathOf({uri = ''}: Asset): string {
+  return decodeURI(uri).replace('file://', '');
+}
+
+/** One Android folder can have several paths, so copies are told apart by name. */
+function fileNameOf(path: string): string {
+  return path.slice(path.lastIndexOf('/'));
+}
+
 function toPickedPhoto(asset: Asset): PickedPhoto {
   return {
     async saveTo(path) {
@@ -31,8 +40,8 @@ function toPickedPhoto(asset: Asset): PickedPhoto {
         () => encode(asset),
         jpeg => writeBase64(path, jpeg),
       );
-      // The picker's copy still holds its metadata. If it stays, the system clears it later.
-      if (asset.uri) await RNFS.unlink(decodeURI(asset.uri)).catch(() => undefined);
+      // The picker's copy still holds its metadata.
+      await discard([pathOf(asset)]);
     },
   };
 }
@@ -47,11 +56,18 @@ export const pickPhotos: PickPhotos = async (source, limit) => {
     if (status !== RESULTS.GRANTED) return {outcome: 'denied'};
   }
 
-  const {assets, errorCode} = await (source === 'camera'
+  await sweepLeftovers();
+  const earlier = await pickerCopies();
+  const {assets = [], errorCode} = await (source === 'camera'
     ? launchCamera({mediaType: 'photo'})
     : launchImageLibrary({mediaType: 'photo', selectionLimit: limit}));
-  if (errorCode) return {outcome: errorCode === 'permission' ? 'denied' : 'unavailable'};
-  if (!assets?.length) return {outcome: 'cancelled'};
   // Older Android phones open a file chooser, which ignores the limit.
-  return {outcome: 'picked', photos: assets.slice(0, limit + 1).map(toPickedPhoto)};
+  const taken = assets.slice(0, limit + 1);
+  // Android's picker copies each original twice, and reports only the first copy.
+  const needed = new Set([...earlier, ...taken.map(pathOf)].map(fileNameOf));
+  await discard((await pickerCopies()).filter(path => !needed.has(fileNameOf(path))));
+
+  if (errorCode) return {outcome: errorCode === 'permission' ? 'denied' : 'unavailable'};
+  if (taken.length === 0) return {outcome: 'cancelled'};
+  return {outcome: 'picked', photos: taken.map(toPickedPhoto)};
 };

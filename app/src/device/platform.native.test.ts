@@ -12,10 +12,14 @@ test.each(['https://audit.test', ' https://audit.test/ '])('%j is the same serve
   expect(load({SERVER_URL: address}).serverUrl).toBe(SERVER_URL);
 });
 
-test.each([{}, {SERVER_URL: ''}, {SERVER_URL: 'audit.test'}, {SERVER_URL: 'http://audit.test'}])(
+test.each([{SERVER_URL: 'audit.test'}, {SERVER_URL: 'http://audit.test'}])(
   'a release build refuses %j, and names the setting',
   settings => expect(() => load(settings as Record<string, string>)).toThrow(/SERVER_URL.*https/),
 );
+
+test.each([{}, {SERVER_URL: ''}])('with %j, a build has no default server', settings => {
+  expect(load(settings as Record<string, string>).serverUrl).toBe('');
+});
 
 test('a debug build may use plain HTTP', () => {
   expect(load({SERVER_URL: 'http://localhost:3000'}, {release: false}).serverUrl).toBe(

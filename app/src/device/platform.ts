@@ -1,10 +1,12 @@
 import {Linking, Platform} from 'react-native';
 import Config from 'react-native-config';
 
+/** The schemes that a server's address may have. Empty where the address cannot be chosen. */
+export const serverSchemes: string[] = __DEV__ ? ['https', 'http'] : ['https'];
+
 function configuredServer(): string {
   const address = (Config.SERVER_URL ?? '').trim().replace(/\/+$/, '');
-  const allowed = __DEV__ ? /^https?:\/\/\S+$/ : /^https:\/\/\S+$/;
-  if (!allowed.test(address)) {
+  if (address && !serverSchemes.some(scheme => address.startsWith(`${scheme}://`))) {
     throw new Error(
       `SERVER_URL in app/.env must be the server's address, with https:// in a release build. It is "${address}".`,
     );
@@ -12,8 +14,11 @@ function configuredServer(): string {
   return address;
 }
 
-/** The server's address, without a trailing slash. */
+/** The default server's address, without a trailing slash. Empty if the build names none. */
 export const serverUrl: string = configuredServer();
+
+/** A phone's app leaves the foreground before the phone sleeps. */
+export const sleepsUnseen: boolean = false;
 
 /** Opens this app's page in the system settings. Null where there is no such page. */
 export const openSettings: (() => void) | null = () => void Linking.openSettings();

@@ -1,5 +1,10 @@
 export const serverUrl: string = window.location.origin;
 
+/** A page belongs to the server that it came from. */
+export const serverSchemes: string[] = [];
+
+export const sleepsUnseen: boolean = true;
+
 export const openSettings: (() => void) | null = null;
 
 export const hasMapKey: boolean = true;

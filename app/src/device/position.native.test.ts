@@ -2,7 +2,7 @@ import {DeviceEventEmitter, NativeModules, Platform} from 'react-native';
 import {request, requestMultiple} from 'react-native-permissions';
 import {currentPosition} from './position';
 
-const {startObserving, stopObserving} = NativeModules.RNCGeolocation;
+const {getCurrentPosition, startObserving, stopObserving} = NativeModules.RNCGeolocation;
 const HOUR = 3_600_000;
 
 function reportFix(latitude: number, age = 0, accuracy = 12): void {
@@ -56,6 +56,24 @@ describe('on iOS', () => {
     expect(stopObserving).toHaveBeenCalledTimes(1);
   });
 
+  test('with Precise Location off, the coarse fix of minutes ago is given with its age', async () => {
+    const takenAt = Date.now() - HOUR / 4;
+    const result = await positionAfter(() => {
+      reportFix(9.9, HOUR / 4, 5000);
+      jest.advanceTimersByTime(8000);
+    });
+    expect(result).toMatchObject({outcome: 'fix', accuracyMetres: 5000, takenAt});
+  });
+
+  test('a new fix is preferred to a coarse old one', async () => {
+    const result = await positionAfter(() => {
+      reportFix(1, HOUR / 4, 5000);
+      jest.advanceTimersByTime(3000);
+      reportFix(9.9);
+    });
+    expect(result).toMatchObject({lat: 9.9, accuracyMetres: 12});
+  });
+
   test('a blocked permission starts nothing', async () => {
     jest.mocked(request).mockResolvedValueOnce('blocked');
     expect(await currentPosition()).toEqual({outcome: 'denied'});
@@ -89,6 +107,32 @@ describe('on Android', () => {
     const result = await positionAfter(() => reportFix(9.9, 24 * HOUR));
     expect(result).toMatchObject({outcome: 'fix', lat: 9.9, takenAt: Date.now()});
     expect(startObserving).toHaveBeenCalledWith({enableHighAccuracy: true, distanceFilter: 0});
+  });
+
+  test("indoors, the network's position is given with its accuracy", async () => {
+    grant('FINE', 'COARSE');
+    const result = await positionAfter(() => {
+      jest.advanceTimersByTime(8000);
+      const [options, succeed] = getCurrentPosition.mock.lastCall;
+      expect(options.enableHighAccuracy).toBe(false);
+      // The library answers from its cache if the age is under `maximumAge`, even when negative.
+      expect(-60 * 365 * 24 * HOUR < options.maximumAge).toBe(false);
+      succeed({coords: {latitude: 9.9, longitude: 76.3, accuracy: 45}});
+    });
+    expect(result).toMatchObject({outcome: 'fix', lat: 9.9, accuracyMetres: 45});
+    expect(stopObserving).toHaveBeenCalledTimes(1);
+  });
+
+  test('with no network, the satellites keep their whole time', async () => {
+    grant('FINE', 'COARSE');
+    const result = await positionAfter(() => {
+      jest.advanceTimersByTime(8000);
+      getCurrentPosition.mock.lastCall[2]({code: 2});
+      jest.advanceTimersByTime(20_000);
+      reportFix(9.9);
+    });
+    expect(result).toMatchObject({outcome: 'fix', accuracyMetres: 12});
+    expect(startObserving).toHaveBeenCalledTimes(1);
   });
 
   test('approximate access asks the network, since GPS would be refused', async () => {

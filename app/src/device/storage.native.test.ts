@@ -1,6 +1,6 @@
 import {createMMKV} from 'react-native-mmkv';
 import {keychain} from '../../test/native/keychain';
-import {cache} from './cache';
+import {cache, dropCache} from './cache';
 import {records} from './records';
 import {secrets} from './secrets';
 
@@ -45,6 +45,13 @@ describe('cache', () => {
     expect(records.get('a/draft')).toBe('kept');
   });
 
+  test('dropping it frees the space before the call returns, and spares every record', async () => {
+    records.set('a/draft', 'kept');
+    await cache.set('a/locations', [1]);
+    void dropCache();
+    expect([opened('cache').store.getAllKeys(), records.get('a/draft')]).toEqual([[], 'kept']);
+  });
+
   test('a refused write rejects instead of throwing', async () => {
     jest.spyOn(opened('cache').store, 'set').mockImplementationOnce(() => {
       throw new Error('Failed to set value');
@@ -74,8 +81,24 @@ describe('secrets', () => {
     await expect(secrets.set('a', 'token')).rejects.toThrow('did not store');
   });
 
-  test('a keychain that cannot be read is not mistaken for a sign-out', async () => {
-    keychain.getGenericPasswordForOptions.mockRejectedValueOnce(new Error('locked'));
-    await expect(secrets.get('a')).rejects.toThrow('locked');
+  const failure = (code: string) => Object.assign(new Error(code), {code});
+
+  test('a locked keychain is not mistaken for a sign-out', async () => {
+    const locked = failure('E_AUTH_INTERACTION_NOT_ALLOWED');
+    keychain.getGenericPasswordForOptions.mockRejectedValueOnce(locked);
+    await expect(secrets.get('a')).rejects.toBe(locked);
   });
+
+  test.each(['E_INTERNAL_ERROR', 'E_AUTH_INVALIDATED', 'E_STORAGE_ACCESS_ERROR'])(
+    'an entry that fails with %s reads as missing, and the next sign-in replaces it',
+    async code => {
+      keychain.getGenericPasswordForOptions.mockRejectedValueOnce(failure(code));
+      expect(await secrets.get('a')).toBeUndefined();
+
+      keychain.setGenericPasswordForOptions.mockRejectedValueOnce(failure(code));
+      keychain.getGenericPasswordForOptions.mockRejectedValueOnce(failure(code));
+      await secrets.set('a', code);
+      expect(await secrets.get('a')).toBe(code);
+    },
+  );
 });

@@ -15,9 +15,12 @@ Object.assign(NativeModules, {
 const shipped = (path: string): string =>
   require('node:fs').readFileSync(`${__dirname}/../../assets/${path}`, 'base64');
 
+const {readFile} = fileSystem;
+
 // Both phone projects ship `app/assets`.
 Object.assign(fileSystem, {
   MainBundlePath: '/App',
-  readFile: async (path: string) => shipped(path.replace(/^\/App\//, '')),
+  readFile: async (path: string) =>
+    path.startsWith('/App/') ? shipped(path.slice('/App/'.length)) : readFile(path),
   readFileAssets: async (path: string) => shipped(path),
 });

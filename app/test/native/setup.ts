@@ -35,6 +35,7 @@ jest.mock('react-native-image-picker', () => ({
 Object.assign(NativeModules, {
   RNCGeolocation: {
     setConfiguration: jest.fn(),
+    getCurrentPosition: jest.fn(),
     startObserving: jest.fn(),
     stopObserving: jest.fn(),
     addListener: jest.fn(),

@@ -22,7 +22,7 @@
         android:allowBackup="false"
         android:dataExtractionRules="@xml/data_extraction_rules"
         android:theme="@style/AppTheme"
-        android:usesCleartextTraffic="${usesCleartextTraffic}"
+        android:networkSecurityConfig="@xml/network_security"
         android:supportsRtl="false"
         tools:replace="android:allowBackup,android:supportsRtl">
 
