@@ -4,10 +4,10 @@ import {
   idSchema,
   keySchema,
   locationTypeSchema,
-  nameSchema,
   noteSchema,
   phoneSchema,
   scoreSchema,
+  storedNameSchema,
   textSchema,
   timeSchema,
 } from './fields';
@@ -69,7 +69,7 @@ export const auditSubmissionSchema = z.object({
   startedAt: deviceTimeSchema,
   submittedAt: deviceTimeSchema,
   notBefore: deviceTimeSchema.optional(),
-  auditorName: nameSchema.optional(),
+  auditorName: storedNameSchema.optional(),
   /** Absent: the profile's number. Null: no number. */
   auditorPhone: phoneSchema.nullish(),
   spots: z.array(spotSchema).max(LIMITS.answers).optional(),
