@@ -11,9 +11,10 @@ export interface PublishedSet {
 }
 
 export interface PublishedSets {
-  get(version: number): Promise<PublishedSet | undefined>;
+  /** Inside a transaction, pass it as `db`: SQLite has one connection. */
+  get(version: number, db?: Database): Promise<PublishedSet | undefined>;
   /** A restore from a backup can free a version number for another set, but never an id. */
-  byId(id: string): Promise<PublishedSet | undefined>;
+  byId(id: string, db?: Database): Promise<PublishedSet | undefined>;
 }
 
 /** The active set is the one published last. */
@@ -26,7 +27,7 @@ export async function activeVersion(db: Database): Promise<number> {
 }
 
 /** A published set never changes, so each process may keep the ones in use. */
-export function cachePublishedSets(db: Database): PublishedSets {
+export function cachePublishedSets(own: Database): PublishedSets {
   const cache = new LruMap<PublishedSet>(32);
 
   async function load(
@@ -52,7 +53,7 @@ export function cachePublishedSets(db: Database): PublishedSets {
   }
 
   return {
-    get: async version => cache.get(version) ?? load('version', version),
-    byId: async id => cache.get(id) ?? load('id', id),
+    get: async (version, db = own) => cache.get(version) ?? load(db, 'version', version),
+    byId: async (id, db = own) => cache.get(id) ?? load(db, 'id', id),
   };
 }
