@@ -1,10 +1,11 @@
 import {z} from 'zod';
-import {locationTypeSchema, optionalParameter, timeSchema} from './fields';
+import {LIMITS} from '../limits';
+import {localizedSchema, locationTypeSchema, optionalParameter, timeSchema} from './fields';
 
 /** Typesetting takes memory in proportion to the rows, so a longer report is CSV only. */
 export const PDF_ROW_LIMIT = 2000;
 
-export const REPORT_FORMATS = ['csv', 'pdf'] as const;
+export const REPORT_FORMATS = ['csv', 'pdf', 'geojson'] as const;
 export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
 const boundSchema = z.union([z.iso.date(), timeSchema], {
@@ -36,3 +37,16 @@ export const reportRequestSchema = reportFilterSchema.extend({
 });
 
 export const reportCountSchema = z.object({count: z.int()});
+
+export const reportOverviewSchema = reportCountSchema.extend({
+  audited: z.int(),
+  /** The commonest critical barriers that stand, and how many locations have each. */
+  barriers: z.array(
+    z.object({
+      questionKey: z.string(),
+      words: localizedSchema(LIMITS.sentence),
+      locations: z.int(),
+    }),
+  ),
+});
+export type ReportOverview = z.infer<typeof reportOverviewSchema>;

@@ -1,8 +1,9 @@
-import {type LocationType, type ReportFilter} from '@audit/core';
+import {divideRounded, VERDICT_STATUSES, type LocationType, type ReportFilter} from '@audit/core';
 import {forkWorker} from '../startWorker';
-import type {ReportRow} from './queries';
+import type {StandingRow} from './queries';
 import {dateWriter} from './selection';
 import type {PrintedReport} from './template';
+import {STATUS_WORDS, verdictText} from './words';
 
 const TYPE_NAMES: Record<LocationType, string> = {
   government_office: 'Government office',
@@ -13,6 +14,9 @@ const TYPE_NAMES: Record<LocationType, string> = {
   retail: 'Retail',
   other: 'Other',
 };
+
+const CATEGORIES_ACROSS = 13;
+const LONGEST_TITLE = 32;
 
 const graphemes = new Intl.Segmenter('en');
 
@@ -45,25 +49,76 @@ function summaryOf(
     .join('  ·  ');
 }
 
+function totalsOf(rows: StandingRow[]): string {
+  const audited = rows.filter(({verdict}) => verdict);
+  const byStatus = VERDICT_STATUSES.flatMap(status => {
+    const {length} = audited.filter(({verdict}) => verdict?.status === status);
+    return length > 0 ? `${STATUS_WORDS[status]}: ${length}` : [];
+  });
+  return [`${audited.length} of ${rows.length} audited`, ...byStatus].join('  ·  ');
+}
+
+function meanOf(scores: number[]): string {
+  return String(
+    divideRounded(
+      scores.reduce((sum, score) => sum + score, 0),
+      scores.length,
+    ) ?? '–',
+  );
+}
+
+function shortened(title: string): string {
+  const parts = Array.from(graphemes.segment(title), part => part.segment);
+  return fitting(
+    parts.length > LONGEST_TITLE ? `${parts.slice(0, LONGEST_TITLE).join('')}…` : title,
+  );
+}
+
+function categoryGroups(rows: StandingRow[], titles: Map<string, string>): PrintedReport['groups'] {
+  const standing = rows.map(row => ({...row.earlierScores, ...row.categoryScores}));
+  const keys = [...titles.keys()].filter(key => standing.some(scores => key in scores));
+  const length = Math.max(1, Math.ceil(keys.length / CATEGORIES_ACROSS));
+  return Array.from({length}, (_, n) => {
+    const across = keys.slice(n * CATEGORIES_ACROSS, (n + 1) * CATEGORIES_ACROSS);
+    const scored = across.map(key => standing.flatMap(scores => scores[key] ?? []));
+    return {
+      titles: across.map(key => shortened(titles.get(key) ?? key)),
+      scores: rows.map(({categoryScores, earlierScores}) =>
+        across.map(key => {
+          if (key in categoryScores) return String(categoryScores[key] ?? '–');
+          return key in earlierScores ? `${earlierScores[key] ?? '–'}*` : '';
+        }),
+      ),
+      means: scored.map(meanOf),
+      counts: scored.map(scores => String(scores.length)),
+    };
+  });
+}
+
 export function printedReport(
-  rows: ReportRow[],
+  unsorted: StandingRow[],
   titles: Map<string, string>,
   filter: ReportFilter,
   now: number,
 ): PrintedReport {
   const writeDate = dateWriter(filter.timeZone ?? 'UTC');
   const {compare} = new Intl.Collator('en', {numeric: true});
-  const print = ({auditedAt, reaudit, ...row}: ReportRow): PrintedReport['rows'][number] => ({
+  const rows = unsorted.toSorted((a, b) => compare(a.name, b.name));
+  const print = ({
+    auditedAt,
+    reaudit,
+    verdict,
+    ...row
+  }: StandingRow): PrintedReport['rows'][number] => ({
     name: fitting(row.name),
-    address: fitting(row.address),
-    type: TYPE_NAMES[row.type],
-    date: auditedAt === null ? 'No audit' : writeDate(auditedAt),
-    score: auditedAt === null ? '' : scoreText(row.score),
-    coverage: auditedAt === null ? '' : `${row.scoredCategories} of ${row.applicableCategories}`,
-    barriers: String(row.criticalBarriers ?? ''),
-    categories: Object.entries(row.categoryScores)
-      .map(([key, score]) => `${fitting(titles.get(key) ?? key)}\u00a0${score ?? 'not scored'}`)
-      .join(', '),
+    about: [TYPE_NAMES[row.type], fitting(row.address)].filter(Boolean).join(' · '),
+    audited:
+      auditedAt === null
+        ? 'No audit'
+        : `${writeDate(auditedAt)}\n${row.scoredCategories} of ${row.applicableCategories} scored`,
+    score: auditedAt === null ? '' : scoreText(row.score) + (row.latestPartial ? '\npartial' : ''),
+    verdict: verdict ? fitting(verdictText(verdict)) : '',
+    blocked: verdict?.status === 'blocked',
     reaudit: reaudit
       ? [
           fitting(reaudit.name),
@@ -76,7 +131,10 @@ export function printedReport(
   });
   return {
     summary: summaryOf(filter, rows.length, now),
-    rows: rows.toSorted((a, b) => compare(a.name, b.name)).map(print),
+    totals: totalsOf(rows),
+    rows: rows.map(print),
+    meanScore: meanOf(rows.flatMap(({score}) => score ?? [])),
+    groups: categoryGroups(rows, titles),
   };
 }
 

@@ -1,13 +1,25 @@
-import {setImmediate} from 'node:timers/promises';
-import type {AuditSummary} from '@audit/core';
+import type {AuditSummary, Category, Verdict} from '@audit/core';
 import type {Nullable, SelectQueryBuilder} from 'kysely';
+import {previousAuditId} from '../audits/order';
+import {hasPublicPhone} from '../audits/summary';
 import type {Context} from '../context';
 import type {AuditRow, Database, LocationRow, Tables} from '../db/tables';
+import {pagesOf} from './pages';
 import type {Selection} from './selection';
 
 const PAGE_ROWS = 250;
 
-const LOCATION_COLUMNS = ['name', 'type', 'address', 'lat', 'lng', 'auditCount'] as const;
+const LOCATION_COLUMNS = [
+  'name',
+  'type',
+  'address',
+  'lat',
+  'lng',
+  'auditCount',
+  'latestPartial',
+] as const;
+
+type Scores = AuditSummary['categoryScores'];
 
 export interface ReportRow extends Pick<LocationRow, 'id' | (typeof LOCATION_COLUMNS)[number]> {
   /** Null, like the rest of the latest audit, for a location that has none. */
@@ -17,7 +29,10 @@ export interface ReportRow extends Pick<LocationRow, 'id' | (typeof LOCATION_COL
   scoredCategories: number | null;
   applicableCategories: number | null;
   criticalBarriers: number | null;
-  categoryScores: AuditSummary['categoryScores'];
+  categoryScores: Scores;
+  /** The audits that stand behind the latest one, newest first. */
+  earlierIds: string[];
+  verdict: Verdict | null;
   /** Only a re-auditor is named. */
   reaudit: {
     name: string;
@@ -33,8 +48,8 @@ type Selected = SelectQueryBuilder<
   object
 >;
 
-/** The one definition of what a report covers, for the count and both formats. */
-function selected(db: Database, {type, first, last}: Selection): Selected {
+/** The one definition of what a report covers, for the counts and every format. */
+export function selected(db: Database, {type, first, last}: Selection): Selected {
   let query = db
     .selectFrom('locations')
     .leftJoin('audits as latest', 'latest.id', 'locations.latestAuditId')
@@ -55,19 +70,7 @@ export async function countRows(db: Database, selection: Selection): Promise<num
 
 async function readPage(db: Database, selection: Selection, after?: string): Promise<ReportRow[]> {
   let query = selected(db, selection)
-    .leftJoin('audits as previous', join =>
-      join.on('previous.id', '=', ({selectFrom}) =>
-        selectFrom('audits')
-          .select('audits.id')
-          .whereRef('audits.locationId', '=', 'locations.id')
-          .where('audits.status', '=', 'submitted')
-          .orderBy('audits.submittedAt', 'desc')
-          .orderBy('audits.stampedAt', 'desc')
-          .orderBy('audits.id', 'desc')
-          .limit(1)
-          .offset(1),
-      ),
-    )
+    .leftJoin('audits as previous', join => join.on('previous.id', '=', previousAuditId('latest')))
     .select([
       'locations.id',
       ...LOCATION_COLUMNS,
@@ -80,32 +83,56 @@ async function readPage(db: Database, selection: Selection, after?: string): Pro
       'latest.categoryScores',
       'latest.auditorName',
       'latest.auditorPhone',
+      'latest.arrivedAsReaudit',
+      'locations.verdict',
+      'locations.standingIds',
+      'previous.id as previousAuditId',
       'previous.submittedAt as previousAt',
       'previous.overallScore as previousScore',
     ]);
   if (after) query = query.where('locations.id', '>', after);
   const rows = await query.orderBy('locations.id').limit(PAGE_ROWS).execute();
-  return rows.map(({auditorName, auditorPhone: phone, previousAt, previousScore, ...row}) => ({
+  return rows.map(({auditorName, auditorPhone, previousAt, previousScore, ...row}) => {
+    const isPublic = hasPublicPhone({...row, arrivedAsReaudit: row.arrivedAsReaudit ?? 0});
+    const phone = isPublic ? auditorPhone : null;
+    return {
+      ...row,
+      categoryScores: JSON.parse(row.categoryScores ?? '{}') as Scores,
+      earlierIds: (JSON.parse(row.standingIds) as string[]).slice(1),
+      verdict: JSON.parse(row.verdict ?? 'null') as Verdict | null,
+      reaudit:
+        previousAt === null ? null : {name: auditorName ?? '', phone, previousAt, previousScore},
+    };
+  });
+}
+
+export function readRows(db: Database, selection: Selection): AsyncGenerator<ReportRow[]> {
+  return pagesOf(after => readPage(db, selection, after));
+}
+
+export interface StandingRow extends ReportRow {
+  /** Of the categories that the latest audit left out. */
+  earlierScores: Scores;
+}
+
+export async function withEarlierScores(db: Database, rows: ReportRow[]): Promise<StandingRow[]> {
+  const ids = rows.flatMap(({earlierIds}) => earlierIds);
+  const query = db.selectFrom('audits').select(['id', 'categoryScores']).where('id', 'in', ids);
+  const audits = ids.length > 0 ? await query.execute() : [];
+  const scoresOf = new Map(
+    audits.map(audit => [audit.id, JSON.parse(audit.categoryScores) as Scores]),
+  );
+  return rows.map(row => ({
     ...row,
-    categoryScores: JSON.parse(row.categoryScores ?? '{}') as ReportRow['categoryScores'],
-    reaudit:
-      previousAt === null ? null : {name: auditorName ?? '', phone, previousAt, previousScore},
+    earlierScores: Object.assign(
+      {},
+      ...row.earlierIds.toReversed().map(id => scoresOf.get(id)),
+    ) as Scores,
   }));
 }
 
-/** Reads a page at a time, so that a slow download holds no connection and no lock. */
-export async function* readRows(db: Database, selection: Selection): AsyncGenerator<ReportRow> {
-  let page: ReportRow[] = [];
-  do {
-    // SQLite answers without leaving the event loop, where other requests are waiting.
-    await setImmediate();
-    page = await readPage(db, selection, page.at(-1)?.id);
-    yield* page;
-  } while (page.length === PAGE_ROWS);
-}
-
-/** The English title of every category ever published, by key, in the newest set's order. */
-export async function categoryTitles({db, questionSets}: Context): Promise<Map<string, string>> {
+/** The categories of every published set, the newest set's first. */
+export async function publishedCategories({db, questionSets}: Context): Promise<Category[]> {
   const versions = await db
     .selectFrom('questionSets')
     .select('version')
@@ -113,10 +140,16 @@ export async function categoryTitles({db, questionSets}: Context): Promise<Map<s
     .orderBy('version', 'desc')
     .$castTo<{version: number}>()
     .execute();
+  const categories: Category[] = [];
+  for (const {version} of versions)
+    categories.push(...((await questionSets.get(version))?.categories ?? []));
+  return categories;
+}
+
+/** The English title of every category ever published, by key, in the newest set's order. */
+export async function categoryTitles(context: Context): Promise<Map<string, string>> {
   const titles = new Map<string, string>();
-  for (const {version} of versions) {
-    for (const {key, title} of (await questionSets.get(version))?.categories ?? [])
-      if (!titles.has(key)) titles.set(key, title.en);
-  }
+  for (const {key, title} of await publishedCategories(context))
+    if (!titles.has(key)) titles.set(key, title.en);
   return titles;
 }

@@ -1,22 +1,34 @@
+import type {Readable} from 'node:stream';
 import {
   PDF_ROW_LIMIT,
   reportCountSchema,
   reportFilterSchema,
+  reportOverviewSchema,
   reportRequestSchema,
   type ReportFilter,
+  type ReportFormat,
 } from '@audit/core';
+import type {FastifyReply} from 'fastify';
 import pLimit from 'p-limit';
 import {z} from 'zod';
 import type {Context} from '../context';
 import type {Api} from '../http/api';
 import {Refusal} from '../http/errors';
-import {csvReport} from './csv';
+import {ANSWER_COLUMNS, readAnswers} from './answers';
+import {locationColumns} from './columns';
+import {csvOf, streamOf} from './csv';
+import {geoJsonOf} from './geoJson';
+import {overviewOf} from './overview';
 import {printedReport, typeset} from './pdf';
-import {categoryTitles, countRows, readRows, type ReportRow} from './queries';
+import {categoryTitles, countRows, readRows, withEarlierScores, type StandingRow} from './queries';
 import {dateWriter, selectionOf} from './selection';
 
 const WAITING_PDFS = 4;
-const MEDIA_TYPES = {csv: 'text/csv; charset=utf-8', pdf: 'application/pdf'};
+const MEDIA_TYPES = {
+  csv: 'text/csv; charset=utf-8',
+  pdf: 'application/pdf',
+  geojson: 'application/geo+json',
+};
 const file = {schema: z.unknown().meta({type: 'string', format: 'binary'})};
 
 export function reportRoutes(api: Api, context: Context): void {
@@ -33,11 +45,54 @@ export function reportRoutes(api: Api, context: Context): void {
     if (oneAtATime.pendingCount >= WAITING_PDFS)
       throw new Refusal('unavailable', {retryAfterSeconds: 10});
     return oneAtATime(async () => {
-      const rows: ReportRow[] = [];
-      for await (const row of readRows(db, selection)) rows.push(row);
+      const rows: StandingRow[] = [];
+      for await (const page of readRows(db, selection))
+        rows.push(...(await withEarlierScores(db, page)));
       return typeset(printedReport(rows, await categoryTitles(context), filter, now()));
     });
   }
+
+  async function streamedReport(
+    filter: ReportFilter,
+    format: 'csv' | 'geojson',
+  ): Promise<Readable> {
+    const selection = selectionOf(filter);
+    const keys = [...(await categoryTitles(context)).keys()];
+    // Without the apostrophe a spreadsheet reads a number, and drops a leading zero.
+    const writePhone = (phone: string): string => (format === 'csv' ? `'${phone}` : phone);
+    const columns = locationColumns(keys, selection.timeZone, writePhone);
+    return streamOf((format === 'csv' ? csvOf : geoJsonOf)(readRows(db, selection), columns));
+  }
+
+  function attach(
+    reply: FastifyReply,
+    subject: string,
+    filter: ReportFilter,
+    format: ReportFormat,
+  ): void {
+    const {type = 'all', timeZone = 'UTC'} = filter;
+    const name = `${subject}-${type}-${dateWriter(timeZone)(now())}.${format}`;
+    reply.type(MEDIA_TYPES[format]).headers({
+      'content-disposition': `attachment; filename="${name}"`,
+      'cache-control': 'no-store',
+    });
+  }
+
+  api.get(
+    '/admin/reports/overview',
+    {schema: {querystring: reportFilterSchema, response: {200: reportOverviewSchema}}},
+    ({query}) => overviewOf(context, selectionOf(query)),
+  );
+
+  api.get(
+    '/admin/reports/answers',
+    {schema: {querystring: reportFilterSchema, response: {200: {content: {'text/csv': file}}}}},
+    ({query}, reply) => {
+      const answers = readAnswers(context, selectionOf(query));
+      attach(reply, 'answers', query, 'csv');
+      return reply.send(streamOf(csvOf(answers, ANSWER_COLUMNS)));
+    },
+  );
 
   api.get(
     '/admin/reports/count',
@@ -50,28 +105,15 @@ export function reportRoutes(api: Api, context: Context): void {
     {
       schema: {
         querystring: reportRequestSchema,
-        response: {200: {content: {'text/csv': file, 'application/pdf': file}}},
+        response: {
+          200: {content: {'text/csv': file, 'application/pdf': file, 'application/geo+json': file}},
+        },
       },
     },
     async ({query: {format = 'csv', ...filter}}, reply) => {
-      const selection = selectionOf(filter);
-      const {type = 'all', timeZone} = selection;
-      const report =
-        format === 'pdf'
-          ? await pdfReport(filter)
-          : csvReport(
-              readRows(db, selection),
-              [...(await categoryTitles(context)).keys()],
-              timeZone,
-            );
-      const name = `locations-${type}-${dateWriter(timeZone)(now())}.${format}`;
-      return reply
-        .headers({
-          'content-disposition': `attachment; filename="${name}"`,
-          'cache-control': 'no-store',
-        })
-        .type(MEDIA_TYPES[format])
-        .send(report);
+      const report = await (format === 'pdf' ? pdfReport(filter) : streamedReport(filter, format));
+      attach(reply, 'locations', filter, format);
+      return reply.send(report);
     },
   );
 }
