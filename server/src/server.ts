@@ -12,7 +12,9 @@ import type {Api} from './http/api';
 import {createApi, type LogStream} from './http/createApi';
 import {statusRoutes} from './http/status';
 import {webRoutes} from './http/web';
+import {importRoutes} from './import/routes';
 import {locationRoutes} from './locations/routes';
+import {peopleRoutes} from './people/routes';
 import type {Analyser} from './photos/analyser';
 import {photoRoutes} from './photos/routes';
 import {photoStoreFor, type PhotoStore} from './photos/store';
@@ -52,6 +54,8 @@ const FEATURES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   articleRoutes,
   challengeRoutes,
   reportRoutes,
+  importRoutes,
+  peopleRoutes,
   webRoutes,
 ];
 

@@ -1,7 +1,7 @@
 import {measuredValue, type Answer, type LocationType, type Question, type Spot} from '@audit/core';
 import type {Context} from '../context';
 import type {Column} from './csv';
-import {pagesOf} from './pages';
+import {pagesOf} from '../db/pagesOf';
 import {dateWriter, type Selection} from './selection';
 
 /** An audit may take megabytes. */

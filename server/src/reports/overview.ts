@@ -1,6 +1,6 @@
 import {guidanceOf, type ReportOverview, type Verdict} from '@audit/core';
 import type {Context} from '../context';
-import {pagesOf} from './pages';
+import {pagesOf} from '../db/pagesOf';
 import {publishedCategories, selected} from './queries';
 import type {Selection} from './selection';
 

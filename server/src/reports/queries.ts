@@ -4,7 +4,7 @@ import {previousAuditId} from '../audits/order';
 import {hasPublicPhone} from '../audits/summary';
 import type {Context} from '../context';
 import type {AuditRow, Database, LocationRow, Tables} from '../db/tables';
-import {pagesOf} from './pages';
+import {pagesOf} from '../db/pagesOf';
 import type {Selection} from './selection';
 
 const PAGE_ROWS = 250;

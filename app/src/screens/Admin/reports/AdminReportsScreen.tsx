@@ -26,7 +26,7 @@ import {useCheckedForm} from '../form/useCheckedForm';
 import {useFreshRead} from '../useFreshRead';
 import {FILTER_RULES, NO_FILTER} from './filter';
 
-const MEDIA_TYPES = {csv: 'text/csv', pdf: 'application/pdf'};
+const MEDIA_TYPES = {csv: 'text/csv', pdf: 'application/pdf', geojson: 'application/geo+json'};
 const EXPORT_TIMEOUT_MS = 300_000;
 
 export function AdminReportsScreen(): ReactElement {
