@@ -31,6 +31,7 @@ export function cachePublishedSets(own: Database): PublishedSets {
   const cache = new LruMap<PublishedSet>(32);
 
   async function load(
+    db: Database,
     by: 'id' | 'version',
     name: string | number,
   ): Promise<PublishedSet | undefined> {
