@@ -20,6 +20,7 @@ export const ADMIN_ACTIONS = [
   'void_audits',
   'void_audit',
   'take_down_photo',
+  'take_down_upload',
   'edit_location',
   'merge_location',
   'delete_location',

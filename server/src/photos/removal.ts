@@ -49,13 +49,9 @@ export async function removePhoto(
       await touchAuditLocation(trx, change, auditId);
     }
     if (!own) {
-      await recordAction(trx, {
-        actor,
-        at: context.now(),
-        action: 'take_down_photo',
-        subjectId: auditId,
-        subject: await locationNameOf(trx, photo),
-      });
+      const subject = await locationNameOf(trx, photo);
+      const action = subject === undefined ? 'take_down_upload' : 'take_down_photo';
+      await recordAction(trx, {actor, at: context.now(), action, subjectId: id, subject});
     }
     return photo.storagePath;
   });
