@@ -5,6 +5,7 @@ import * as tables from './migrations/001-tables';
 import type {Progress} from './inPages';
 import * as verdicts from './migrations/002-verdicts';
 import * as people from './migrations/003-people';
+import * as content from './migrations/004-content';
 import {postgresDialect} from './postgres';
 import {openSqliteFile, sqliteDialect} from './sqlite';
 import type {Database, Tables} from './tables';
@@ -15,6 +16,7 @@ function migrations(progress: Progress): Record<string, Migration> {
     '001-tables': tables,
     '002-verdicts': {up: db => verdicts.up(db, progress)},
     '003-people': people,
+    '004-content': content,
   };
 }
 
