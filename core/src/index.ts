@@ -36,3 +36,4 @@ export * from './text/amounts';
 export * from './text/slopes';
 export * from './schemas/people';
 export * from './schemas/list';
+export * from './schemas/refill';

@@ -21,6 +21,7 @@ import {photoStoreFor, type PhotoStore} from './photos/store';
 import {cachePublishedSets} from './questionSets/publishedSets';
 import {seedQuestionSet} from './questionSets/queries';
 import {questionSetRoutes} from './questionSets/routes';
+import {refillRoutes} from './refill/routes';
 import {reportRoutes} from './reports/routes';
 import type {Settings} from './settings';
 
@@ -55,6 +56,7 @@ const FEATURES: ((api: Api, context: Context) => void | Promise<void>)[] = [
   challengeRoutes,
   reportRoutes,
   importRoutes,
+  refillRoutes,
   peopleRoutes,
   webRoutes,
 ];
