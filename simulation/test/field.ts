@@ -2,7 +2,7 @@ import type {AnswerValue, Audit, NewLocation, QuestionSet} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import {onTestFinished} from 'vitest';
 import type {DraftEditor} from '../../app/src/sync/drafts/DraftEditor';
-import type {OutboxItem} from '../../app/src/sync/outboxItems';
+import type {OutboxItem} from '../../app/src/sync/status';
 import {ok, type Account as Outsider} from '../../server/test/client';
 import type {App} from '../Phone';
 import {MINUTE} from '../VirtualTime';

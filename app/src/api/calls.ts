@@ -2,8 +2,16 @@ import {
   analysisSchema,
   auditReceiptSchema,
   auditSummarySchema,
+  CORRECTED_TIME_HEADER,
   DEVICE_TIME_HEADER,
-  locationSchema,
+  holdingsSchema,
+  totalsSchema,
+  userSchema,
+  type Holdings,
+  type HoldingsQuestion,
+  type Totals,
+  type User,
+  locationReceiptSchema,
   photoSchema,
   questionSetSchema,
   serverSettingsSchema,
@@ -11,16 +19,18 @@ import {
   type AuditSubmission,
   type AuditSummary,
   type Detection,
-  type Location,
+  type LocationReceipt,
   type NewLocation,
   type Photo,
   type PhotoUpload,
   type QuestionSet,
   type ServerSettings,
 } from '@audit/core';
-import type {z} from 'zod';
+import {z} from 'zod';
 import type {UploadPart} from '../device/types';
 import type {Call} from './transport';
+
+const SLOW_TIMEOUT_MS = 60_000;
 
 /** A reply is a receipt only if it names the thing that was sent. */
 function receiptFor<Reply extends {id: string}>(
@@ -30,16 +40,34 @@ function receiptFor<Reply extends {id: string}>(
   return schema.refine(reply => reply.id === id);
 }
 
-export function postLocation(body: NewLocation): Call<Location> {
-  return {method: 'POST', path: '/locations', body, schema: receiptFor(body.id, locationSchema)};
+/** For something that the server once had, and lost: the time that it was given then. */
+function originalTime(time: string | undefined): Record<string, string> {
+  return time ? {[CORRECTED_TIME_HEADER]: time} : {};
 }
 
-export function postAudit(body: AuditSubmission, deviceTime: () => number): Call<AuditReceipt> {
+export function postLocation(body: NewLocation, createdAt?: string): Call<LocationReceipt> {
+  return {
+    method: 'POST',
+    path: '/locations',
+    body,
+    headers: () => originalTime(createdAt),
+    schema: receiptFor(body.id, locationReceiptSchema),
+  };
+}
+
+export function postAudit(
+  body: AuditSubmission,
+  deviceTime: () => number,
+  correctedTime?: string,
+): Call<AuditReceipt> {
   return {
     method: 'POST',
     path: '/audits',
     body,
-    headers: () => ({[DEVICE_TIME_HEADER]: new Date(deviceTime()).toISOString()}),
+    headers: () => ({
+      [DEVICE_TIME_HEADER]: new Date(deviceTime()).toISOString(),
+      ...originalTime(correctedTime),
+    }),
     schema: receiptFor(body.id, auditReceiptSchema),
   };
 }
@@ -49,13 +77,21 @@ export function postPhoto(upload: PhotoUpload, file: UploadPart): Call<Photo> {
   body.append('id', upload.id);
   body.append('auditId', upload.auditId);
   body.append('questionKey', upload.questionKey);
+  if (upload.spotId) body.append('spotId', upload.spotId);
   // A phone's FormData takes a file's address where a browser's takes a Blob.
   body.append('file', file as Blob);
-  return {method: 'POST', path: '/photos', body, schema: receiptFor(upload.id, photoSchema)};
+  const schema = receiptFor(upload.id, photoSchema);
+  return {method: 'POST', path: '/photos', body, schema, timeoutMs: SLOW_TIMEOUT_MS};
+}
+
+/** Leaves the photo alone if an audit lists it: a carried draft may have been submitted elsewhere. */
+export function deleteEarlyUpload(id: string): Call<unknown> {
+  return {method: 'DELETE', path: `/photos/${id}`, query: {unlisted: true}, schema: z.literal('')};
 }
 
 export function postAnalysis(photoId: string): Call<{detections: Detection[]}> {
-  return {method: 'POST', path: `/photos/${photoId}/analyze`, body: {}, schema: analysisSchema};
+  const path = `/photos/${photoId}/analyze`;
+  return {method: 'POST', path, body: {}, schema: analysisSchema, timeoutMs: SLOW_TIMEOUT_MS};
 }
 
 export function postVoid(auditId: string, reason?: string): Call<AuditSummary> {
@@ -67,8 +103,22 @@ export function postVoid(auditId: string, reason?: string): Call<AuditSummary> {
   };
 }
 
+export function patchLanguage(language: string): Call<User> {
+  return {method: 'PATCH', path: '/me', body: {language}, schema: userSchema};
+}
+
+export function postHoldings(body: HoldingsQuestion): Call<Holdings> {
+  const path = '/me/holdings';
+  return {method: 'POST', path, body, schema: holdingsSchema, timeoutMs: SLOW_TIMEOUT_MS};
+}
+
+/** The account's totals, and which of these audits they count, at one moment. */
+export function postTotals(auditIds: string[]): Call<Totals> {
+  return {method: 'POST', path: '/me/totals', body: {auditIds}, schema: totalsSchema};
+}
+
 export function getQuestionSet(version: number | 'active'): Call<QuestionSet> {
-  return {path: `/question-sets/${version}`, schema: questionSetSchema, timeoutMs: 60_000};
+  return {path: `/question-sets/${version}`, schema: questionSetSchema, timeoutMs: SLOW_TIMEOUT_MS};
 }
 
 export const getSettings: Call<ServerSettings> = {path: '/settings', schema: serverSettingsSchema};

@@ -1,4 +1,10 @@
-import {newLocationSchema, type AuditSummary, type NewLocation} from '@audit/core';
+import {
+  newLocationSchema,
+  type Audit,
+  type AuditSummary,
+  type NewLocation,
+  type User,
+} from '@audit/core';
 import {z} from 'zod';
 import type {Api} from '../api/Api';
 import {isRefusal} from '../api/ApiError';
@@ -6,23 +12,44 @@ import {postVoid} from '../api/calls';
 import type {Unsubscribe} from '../device/types';
 import type {Clock} from './Clock';
 import {Drafts} from './drafts/Drafts';
-import {dropReplaced, pruneSent, sweep} from './housekeeping';
+import {QuestionSets} from './drafts/QuestionSets';
+import {dropPhoto, dropReplaced, sweep} from './housekeeping';
+import {oldestSentCopy, release} from './kinds/audit/sentCopy';
+import {fateKind} from './kinds/fate';
+import type {Post} from './kinds/Kind';
+import {queueLanguage, unsentLanguage} from './kinds/language';
+import {sendLock} from './Lane';
+import {learnerFor, learnVoided, type Learner} from './learning';
 import {Outbox} from './Outbox';
-import {describeOutbox, type OutboxState} from './outboxItems';
+import {
+  judgeOlderAudits,
+  ownAudits,
+  ownLocations,
+  type OwnAudit,
+  type OwnLocation,
+} from './ownWork';
 import {uploadsOf} from './photoProgress';
 import type {Platform} from './platform';
-import {QuestionSets} from './drafts/QuestionSets';
-import {clearRefusal, discardRefused, hasWorkAt, makeEditableCopy} from './remedies';
-import type {Workspace} from './Sender';
-import {Derived} from './Signal';
+import {
+  clearRefusal,
+  discardRefused,
+  hasWorkAt,
+  makeEditableCopy,
+  moveToNewLocation,
+} from './remedies';
+import {Derived, Signal} from './Signal';
+import type {OutboxState} from './status';
 import {Store} from './Store';
 import {WorkError} from './WorkError';
-import type {LocationRecord, QueuedAudit, SentAudit} from './format';
 
 const SWEEP_DELAY_MS = 60_000;
 
 /** Everything that one signed-in account has on this device, and can do with it. */
-export class Account implements Workspace {
+export class Account implements Post {
+  readonly received = new Signal<Audit | undefined>();
+  readonly profileChanged = new Signal<User>();
+  readonly doubted = new Signal();
+  readonly analysis: Post['analysis'] = {state: 'ready'};
   readonly userId: string;
   readonly platform: Platform;
   readonly clock: Clock;
@@ -31,9 +58,10 @@ export class Account implements Workspace {
   readonly sets: QuestionSets;
   readonly outbox: Outbox;
   readonly drafts: Drafts;
+  readonly learn: Learner;
   readonly outboxState: Derived<OutboxState>;
-  readonly locations: Derived<LocationRecord[]>;
-  readonly submitted: Derived<(QueuedAudit | SentAudit)[]>;
+  readonly locations: Derived<OwnLocation[]>;
+  readonly submitted: Derived<OwnAudit[]>;
   private cancelSweep: Unsubscribe | undefined;
 
   constructor(userId: string, platform: Platform, clock: Clock, api: Api) {
@@ -46,19 +74,23 @@ export class Account implements Workspace {
     this.sets = new QuestionSets(this);
     this.outbox = new Outbox(this);
     this.drafts = new Drafts(this, this.sets, this.outbox);
-    this.outboxState = new Derived(() => describeOutbox(this, this.outbox));
-    this.locations = new Derived(() => store.locations.all());
-    this.submitted = new Derived(() => store.audits.all().filter(audit => audit.stage !== 'draft'));
+    this.learn = learnerFor(this, () => this.outbox.hurry());
+    this.outboxState = new Derived(() => this.outbox.describe());
+    this.locations = new Derived(() => ownLocations(this));
+    this.submitted = new Derived(() => ownAudits(this));
 
     this.outbox.changed.subscribe(this.outboxState.invalidate);
-    store.photos.changed.subscribe(this.outboxState.invalidate);
-    store.locations.changed.subscribe(this.outboxState.invalidate);
+    store.workChanged.subscribe(this.outboxState.invalidate);
     store.locations.changed.subscribe(this.locations.invalidate);
+    store.locations.changed.subscribe(this.submitted.invalidate);
+    store.of(fateKind).changed.subscribe(this.submitted.invalidate);
     store.audits.changed.subscribe(({after}) => {
-      if (after?.stage === 'draft') return;
-      this.outboxState.invalidate();
-      this.submitted.invalidate();
+      if (after?.stage !== 'draft') this.submitted.invalidate();
     });
+    store.photos.changed.subscribe(({after}) => {
+      if (after?.upload === 'dropped') this.submitted.invalidate();
+    });
+    judgeOlderAudits(this, this.sets).catch(() => undefined);
     this.scheduleSweep();
   }
 
@@ -69,34 +101,52 @@ export class Account implements Workspace {
     return location;
   }
 
-  /** Forgets sent locations that the list of locations now holds by itself. */
-  releaseLocations(ids: readonly string[]): void {
-    for (const id of ids)
-      if (this.store.locations.peek(id)?.receipt) this.store.locations.remove(id);
-  }
-
   /** Needs the server even for an unsent location, whose receipt may merely have been lost. */
   async deleteLocation(id: string): Promise<void> {
     if (hasWorkAt(this.store, id)) throw new WorkError('location_has_work');
-    await this.platform.exclusive(`send/${id}`, async () => {
+    await this.platform.exclusive(sendLock(id), async () => {
       await this.api
         .request({method: 'DELETE', path: `/locations/${id}`, schema: z.unknown()})
         .catch((error: unknown) => {
           if (!isRefusal(error) || error.code !== 'not_found') throw error;
         });
-      if (this.store.locations.read(id)) this.store.locations.remove(id);
+      this.learn.locations({deletedIds: [id]});
     });
-    this.outbox.sender.received.emit(undefined);
+    this.received.emit(undefined);
   }
 
   async voidAudit(id: string, reason?: string): Promise<AuditSummary> {
-    const receipt = await this.api.request(postVoid(id, reason));
-    this.outbox.sender.received.emit(undefined);
-    return receipt;
+    const summary = await this.api.request(postVoid(id, reason));
+    await learnVoided(this, id, summary);
+    this.received.emit(undefined);
+    return summary;
   }
 
+  chooseLanguage(tag: string): void {
+    queueLanguage(this, tag);
+    this.outbox.admit();
+  }
+
+  unsentLanguage(): string | undefined {
+    return unsentLanguage(this);
+  }
+
+  /** Ends every wait, and lets the requests under way go on. */
   async sendNow(): Promise<void> {
     if (this.api.needsSignIn) await this.api.resume();
+    this.outbox.hurry();
+  }
+
+  /** For the auditor's own "Send now": requests that may be hanging are made again. */
+  startAfresh(): Promise<void> {
+    this.outbox.startAfresh();
+    this.doubted.emit();
+    return this.sendNow();
+  }
+
+  /** A restore ends every session, so a sign-in is the time to ask what the server still holds. */
+  signedIn(): void {
+    this.doubted.emit();
     this.outbox.hurry();
   }
 
@@ -109,14 +159,24 @@ export class Account implements Workspace {
     return makeEditableCopy(this, id).finally(() => this.outbox.admit());
   }
 
+  sendToNewLocation(auditId: string): void {
+    moveToNewLocation(this, auditId);
+    this.outbox.hurry();
+  }
+
   discard(id: string): Promise<void> {
     return discardRefused(this, id);
   }
 
   /** Gives up a photo that cannot be sent. The frozen audit is not touched. */
-  sendWithout(photoId: string): void {
-    if (this.store.photos.read(photoId)?.refusal)
-      this.store.changePhoto(photoId, {upload: 'dropped'});
+  async sendWithout(photoId: string): Promise<void> {
+    if (this.store.photos.read(photoId)?.refusal) await dropPhoto(this, photoId);
+  }
+
+  /** Makes room by giving up the oldest copy of what was sent. False if there is none. */
+  releaseSentCopy(): false | {filesGone: Promise<void>} {
+    const oldest = oldestSentCopy(this);
+    return !!oldest && {filesGone: release(this, oldest).catch(() => undefined)};
   }
 
   /** True while a draft or an unsent audit lists the photo, so that its file belongs on the device. */
@@ -152,13 +212,10 @@ export class Account implements Workspace {
     const atLaunch = this.platform.files.list(this.store.photoFolder).catch(() => []);
     this.cancelSweep = this.platform.time.after(SWEEP_DELAY_MS, () => {
       // A sweep that fails costs only space, and the next launch tries again.
-      atLaunch.then(paths => this.tidy(paths)).catch(() => undefined);
+      atLaunch
+        .then(paths => sweep(this, paths))
+        .then(() => this.sets.tidy())
+        .catch(() => undefined);
     });
-  }
-
-  private async tidy(paths: string[]): Promise<void> {
-    pruneSent(this.store);
-    await sweep(this, paths);
-    if (this.store.audits.unreadable().length === 0) this.sets.unpinUnused();
   }
 }

@@ -1,7 +1,6 @@
-import type {z} from 'zod';
 import type {Records} from '../device/types';
-import {decode, encode} from './format';
 import {Signal} from './Signal';
+import type {Shape} from './stored/shape';
 import {WorkError} from './WorkError';
 
 export interface Change<Value> {
@@ -22,13 +21,15 @@ export class Collection<Value> {
   private readonly values = new Map<string, Value>();
   private readonly records: Records;
   private readonly prefix: string;
-  private readonly schema: z.ZodType<Value>;
+  private readonly shape: Shape<Value>;
   private closed = false;
+  /** The record whose write is under way. A full store makes room in the middle of a write. */
+  writing: string | undefined;
 
-  constructor(records: Records, prefix: string, schema: z.ZodType<Value>) {
+  constructor(records: Records, prefix: string, shape: Shape<Value>) {
     this.records = records;
     this.prefix = prefix;
-    this.schema = schema;
+    this.shape = shape;
   }
 
   /** Takes note of a key, if it is one of this collection's. */
@@ -51,7 +52,7 @@ export class Collection<Value> {
   /** Asks the store itself, since another tab may have written a moment ago. Every write starts here. */
   read(id: string): Value | undefined {
     const text = this.records.get(this.prefix + id);
-    if (text !== this.texts.get(id)) this.remember(id, text, decode(text, this.schema));
+    if (text !== this.texts.get(id)) this.remember(id, text, this.shape.decode(text));
     return this.values.get(id);
   }
 
@@ -61,7 +62,7 @@ export class Collection<Value> {
     const damaged = this.values.has(id) ? undefined : this.texts.get(id);
     if (damaged !== undefined)
       this.store(this.freeIdBeside(id), `unreadable:${damaged}`, undefined);
-    this.store(id, encode(value), value);
+    this.store(id, this.shape.encode(value), value);
   }
 
   /**
@@ -79,6 +80,7 @@ export class Collection<Value> {
   }
 
   remove(id: string): void {
+    if (this.closed) return;
     this.records.remove(this.prefix + id);
     this.remember(id, undefined, undefined);
   }
@@ -102,9 +104,12 @@ export class Collection<Value> {
 
   private store(id: string, text: string, value: Value | undefined): void {
     try {
+      this.writing = id;
       this.records.set(this.prefix + id, text);
     } catch (cause) {
       throw new WorkError('storage_full', cause);
+    } finally {
+      this.writing = undefined;
     }
     this.remember(id, text, value);
   }

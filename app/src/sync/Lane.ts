@@ -2,11 +2,17 @@ import {ApiError} from '../api/ApiError';
 import type {Unsubscribe} from '../device/types';
 import type {Platform} from './platform';
 
+export interface Attempt {
+  /** How often this job has failed in a row. */
+  failures: number;
+  signal: AbortSignal;
+}
+
 export interface Job {
-  /** The id of the location, audit or photo. */
+  /** Unique in its lane. Jobs of one id never run at once, in any lane or tab. */
   id: string;
   /** Resolves once the outcome is stored, refusals included. Rejects to be tried again. */
-  run(failures: number): Promise<void>;
+  run(attempt: Attempt): Promise<void>;
 }
 
 export interface Setback {
@@ -16,7 +22,7 @@ export interface Setback {
   error?: unknown;
 }
 
-interface LaneOptions extends Pick<Platform, 'time' | 'random'> {
+interface LaneOptions extends Pick<Platform, 'time' | 'random' | 'exclusive'> {
   width: number;
   maxDelayMs: number;
   /** What could be sent now, oldest first. */
@@ -28,13 +34,17 @@ const FIRST_DELAY_MS = 2000;
 const MAX_RETRY_AFTER_MS = 60 * 60 * 1000;
 const CLEAR: Setback = {failures: 0, due: -Infinity};
 
+export function sendLock(id: string): string {
+  return `send/${id}`;
+}
+
 /**
  * Runs jobs of one kind, a few at a time. A job that fails waits by itself and goes to the back.
  * When failures follow each other the whole lane waits, so a dead server is asked once, not once per photo.
  */
 export class Lane {
   private readonly options: LaneOptions;
-  private readonly running = new Set<string>();
+  private readonly running = new Map<string, AbortController>();
   private readonly setbacks = new Map<string, Setback>();
   private whole = CLEAR;
   /** The end of the wait that the server asked for. */
@@ -68,6 +78,12 @@ export class Lane {
     this.heldUntil = -Infinity;
     for (const setback of this.setbacks.values()) setback.due = -Infinity;
     this.advance();
+  }
+
+  /** Gives up the requests under way, which may be hanging, and makes them again. */
+  startAfresh(): void {
+    for (const controller of [...this.running.values()]) controller.abort();
+    this.hurry();
   }
 
   advance(): void {
@@ -108,10 +124,14 @@ export class Lane {
   private async run(job: Job): Promise<void> {
     const {failures} = this.setbacks.get(job.id) ?? CLEAR;
     const hurries = this.hurries;
-    this.running.add(job.id);
+    const controller = new AbortController();
+    this.running.set(job.id, controller);
     this.options.onChange();
     try {
-      await job.run(failures);
+      // The lock spares a second tab from sending the same bytes.
+      await this.options.exclusive(sendLock(job.id), () =>
+        job.run({failures, signal: controller.signal}),
+      );
       this.setbacks.delete(job.id);
       this.whole = CLEAR;
     } catch (error) {

@@ -1,131 +1,102 @@
-import {byStamp} from './Clock';
-import type {QueuedAudit} from './format';
+import {KINDS} from './kinds';
+import type {Courier, LaneName, Post} from './kinds/Kind';
 import {Lane, type Job} from './Lane';
-import {isOwed, needsAnalysis, needsUpload, photoIdsOf, uploadsOf} from './photoProgress';
-import {Sender, type Workspace} from './Sender';
 import {Signal} from './Signal';
+import {summarise, waitReasonOf, type OutboxState, type Progress} from './status';
 
 const MINUTE = 60_000;
 
 /**
- * Decides what goes next: a location, then its audits, then their photos, then analysis.
- * The queue is the stored records themselves. Each kind has its own lane, so none holds up another.
+ * Runs the jobs of every kind. The queue is the stored records themselves. There are several lanes,
+ * so that a slow photo holds up no answers.
  */
 export class Outbox {
   /** A job has started or ended. */
   readonly changed = new Signal();
-  readonly sender: Sender;
-  readonly records: Lane;
-  readonly photos: Lane;
-  private readonly analyses: Lane;
-  private readonly workspace: Workspace;
+  readonly analysis: Post['analysis'];
+  /** @deprecated */
+  readonly sender: {received: Post['received']; readonly analysis: Post['analysis']['state']};
+  private readonly lanes: Record<LaneName, Lane>;
+  private readonly couriers: Courier[];
+  private readonly post: Post;
   private closed = false;
   private advanceQueued = false;
 
-  constructor(workspace: Workspace) {
-    this.workspace = workspace;
-    this.sender = new Sender(workspace);
-    this.records = this.lane(2, 5 * MINUTE, () => this.recordJobs());
-    this.photos = this.lane(2, 5 * MINUTE, () => this.photoJobs());
-    this.analyses = this.lane(1, 15 * MINUTE, () => this.analysisJobs());
+  constructor(post: Post) {
+    this.post = post;
+    this.analysis = post.analysis;
+    this.sender = {
+      received: post.received,
+      get analysis() {
+        return post.analysis.state;
+      },
+    };
+    this.lanes = {
+      records: this.lane('records', 2, 5 * MINUTE),
+      photos: this.lane('photos', 2, 5 * MINUTE),
+      analysis: this.lane('analysis', 1, 15 * MINUTE),
+      errands: this.lane('errands', 1, 5 * MINUTE),
+    };
+    this.couriers = KINDS.flatMap(kind => kind.open?.(post, this.advanceSoon) ?? []);
+    post.store.workChanged.subscribe(this.advanceSoon);
+  }
 
-    const {locations, audits, photos} = workspace.store;
-    locations.changed.subscribe(() => this.advanceSoon());
-    photos.changed.subscribe(() => this.advanceSoon());
-    audits.changed.subscribe(({before, after}) => {
-      // An edit to a draft must cost the same however long the queue is.
-      if (before?.stage !== 'draft' || after?.stage !== 'draft') this.advanceSoon();
-    });
+  describe(): OutboxState {
+    const {api, store} = this.post;
+    const progress: Progress = {
+      isRunning: (lane, id) => this.lanes[lane].isRunning(id),
+      waitReason: (lane, id) =>
+        api.needsSignIn ? 'signed_out' : waitReasonOf(this.lanes[lane].lastError(id)),
+    };
+    return summarise(
+      this.couriers.flatMap(courier => courier.items?.(progress) ?? []),
+      this.couriers.flatMap(courier => courier.errand?.() ?? []),
+      store.unreadable(),
+    );
   }
 
   /** New work has been stored. */
   admit(): void {
-    for (const lane of this.lanes()) lane.admit();
+    for (const lane of Object.values(this.lanes)) lane.admit();
   }
 
-  /** Tries everything at once: on launch, reconnect, foreground and "Send now". */
+  /** Ends every wait: on launch, reconnect and foreground. */
   hurry(): void {
-    if (this.sender.analysis === 'off') this.sender.analysis = 'loading';
-    for (const lane of this.lanes()) lane.hurry();
+    if (this.analysis.state === 'off') this.analysis.state = 'loading';
+    for (const lane of Object.values(this.lanes)) lane.hurry();
+  }
+
+  /** Gives up the requests under way, and makes them again. */
+  startAfresh(): void {
+    for (const lane of Object.values(this.lanes)) lane.startAfresh();
   }
 
   close(): void {
     this.closed = true;
-    for (const lane of this.lanes()) lane.stop();
+    for (const lane of Object.values(this.lanes)) lane.stop();
+    for (const courier of this.couriers) courier.close?.();
   }
 
-  private *recordJobs(): Iterable<Job> {
-    const {store} = this.workspace;
-    const locations = store.locations.all().filter(({receipt, refusal}) => !receipt && !refusal);
-    for (const {location} of locations.sort((a, b) => byStamp(a.queued, b.queued)))
-      yield this.job(location.id, failures => this.sender.sendLocation(location.id, failures));
-
-    for (const audit of this.queued()) {
-      const {id, receipt, refusal} = audit;
-      const location = store.locations.peek(audit.location.id);
-      if (!receipt && !refusal && (!location || location.receipt))
-        yield this.job(id, failures => this.sender.sendAudit(id, failures));
-      if (receipt && !uploadsOf(audit).some(({id}) => isOwed(audit, id, store.photo(id))))
-        yield this.job(id, () => this.sender.settle(id));
-    }
-  }
-
-  private *photoJobs(): Iterable<Job> {
-    const {store} = this.workspace;
-    const drafts = store.audits.all().filter(audit => audit.stage === 'draft');
-    // A draft's photos go first: someone is waiting for their analysis.
-    for (const audit of [...drafts, ...this.queued()])
-      for (const upload of uploadsOf(audit))
-        if (needsUpload(audit, upload.id, store.photo(upload.id)))
-          yield this.job(upload.id, failures => this.sender.sendPhoto(upload, failures));
-  }
-
-  private *analysisJobs(): Iterable<Job> {
-    if (this.sender.analysis === 'off') return;
-    const {store} = this.workspace;
-    const audits = store.audits.all();
-    for (const stage of ['draft', 'queued', 'sent'])
-      for (const audit of audits.filter(audit => audit.stage === stage))
-        for (const id of photoIdsOf(audit))
-          if (needsAnalysis(audit, id, store.photo(id)))
-            yield this.job(id, failures => this.sender.analyse(id, audit.id, failures), 'analyse');
-  }
-
-  private queued(): QueuedAudit[] {
-    return this.workspace.store.audits
-      .all()
-      .filter(audit => audit.stage === 'queued')
-      .sort((a, b) => byStamp(a.queued, b.queued));
-  }
-
-  /** The lock spares a second tab from sending the same bytes. */
-  private job(id: string, run: Job['run'], verb = 'send'): Job {
-    const {platform} = this.workspace;
-    return {id, run: failures => platform.exclusive(`${verb}/${id}`, () => run(failures))};
-  }
-
-  private lane(width: number, maxDelayMs: number, jobs: () => Iterable<Job>): Lane {
-    const {platform, api} = this.workspace;
+  private lane(name: LaneName, width: number, maxDelayMs: number): Lane {
+    const {time, random, exclusive} = this.post.platform;
     return new Lane({
-      time: platform.time,
-      random: platform.random,
-      width,
-      maxDelayMs,
-      jobs: () => (this.closed || api.needsSignIn ? [] : jobs()),
+      ...{time, random, exclusive, width, maxDelayMs},
+      jobs: () => this.jobs(name),
       onChange: () => this.changed.emit(),
     });
   }
 
-  private lanes(): Lane[] {
-    return [this.records, this.photos, this.analyses];
+  private *jobs(lane: LaneName): Iterable<Job> {
+    if (this.closed || this.post.api.needsSignIn) return;
+    for (const {jobs} of this.couriers) yield* jobs[lane]?.() ?? [];
   }
 
-  private advanceSoon(): void {
+  private readonly advanceSoon = (): void => {
     if (this.advanceQueued) return;
     this.advanceQueued = true;
     void Promise.resolve().then(() => {
       this.advanceQueued = false;
-      for (const lane of this.lanes()) lane.advance();
+      for (const lane of Object.values(this.lanes)) lane.advance();
     });
-  }
+  };
 }

@@ -1,22 +1,24 @@
 import type {Records, Unsubscribe} from '../device/types';
 import {Collection, type Unreadable} from './Collection';
-import {
-  auditRecordSchema,
-  locationRecordSchema,
-  NEW_PHOTO,
-  photoRecordSchema,
-  type AuditRecord,
-  type LocationRecord,
-  type PhotoRecord,
-} from './format';
+import {KINDS} from './kinds';
+import {auditKind} from './kinds/audit';
+import type {AuditRecord} from './kinds/audit/record';
+import type {Kind} from './kinds/Kind';
+import {locationKind, type LocationRecord} from './kinds/location';
+import {photoKind} from './kinds/photo';
+import {NEW_PHOTO, type PhotoRecord} from './kinds/photo/record';
+import {Signal} from './Signal';
 
-/** One account's work on this device. */
+/** One account's work on this device: a collection for each kind. */
 export class Store {
+  /** Any change but an edit to a draft, which must cost the same however long the queue is. */
+  readonly workChanged = new Signal();
   readonly prefix: string;
   readonly photoFolder: string;
   readonly locations: Collection<LocationRecord>;
   readonly audits: Collection<AuditRecord>;
   readonly photos: Collection<PhotoRecord>;
+  private readonly collections = new Map<Kind<unknown>, Collection<unknown>>();
   private readonly records: Records;
   private readonly stopWatching: Unsubscribe;
 
@@ -24,11 +26,23 @@ export class Store {
     this.records = records;
     this.prefix = `account/${userId}/`;
     this.photoFolder = `photos/${userId}`;
-    this.locations = new Collection(records, `${this.prefix}location/`, locationRecordSchema);
-    this.audits = new Collection(records, `${this.prefix}audit/`, auditRecordSchema);
-    this.photos = new Collection(records, `${this.prefix}photo/`, photoRecordSchema);
+    for (const kind of KINDS) {
+      const collection = new Collection(records, this.prefix + kind.prefix, kind.shape);
+      this.collections.set(kind, collection);
+      if (kind !== auditKind) collection.changed.subscribe(() => this.workChanged.emit());
+    }
+    this.locations = this.of(locationKind);
+    this.audits = this.of(auditKind);
+    this.photos = this.of(photoKind);
+    this.audits.changed.subscribe(({before, after}) => {
+      if (before?.stage !== 'draft' || after?.stage !== 'draft') this.workChanged.emit();
+    });
     this.reload();
     this.stopWatching = records.onExternalChange(key => this.notice(key));
+  }
+
+  of<Value>(kind: Kind<Value>): Collection<Value> {
+    return this.collections.get(kind) as Collection<Value>;
   }
 
   reload(): void {
@@ -48,7 +62,7 @@ export class Store {
   }
 
   unreadable(): Unreadable[] {
-    return this.collections().flatMap(collection => collection.unreadable());
+    return [...this.collections.values()].flatMap(collection => collection.unreadable());
   }
 
   discardUnreadable(key: string): void {
@@ -59,14 +73,10 @@ export class Store {
 
   close(): void {
     this.stopWatching();
-    for (const collection of this.collections()) collection.close();
+    for (const collection of this.collections.values()) collection.close();
   }
 
   private notice(key: string): void {
-    for (const collection of this.collections()) collection.notice(key);
-  }
-
-  private collections(): Pick<Collection<never>, 'notice' | 'unreadable' | 'close'>[] {
-    return [this.locations, this.audits, this.photos];
+    for (const collection of this.collections.values()) collection.notice(key);
   }
 }

@@ -1,6 +1,7 @@
-import type {PhotoUpload} from '@audit/core';
-import type {AuditRecord, PhotoRecord, QueuedAudit} from './format';
+import {splitAnswerKey, type PhotoUpload} from '@audit/core';
 import type {Draft} from './drafts/shape';
+import type {AuditRecord, QueuedAudit, Receipt} from './kinds/audit/record';
+import type {PhotoRecord} from './kinds/photo/record';
 
 const known = new WeakMap<Draft | QueuedAudit, PhotoUpload[]>();
 
@@ -9,13 +10,13 @@ export function uploadsOf(audit: Draft | QueuedAudit): PhotoUpload[] {
   if (!uploads) {
     const answers =
       audit.stage === 'draft'
-        ? Object.entries(audit.answers).map(([questionKey, {photoIds}]) => ({
-            questionKey,
+        ? Object.entries(audit.answers).map(([key, {photoIds}]) => ({
+            ...splitAnswerKey(key),
             photoIds,
           }))
         : audit.submission.answers;
-    uploads = answers.flatMap(({questionKey, photoIds = []}) =>
-      photoIds.map(id => ({id, auditId: audit.id, questionKey})),
+    uploads = answers.flatMap(({questionKey, spotId, photoIds = []}) =>
+      photoIds.map(id => ({id, auditId: audit.id, questionKey, ...(spotId && {spotId})})),
     );
     known.set(audit, uploads);
   }
@@ -26,9 +27,16 @@ export function photoIdsOf(audit: AuditRecord): string[] {
   return audit.stage === 'sent' ? audit.photoIds : uploadsOf(audit).map(({id}) => id);
 }
 
+/** Anything that the server said before its newest receipt may have been undone by a restore. */
+function isListedSince({round}: Receipt, photo: PhotoRecord): boolean {
+  return photo.upload === 'listed' && photo.round === round;
+}
+
 /** The server holds the photo for the submitted audit. An early upload alone proves nothing: it may have expired. */
-export function isConfirmed({receipt}: QueuedAudit, id: string, photo: PhotoRecord): boolean {
-  return !!receipt && (photo.upload === 'listed' || !receipt.missingPhotoIds.includes(id));
+export function isConfirmed(audit: AuditRecord, id: string, photo: PhotoRecord): boolean {
+  if (audit.stage === 'draft' || !audit.receipt || photo.upload === 'dropped') return false;
+  if (audit.stage === 'sent') return true;
+  return isListedSince(audit.receipt, photo) || !audit.receipt.missingPhotoIds.includes(id);
 }
 
 export function isOwed(audit: QueuedAudit, id: string, photo: PhotoRecord): boolean {
@@ -41,9 +49,10 @@ export function needsUpload(audit: AuditRecord, id: string, photo: PhotoRecord):
   return audit.stage === 'queued' && !!audit.receipt && isOwed(audit, id, photo);
 }
 
-/** The analysis of an early upload may have expired with it, so it is asked for once more after Submit. */
+/** An analysis may have expired or been lost with its upload, so it is asked for once more after each receipt. */
 export function needsAnalysis(audit: AuditRecord, id: string, photo: PhotoRecord): boolean {
-  const [pending, early] = [photo.analysis === 'pending', photo.upload === 'early'];
-  if (audit.stage === 'draft') return pending && early;
-  return (pending || early) && (audit.stage === 'sent' || isConfirmed(audit, id, photo));
+  const pending = photo.analysis === 'pending';
+  if (audit.stage === 'draft') return pending && photo.upload === 'early';
+  if (!audit.receipt || !isConfirmed(audit, id, photo)) return false;
+  return pending || !isListedSince(audit.receipt, photo);
 }

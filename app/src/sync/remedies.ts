@@ -1,9 +1,9 @@
 import type {NewLocation} from '@audit/core';
 import type {Draft} from './drafts/shape';
-import type {QueuedAudit} from './format';
+import type {QueuedAudit} from './kinds/audit/record';
 import {forgetPhotos, photoLock} from './housekeeping';
 import {photoIdsOf} from './photoProgress';
-import type {Workspace} from './Sender';
+import type {Workspace} from './Workspace';
 import type {Store} from './Store';
 import {WorkError} from './WorkError';
 
@@ -98,4 +98,28 @@ export async function discardRefused(workspace: Workspace, id: string): Promise<
   if (!audit) return;
   store.audits.remove(id);
   await forgetPhotos(workspace, photoIdsOf(audit));
+}
+
+/**
+ * Sends the audits that were refused at a deleted location to a new one like it. They keep their
+ * ids and times: the server holds none of them, and a copy sent from elsewhere can only conflict.
+ */
+export function moveToNewLocation({store, clock, platform}: Workspace, auditId: string): void {
+  const deleted = refusedAudit(store, auditId)?.location;
+  if (!deleted) throw new WorkError('gone');
+  const location = {...deleted, id: platform.newId()};
+  for (const id of store.audits.ids()) {
+    const audit = refusedAudit(store, id);
+    if (audit?.location.id !== deleted.id || audit.refusal?.code !== 'location_deleted') continue;
+    const submission = {...audit.submission, locationId: location.id};
+    store.audits.put(id, {
+      ...audit,
+      location,
+      submission,
+      previousAuditId: null,
+      refusal: undefined,
+    });
+  }
+  // Last, so that a failure leaves no empty location. Without this record the audits would still make it.
+  store.locations.note(location.id, {location, queued: clock.stamp()});
 }

@@ -15,7 +15,9 @@ interface OutboxActions {
   editableCopy(auditId: string): Promise<string>;
   /** Deletes a refused item from the device. */
   discard(id: string): Promise<void>;
-  sendWithout(photoId: string): void;
+  /** For an audit whose location was deleted. */
+  sendToNewLocation(auditId: string): void;
+  sendWithout(photoId: string): Promise<void>;
   discardUnreadable(key: string): void;
 }
 
@@ -23,10 +25,11 @@ export function useOutboxActions(): OutboxActions {
   const account = useAccount();
   return useMemo(
     () => ({
-      sendNow: () => void account.sendNow(),
+      sendNow: () => void account.startAfresh(),
       tryAgain: id => account.tryAgain(id),
       editableCopy: id => account.editableCopy(id),
       discard: id => account.discard(id),
+      sendToNewLocation: id => account.sendToNewLocation(id),
       sendWithout: photoId => account.sendWithout(photoId),
       discardUnreadable: key => account.store.discardUnreadable(key),
     }),

@@ -7,25 +7,18 @@ import {Card} from '@/components/Card';
 import {Heading} from '@/components/Heading';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
-import {useOnline} from '@/data/services';
+import {useStatusWords} from '@/features/outbox/useStatusWords';
 import {useFormat} from '@/i18n/useFormat';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem} from '@/sync';
 import {Remedies} from './Remedies';
 
-const LOOKS = {
-  waiting: {tone: 'grey', icon: 'clock'},
-  sending: {tone: 'primary', icon: 'send'},
-  sent: {tone: 'green', icon: 'check'},
-  attention: {tone: 'amber', icon: 'warning'},
-} as const;
-
 export function ItemCard({item, now}: {item: OutboxItem; now: number}): ReactElement {
   const {t} = useTranslation('sync');
   const navigation = useAppNavigation();
   const {ago} = useFormat();
-  const online = useOnline();
-  const {id, kind, name, state, photos, waitReason} = item;
+  const {badge, lines} = useStatusWords().of(item);
+  const {id, kind, name, photos} = item;
   const uploading = item.received && photos.sent < photos.total;
   const facts = [
     t(`kind.${kind}`),
@@ -40,23 +33,18 @@ export function ItemCard({item, now}: {item: OutboxItem; now: number}): ReactEle
           <Heading level={3} className="max-w-full">
             {name}
           </Heading>
-          <Badge label={t(`state.${state}`)} {...LOOKS[state]} />
+          <Badge {...badge} />
         </View>
         <Text variant="meta" color="secondary">
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {uploading && (
-        <View className="gap-1.5">
-          <ProgressBar label={null} value={photos.sent} max={photos.total} />
-          <Text variant="hint">{t('photos', photos)}</Text>
-        </View>
-      )}
-      {waitReason && (
-        <Text variant="hint">
-          {t(`wait.${online || waitReason === 'signed_out' ? waitReason : 'offline'}`)}
+      {uploading && <ProgressBar label={null} value={photos.sent} max={photos.total} />}
+      {lines.map(line => (
+        <Text key={line} variant="hint">
+          {line}
         </Text>
-      )}
+      ))}
       {(item.refusal || item.photoProblems.length > 0) && <Remedies item={item} />}
       {kind === 'audit' && (
         <Button

@@ -6,6 +6,7 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
+import {Text} from '@/components/Text';
 import {useOutbox, useOutboxActions} from '@/features/outbox/useOutbox';
 import {useSession} from '@/features/account/useSession';
 import {useNow} from '@/hooks/useNow';
@@ -20,7 +21,7 @@ export function OutboxScreen(): ReactElement {
   const now = useNow();
   const {needsSignIn} = useSession();
   const deferSignIn = useSetAtom(signInDeferredAtom);
-  const {items, unsentCount, unreadable, sending} = useOutbox();
+  const {items, errands, unsentCount, unreadable, sending} = useOutbox();
   const {sendNow} = useOutboxActions();
   const [shown, setShown] = useState(PAGE);
 
@@ -29,7 +30,7 @@ export function OutboxScreen(): ReactElement {
     ...items.filter(({state}) => state === 'waiting' || state === 'sending'),
   ];
   const sent = items.filter(({state}) => state === 'sent');
-  const canSend = sending || unsent.some(({state}) => state === 'waiting');
+  const canSend = sending || errands.length > 0 || unsent.some(({state}) => state === 'waiting');
   const footer = needsSignIn ? (
     <Button label={t('signIn.title')} onPress={() => deferSignIn(false)} />
   ) : (
@@ -55,6 +56,15 @@ export function OutboxScreen(): ReactElement {
               onPress={() => setShown(shown + PAGE)}
             />
           )}
+        </Section>
+      )}
+      {errands.length > 0 && (
+        <Section title={t('errand.title')}>
+          {errands.map(({name, count}) => (
+            <Text key={name} variant="hint">
+              {t(`errand.${name}`, {count})}
+            </Text>
+          ))}
         </Section>
       )}
       {sent.length > 0 && (

@@ -1,4 +1,3 @@
-import {ERRORS, isErrorCode} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,84 +6,58 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import {useOutboxActions} from '@/features/outbox/useOutbox';
+import {useStatusWords} from '@/features/outbox/useStatusWords';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-import type {OutboxItem, PhotoProblem} from '@/sync';
-import {FILE_MISSING, type Refusal} from '@/sync/format';
+import type {OutboxItem} from '@/sync';
 import {DiscardButton} from './DiscardButton';
-
-function byCode(problems: PhotoProblem[]): [PhotoProblem, ...PhotoProblem[]][] {
-  const groups = new Map<string, [PhotoProblem, ...PhotoProblem[]]>();
-  for (const problem of problems)
-    groups.set(problem.code, [problem, ...(groups.get(problem.code) ?? [])]);
-  return [...groups.values()];
-}
 
 /** Why an item needs attention, and what can be done about it. */
 export function Remedies({item}: {item: OutboxItem}): ReactElement {
-  const {t} = useTranslation(['sync', 'common', 'errors']);
+  const {t} = useTranslation(['sync', 'common']);
   const navigation = useAppNavigation();
   const actions = useOutboxActions();
+  const {refusal, photoProblems} = useStatusWords().of(item);
   const {run: attempt, problem: failure, busy} = useAction((action: () => unknown) => action());
-  const {id, name, refusal} = item;
+  const {id, name} = item;
 
-  const reasonOf = ({code, message}: Refusal): string =>
-    isErrorCode(code) ? t(`errors:${code}`) : message;
+  const button = (label: string, action: () => unknown): ReactElement => (
+    <Button kind="outline" label={label} about={name} busy={busy} onPress={() => attempt(action)} />
+  );
   const editCopy = async (): Promise<void> =>
     navigation.navigate('Survey', {draftId: await actions.editableCopy(id)});
-  const retry = (
-    <Button
-      kind="outline"
-      label={t('common:retry')}
-      about={name}
-      onPress={() => attempt(() => actions.tryAgain(id))}
-    />
-  );
+  const retry = button(t('common:retry'), () => actions.tryAgain(id));
+  const wayOn = (): ReactElement => {
+    switch (item.refusal?.code) {
+      case 'location_deleted':
+        return button(t('toNewLocation'), () => actions.sendToNewLocation(id));
+      default:
+        return button(t('editCopy'), editCopy);
+    }
+  };
 
   return (
     <View className="gap-2">
       {refusal && (
-        <Notice kind="warning" message={t('refused', {reason: reasonOf(refusal)})}>
-          {isErrorCode(refusal.code) && refusal.message !== ERRORS[refusal.code].message && (
-            <Text variant="meta">{t('serverSaid', {message: refusal.message})}</Text>
-          )}
+        <Notice kind="warning" message={refusal.message}>
+          {!!refusal.said && <Text variant="meta">{refusal.said}</Text>}
           <ButtonRow>
-            {item.kind === 'audit' && (
-              <Button
-                kind="outline"
-                label={t('editCopy')}
-                about={name}
-                busy={busy}
-                onPress={() => attempt(editCopy)}
-              />
-            )}
+            {item.kind === 'audit' && wayOn()}
             {retry}
           </ButtonRow>
           <DiscardButton about={name} onDiscard={() => attempt(() => actions.discard(id))} />
         </Notice>
       )}
-      {byCode(item.photoProblems).map(([problem, ...alike]) => {
-        const count = 1 + alike.length;
-        const message =
-          problem.code === FILE_MISSING.code
-            ? t('photoMissing', {count})
-            : t('photoRefused', {count, reason: reasonOf(problem)});
-        const giveUp = (): void =>
-          [problem, ...alike].forEach(({photoId}) => actions.sendWithout(photoId));
-        return (
-          <Notice key={problem.code} kind="warning" message={message}>
-            <ButtonRow>
-              <Button
-                kind="outline"
-                label={t('sendWithout', {count})}
-                about={name}
-                onPress={() => attempt(giveUp)}
-              />
-              {retry}
-            </ButtonRow>
-          </Notice>
-        );
-      })}
+      {photoProblems.map(({message, photoIds}) => (
+        <Notice key={message} kind="warning" message={message}>
+          <ButtonRow>
+            {button(t('sendWithout', {count: photoIds.length}), () =>
+              Promise.all(photoIds.map(photoId => actions.sendWithout(photoId))),
+            )}
+            {retry}
+          </ButtonRow>
+        </Notice>
+      ))}
       {!!failure && <Notice kind="error" message={failure} />}
     </View>
   );

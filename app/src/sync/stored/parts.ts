@@ -4,7 +4,12 @@ import {z} from 'zod';
 // Parts that several stored shapes share. They repeat some wire fields on purpose: a stricter rule
 // or a new field on the wire must never make a stored record unreadable.
 
-export const storedRefusal = z.object({code: z.string(), message: z.string()});
+export const storedRefusal = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** The size of what was too large. */
+  bytes: z.number().optional(),
+});
 export type Refusal = z.infer<typeof storedRefusal>;
 
 export const storedLocation = z.object({

@@ -1,5 +1,6 @@
 import {ANSWER_VALUES, LOCATION_TYPES} from '@audit/core';
 import {z} from 'zod';
+import {byStamp} from '../../Clock';
 import {draftSchema} from '../../drafts/shape';
 import {stampSchema} from '../../stamp';
 import {
@@ -99,4 +100,15 @@ export const auditShape = declareShape(recordSchema, [older => older]);
 export function frozenOf(audit: AuditRecord): Frozen | undefined {
   if (audit.stage === 'sent') return audit.copy;
   return audit.stage === 'queued' ? audit : undefined;
+}
+
+export function receiptOf(audit: AuditRecord | undefined): Receipt | undefined {
+  return audit?.stage === 'draft' ? undefined : audit?.receipt;
+}
+
+/** Oldest first. */
+export function queuedAudits(audits: readonly AuditRecord[]): QueuedAudit[] {
+  return audits
+    .filter(audit => audit.stage === 'queued')
+    .sort((a, b) => byStamp(a.queued, b.queued));
 }

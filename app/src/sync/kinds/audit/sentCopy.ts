@@ -1,0 +1,65 @@
+import {byStamp} from '../../Clock';
+import {isOwed, photoIdsOf} from '../../photoProgress';
+import type {Workspace} from '../../Workspace';
+import {frozenOf, receiptOf, type AuditRecord, type QueuedAudit, type SentAudit} from './record';
+
+/** Marks an audit as sent, once the server has confirmed all of it. Its answers and files stay. */
+export function settle({store}: Workspace, id: string): void {
+  const audit = store.audits.read(id);
+  if (audit?.stage !== 'queued' || !audit.receipt) return;
+  const photoIds = photoIdsOf(audit);
+  if (photoIds.some(photoId => isOwed(audit, photoId, store.photo(photoId)))) return;
+  const {queued, receipt, location, previousAuditId, submission, score} = audit;
+  const copy = {location, previousAuditId, submission, score};
+  store.audits.note(id, {stage: 'sent', id, queued, receipt, photoIds, copy});
+}
+
+/** The records go at once, and need no room to do so. The files follow. */
+export async function release(
+  {store, platform}: Workspace,
+  audit: QueuedAudit | SentAudit,
+): Promise<void> {
+  const photoIds = photoIdsOf(audit);
+  store.audits.remove(audit.id);
+  for (const id of photoIds) store.photos.remove(id);
+  for (const id of photoIds) await platform.files.remove(store.photoPath(id));
+}
+
+/** None while a sent copy is itself being rewritten: the server may have lost it, and its fellows. */
+export function oldestSentCopy({store}: Workspace): SentAudit | undefined {
+  if (store.audits.peek(store.audits.writing ?? '')?.stage === 'sent') return undefined;
+  const sent = store.audits.all().filter(audit => audit.stage === 'sent');
+  return sent.sort((a, b) => byStamp(a.queued, b.queued))[0];
+}
+
+/**
+ * Puts an audit back in the queue: all of it, or only `lostPhotoIds` if the server still has the
+ * answers. `seen` is the record as it was when the server was asked; a newer receipt beats that news.
+ */
+export async function sendAuditAgain(
+  workspace: Workspace,
+  seen: AuditRecord,
+  lostPhotoIds?: readonly string[],
+): Promise<void> {
+  const {store, platform} = workspace;
+  const audit = store.audits.read(seen.id);
+  if (!audit || audit.stage === 'draft' || !audit.receipt) return;
+  const {id, queued, receipt} = audit;
+  if (receipt.round !== receiptOf(seen)?.round) return;
+  const frozen = frozenOf(audit);
+  if (!frozen || receipt.status === 'void') return release(workspace, audit);
+
+  const {location, previousAuditId, submission, score} = frozen;
+  const again: QueuedAudit = {
+    ...{stage: 'queued', id, queued, location, previousAuditId, submission, score},
+    correctedTime: receipt.submittedAt,
+  };
+  if (!lostPhotoIds) return store.audits.note(id, again);
+  const missingPhotoIds = photoIdsOf(audit).filter(
+    photoId =>
+      lostPhotoIds.includes(photoId) ||
+      (audit.stage === 'queued' && isOwed(audit, photoId, store.photo(photoId))),
+  );
+  const round = platform.newId();
+  store.audits.note(id, {...again, receipt: {...receipt, missingPhotoIds, round}});
+}
