@@ -5,6 +5,7 @@ import {useWindowDimensions, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {textScale} from '@/device/textScale';
 import {FormScroll} from './FormScroll';
+import {PullToRefresh} from './PullToRefresh';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
 import {OfflineBanner} from './OfflineBanner';
 
@@ -18,6 +19,8 @@ interface Props extends ScreenHeaderProps {
   footer?: ReactNode;
   /** A grey ground with a narrower gutter, for a page of cards. */
   cards?: boolean;
+  /** Lets the content be pulled down to fetch it again. */
+  onRefresh?(): Promise<unknown>;
   children: ReactNode;
 }
 
@@ -31,6 +34,7 @@ export function Screen({
   pinned,
   footer,
   cards,
+  onRefresh,
   children,
   ...header
 }: Props): ReactElement {
@@ -55,7 +59,10 @@ export function Screen({
       {!barsScroll && pinned}
       <View className={clsx('flex-1', cards && 'bg-fill')}>
         {scroll ? (
-          <FormScroll ref={scrollRef}>
+          <FormScroll
+            ref={scrollRef}
+            refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+          >
             {barsScroll && pinned}
             <View className={clsx('pb-8 pt-3', cards ? 'gap-3 px-3' : 'gap-5 px-5')}>
               {children}

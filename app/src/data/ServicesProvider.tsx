@@ -1,6 +1,10 @@
-import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useAtomValue} from 'jotai';
 import {useEffect, useState, type ReactElement, type ReactNode} from 'react';
+import {accountAtom} from '@/atoms/session';
 import {connectServices, publishSession} from './connectServices';
+import {createClient} from './Queries';
+import {readsOf} from './Reads';
 import {ServicesContext, type Services} from './services';
 
 interface Props {
@@ -9,18 +13,14 @@ interface Props {
 }
 
 export function ServicesProvider({services, children}: Props): ReactElement {
-  const [client] = useState(() => {
+  const [guestClient] = useState(() => {
     // The stored session is in place before any screen renders, so sign-in never flashes.
     publishSession(services.engine.session);
-    return new QueryClient({
-      defaultOptions: {
-        // The link's state is only a hint, so a request is always tried.
-        queries: {networkMode: 'always', retry: false, refetchOnWindowFocus: false},
-        mutations: {networkMode: 'always'},
-      },
-    });
+    return createClient();
   });
-  useEffect(() => connectServices(services, client), [services, client]);
+  useEffect(() => connectServices(services), [services]);
+  const account = useAtomValue(accountAtom);
+  const client = account ? readsOf(services, account).queries.client : guestClient;
 
   return (
     <ServicesContext value={services}>

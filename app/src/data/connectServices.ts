@@ -1,11 +1,9 @@
-import type {QueryClient} from '@tanstack/react-query';
 import {getDefaultStore} from 'jotai';
 import {AppState} from 'react-native';
-import {getQuestionSet} from '@/api/calls';
 import {accountAtom, onlineAtom, sessionAtom, signInDeferredAtom} from '@/atoms/session';
 import type {Unsubscribe} from '@/device/types';
 import type {SessionState} from '@/sync/Engine';
-import {ACTIVE_SET_KEY, auditKey, cachePrefix, keepCopy} from './serverCopies';
+import {readsOf} from './Reads';
 import type {Services} from './services';
 
 /** While a backlog drains, reads are refreshed this often rather than at every receipt. */
@@ -34,30 +32,18 @@ function throttled(task: () => void, ms: number): {run(): void; cancel(): void} 
   return {run, cancel: () => clearTimeout(timer)};
 }
 
-/** Tells sync about the link and the foreground, and tells the screens' queries about receipts. */
-export function connectServices(services: Services, client: QueryClient): Unsubscribe {
-  const {engine, cache, connectivity} = services;
-  // Offline, the stored profile stands.
-  const refreshUser = (): void => void engine.refreshUser().catch(() => undefined);
-  // A receipt takes its audit out of Profile's pending totals, so the real ones can't wait their turn.
-  const recount = throttled(refreshUser, REFRESH_EVERY_MS);
+/** Tells sync about the link and the foreground, and tells the account's reads when to ask again. */
+export function connectServices(services: Services): Unsubscribe {
+  const {engine, connectivity} = services;
   const refresh = throttled(() => {
     if (!engine.session) return;
-    refreshUser();
-    void client.invalidateQueries({queryKey: ['server']});
+    // Offline, the stored profile stands.
+    engine.refreshUser().catch(() => undefined);
+    void readsOf(services).refreshAll();
   }, REFRESH_EVERY_MS);
-
-  /** So that someone who signs in and then leaves the signal behind has the newest questions. */
-  const storeActiveSet = (): void => {
-    const account = engine.session?.account;
-    account?.api.request(getQuestionSet('active')).then(
-      data => {
-        if (engine.session?.account === account)
-          keepCopy({client, cache}, account.userId, ACTIVE_SET_KEY, {data, fetchedAt: Date.now()});
-      },
-      () => undefined,
-    );
-  };
+  const afterSending = throttled(() => {
+    if (engine.session) void readsOf(services).refreshAfterSending();
+  }, REFRESH_EVERY_MS);
 
   let shown: SessionState | null = null;
   let stopReceipts: Unsubscribe | undefined;
@@ -70,19 +56,10 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
       return;
     }
     stopReceipts?.();
-    if (before) {
-      client.clear();
-      cache.removeByPrefix(cachePrefix(before.user.id)).catch(() => undefined);
-    }
-    storeActiveSet();
-    stopReceipts = session?.account.outbox.sender.received.subscribe(audit => {
-      const fetchedAt = Date.now();
-      if (audit) {
-        keepCopy({client, cache}, session.user.id, auditKey(audit.id), {data: audit, fetchedAt});
-        recount.run();
-      }
-      refresh.run();
-    });
+    if (before) void readsOf(services, before.account).discard();
+    stopReceipts = session?.account.received.subscribe(afterSending.run);
+    // At once, so that someone who signs in and then leaves the signal behind has what they need.
+    if (session) void readsOf(services).refreshAll();
   };
   follow(engine.session);
 
@@ -105,6 +82,6 @@ export function connectServices(services: Services, client: QueryClient): Unsubs
     stopReceipts?.();
     appState.remove();
     refresh.cancel();
-    recount.cancel();
+    afterSending.cancel();
   };
 }

@@ -1,54 +1,38 @@
-import type {AuditSummary, Location} from '@audit/core';
+import type {OwnAudit} from '../sync';
+import type {Copy} from './resource';
 
-/** An audit submitted on this device. `receivedAt` is null while it is queued. */
-export type OwnAudit = Omit<AuditSummary, 'points' | 'receivedAt'> & {receivedAt: string | null};
+/** One shape for an audit from the server and one that is still on its way, scored on the device. */
+export type AuditView = Omit<OwnAudit, 'server'>;
+export type AuditRow = Omit<AuditView, 'answers' | 'spots'>;
 
-/** The time of the newest receipt. A reply to a request made after it counts all these audits. */
-export function newestReceipt(audits: readonly OwnAudit[]): number {
-  return audits.reduce(
-    (newest, {receivedAt}) => Math.max(newest, receivedAt ? Date.parse(receivedAt) : 0),
-    0,
-  );
+/** How one kind of data takes in this device's audits. */
+export interface Layer<Data, Shown> {
+  /** Whether the server's reply shows that it has this audit. */
+  lists(data: Data, audit: OwnAudit): boolean;
+  /** `audits` is newest first. */
+  add(data: Data, audits: OwnAudit[]): Shown;
+  /** Refused and void audits count for nothing, but a list of one's own audits still shows them. */
+  showsAll?: boolean;
 }
 
-/** The audits that a server reply cannot have counted. For the others its word stands, since one may have been voided. */
-export function uncounted<Audit extends OwnAudit>(
-  audits: readonly Audit[],
-  receiptsUpTo: number,
-): Audit[] {
-  return audits.filter(
-    ({status, receivedAt}) =>
-      status === 'submitted' && (!receivedAt || Date.parse(receivedAt) > receiptsUpTo),
-  );
+/**
+ * The server's copy with this device's audits on top, each exactly once. If an audit had its
+ * receipt when the copy was asked for, the server's word stands: it may have been voided since.
+ */
+export function overlay<Data, Shown>(
+  {data, receiptsUpTo}: Pick<Copy<Data>, 'data' | 'receiptsUpTo'>,
+  layer: Layer<Data, Shown>,
+  own: readonly OwnAudit[],
+): Shown {
+  const uncounted = own.filter(audit => {
+    const {server, status, receivedAt} = audit;
+    if (!layer.showsAll && (server === 'refused' || status === 'void')) return false;
+    if (server === 'has' && Date.parse(receivedAt ?? '') <= receiptsUpTo) return false;
+    return !layer.lists(data, audit);
+  });
+  return layer.add(data, uncounted);
 }
 
-function withAudit(location: Location, audit: OwnAudit): Location {
-  if (location.latestAuditId === audit.id) return location;
-  const counted = {...location, auditCount: location.auditCount + 1};
-  if (location.latestAuditAt && Date.parse(location.latestAuditAt) > Date.parse(audit.submittedAt))
-    return counted;
-  return {
-    ...counted,
-    latestAuditId: audit.id,
-    latestAuditAt: audit.submittedAt,
-    latestScore: audit.overallScore,
-    latestCoverage: audit.coverage,
-    latestCriticalBarriers: audit.criticalBarriers,
-  };
-}
-
-/** The server's locations with this device's own work on top, most recently changed first. `audits` is newest first. */
-export function overlay(
-  held: ReadonlyMap<string, Location>,
-  own: readonly Location[],
-  audits: readonly OwnAudit[],
-): Location[] {
-  const touched = new Map(own.filter(({id}) => !held.has(id)).map(place => [place.id, place]));
-  for (const audit of [...audits].reverse()) {
-    const location = touched.get(audit.locationId) ?? held.get(audit.locationId);
-    touched.delete(audit.locationId);
-    if (location) touched.set(location.id, withAudit(location, audit));
-  }
-  const untouched = [...held.values()].filter(({id}) => !touched.has(id));
-  return [...untouched, ...touched.values()].reverse();
+export function newestFirst<Audit extends AuditRow>(audits: readonly Audit[]): Audit[] {
+  return [...audits].sort((a, b) => Date.parse(b.submittedAt) - Date.parse(a.submittedAt));
 }

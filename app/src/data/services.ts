@@ -6,6 +6,7 @@ import type {Cache, Connectivity} from '@/device/types';
 import type {Account} from '@/sync/Account';
 import type {Engine} from '@/sync/Engine';
 import type {Derived} from '@/sync/Signal';
+import {readsOf, type Reads} from './Reads';
 
 export interface Services {
   engine: Engine;
@@ -25,6 +26,10 @@ export function useAccount(): Account {
   const account = useAtomValue(accountAtom);
   if (!account) throw new Error('This hook needs a signed-in account');
   return account;
+}
+
+export function useReads(): Reads {
+  return readsOf(useServices(), useAccount());
 }
 
 export function useDerived<Value>({subscribe, get}: Derived<Value>): Value {

@@ -1,16 +1,29 @@
-import {articleSchema, type Article} from '@audit/core';
+import type {Article} from '@audit/core';
 import {useQuery} from '@tanstack/react-query';
-import {useCachedList, type Cached} from './useCachedQuery';
+import {useCallback} from 'react';
+import {articles} from './content';
+import type {Copy} from './resource';
+import {useReads} from './services';
+import {useResource, type Reading, type ReadOptions} from './useResource';
 
 /** The server's articles, or those that ship in the app until it has been reached once. */
-export function useArticles(): Cached<Article[]> {
-  const server = useCachedList('/articles', articleSchema);
+export function useArticles(options?: ReadOptions): Reading<Article[]> {
+  const server = useResource(articles, options);
   const builtIn = useQuery({
     queryKey: ['built-in articles'],
     enabled: !server.data,
-    staleTime: Infinity,
+    staleTime: 'static',
     queryFn: async () => (await import('@audit/core/articles')).builtInArticles,
   });
   if (server.data) return server;
   return {...server, data: builtIn.data, loading: builtIn.isPending, error: builtIn.error};
+}
+
+const idsOf = ({data}: Copy<Article[]>): string[] => data.map(({id}) => id);
+
+/** False for an article that is known to be deleted. It makes no request of its own. */
+export function useHasArticle(): (id: string) => boolean {
+  const {queries} = useReads();
+  const ids = useQuery({...queries.options(articles), enabled: false, select: idsOf}).data;
+  return useCallback(id => !ids || ids.includes(id), [ids]);
 }

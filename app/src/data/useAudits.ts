@@ -1,139 +1,70 @@
-import {
-  auditSchema,
-  auditSummarySchema,
-  pageSchema,
-  type Answer,
-  type AuditSummary,
-} from '@audit/core';
-import {useQueryClient} from '@tanstack/react-query';
-import {useCallback, useMemo} from 'react';
-import type {Account} from '@/sync/Account';
-import type {QueuedAudit, SentAudit} from '@/sync/format';
-import {auditKey, keepCopy, storedKey, type Copy} from './serverCopies';
-import {useAccount, useDerived, useServices} from './services';
-import {useCachedGet, useCachedQuery, type Cached} from './useCachedQuery';
+import {auditSummarySchema, type Audit, type AuditSummary, type Page} from '@audit/core';
+import {useCallback, useEffect, useMemo} from 'react';
+import {isRefusal} from '@/api';
+import {auditOf, AUDITS, bestCopy, MY_AUDITS} from './audits';
+import {newestFirst, overlay, type AuditRow, type AuditView, type Layer} from './overlay';
+import {inOpenRecord} from './records/read';
+import {useAccount, useDerived, useReads} from './services';
+import {totals, totalsLayer, type ShownTotals} from './totals';
+import {usePagesCopy, type Pages} from './usePages';
+import {useCopy, useResource, type Reading} from './useResource';
 
-/** One shape for an audit on the server and one that is still queued, which is scored on the device. */
-export interface AuditRow extends Omit<AuditSummary, 'points' | 'receivedAt'> {
-  /** Null while the audit is queued. */
-  points: number | null;
-  receivedAt: string | null;
+export type {AuditRow, AuditView} from './overlay';
+
+export function useAudit(id: string | null | undefined): Reading<AuditView> {
+  const reads = useReads();
+  const {submitted, userId} = reads.account;
+  const own = useDerived(submitted).find(audit => audit.id === id);
+  const listed = useDerived(reads.list.listed);
+  const enabled = !!id && (!own || own.server === 'has');
+  const server = useResource(auditOf(id ?? '', userId), {enabled});
+  const recorded = useMemo(() => inOpenRecord(reads, id ?? '', listed), [reads, id, listed]);
+  const data = bestCopy(own, server.data) ?? (isRefusal(server.error) ? undefined : recorded);
+  return data && data !== server.data ? {...server, data, loading: false, error: null} : server;
 }
 
-export interface AuditView extends AuditRow {
-  answers: Answer[];
-}
+const NO_PAGE = {data: {items: [], nextCursor: null}, receiptsUpTo: 0};
 
-function rowOf(audit: QueuedAudit | SentAudit, {userId, clock}: Account): AuditRow {
-  if (audit.stage === 'sent') return audit.receipt;
-  if (audit.receipt) return audit.receipt;
-  const {id, location, previousAuditId, submission, score, queued} = audit;
-  return {
-    id,
-    locationId: location.id,
-    locationName: location.name,
-    locationType: location.type,
-    questionSetVersion: submission.questionSetVersion,
-    auditorId: userId,
-    auditorName: submission.auditorName ?? '',
-    auditorPhone: submission.auditorPhone,
-    previousAuditId,
-    isReaudit: previousAuditId !== null,
-    status: 'submitted',
-    categoryKeys: submission.categoryKeys,
-    ...score,
-    points: null,
-    startedAt: submission.startedAt,
-    submittedAt: new Date(clock.timeOf(queued)).toISOString(),
-    receivedAt: null,
-  };
-}
-
-export function useAudit(id: string | null | undefined): Cached<AuditView> {
-  const account = useAccount();
-  const local = useDerived(account.submitted).find(audit => audit.id === id);
-  const unreceived = local?.stage === 'queued' && !local.receipt;
-  const server = useCachedGet(auditKey(id ?? ''), auditSchema, {enabled: !!id && !unreceived});
-  const own = useMemo(
-    () =>
-      local?.stage === 'queued' && {...rowOf(local, account), answers: local.submission.answers},
-    [local, account],
-  );
-  return own && (unreceived || !server.data)
-    ? {...server, data: own, loading: false, error: null}
-    : server;
-}
-
-/** Audits that this device has submitted, newest first, whether or not the server has them yet. */
-export function useDeviceAudits(): AuditRow[] {
-  const account = useAccount();
-  const submitted = useDerived(account.submitted);
-  return useMemo(
-    () => submitted.map(audit => rowOf(audit, account)).sort(newestFirst),
-    [submitted, account],
-  );
-}
-
-function newestFirst(a: AuditRow, b: AuditRow): number {
-  return Date.parse(b.submittedAt) - Date.parse(a.submittedAt);
-}
-
-const auditPageSchema = pageSchema(auditSummarySchema);
-
-/** Shared, since every screen that shows the list refreshes the same copy. */
-const pagesOpened = new WeakMap<Account, number>();
-
-interface MyAudits extends Cached<AuditRow[]> {
-  /** Null on the last page. */
-  loadMore: (() => void) | null;
-}
+const myAuditsLayer: Layer<Page<AuditSummary>, AuditRow[]> = {
+  showsAll: true,
+  lists: ({items}, audit) => items.some(({id}) => id === audit.id),
+  add: ({items}, own) => newestFirst<AuditRow>([...own, ...items]),
+};
 
 /** The account's audits, newest first, with those that the server has not listed yet. */
-export function useMyAudits(): MyAudits {
-  const onDevice = useDeviceAudits();
+export function useMyAudits(): Pages<AuditRow[]> {
   const account = useAccount();
-  const pageCount = (): number => pagesOpened.get(account) ?? 1;
-  const server = useCachedQuery({
-    key: '/me/audits',
-    schema: auditPageSchema,
-    load: api => api.pages({path: '/me/audits', schema: auditPageSchema}, pageCount()),
-  });
-  const page = server.data;
-  const data = useMemo(() => {
-    if (!page) return onDevice.length > 0 ? onDevice : undefined;
-    const listed = new Set(page.items.map(({id}) => id));
-    const oldest = page.nextCursor ? page.items[page.items.length - 1] : undefined;
-    const unlisted = onDevice.filter(
-      row => !listed.has(row.id) && (!row.receivedAt || !oldest || newestFirst(row, oldest) < 0),
-    );
-    return [...unlisted, ...page.items].sort(newestFirst);
-  }, [page, onDevice]);
+  const own = useDerived(account.submitted);
+  const {data: copy, ...pages} = usePagesCopy({path: MY_AUDITS, item: auditSummarySchema});
+  const items = copy?.data.items;
+  useEffect(() => items && account.learn.audits(items), [account, items]);
+  const data = useMemo(
+    () => (copy || own.length > 0 ? overlay(copy ?? NO_PAGE, myAuditsLayer, own) : undefined),
+    [copy, own],
+  );
+  return {...pages, data, loading: pages.loading && !data};
+}
 
-  const loadMore = (): void => {
-    pagesOpened.set(account, pageCount() + 1);
-    void server.refetch();
-  };
-  return {
-    ...server,
-    data,
-    loading: server.loading && !data,
-    loadMore: page?.nextCursor ? loadMore : null,
-  };
+/** The account's audits and points. Until the server has been asked, the profile's stand in. */
+export function useTotals({auditCount, points}: Omit<ShownTotals, 'pending'>): ShownTotals {
+  const own = useDerived(useAccount().submitted);
+  const copy = useCopy(totals).data;
+  const heldIds = own.flatMap(({id, server}) => (server === 'has' ? id : []));
+  return overlay(copy ?? {data: {auditCount, points, heldIds}, receiptsUpTo: 0}, totalsLayer, own);
 }
 
 /** Needs the server. Rejects with an `ApiError`. */
 export function useVoidAudit(): (id: string, reason?: string) => Promise<void> {
-  const account = useAccount();
-  const {cache} = useServices();
-  const client = useQueryClient();
+  const reads = useReads();
   return useCallback(
     async (id, reason) => {
-      const summary = await account.voidAudit(id, reason);
-      const copy = client.getQueryData<Copy<AuditView>>(storedKey(account.userId, auditKey(id)));
-      if (!copy) return;
-      const voided = {data: {...copy.data, ...summary}, fetchedAt: Date.now()};
-      keepCopy({client, cache}, account.userId, auditKey(id), voided);
+      try {
+        const voided = await reads.account.voidAudit(id, reason);
+        reads.queries.amend<Audit>([...AUDITS, id], audit => ({...audit, ...voided}));
+      } finally {
+        await reads.refreshAfterSending();
+      }
     },
-    [account, cache, client],
+    [reads],
   );
 }

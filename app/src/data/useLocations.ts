@@ -1,73 +1,42 @@
 import type {Location} from '@audit/core';
-import {useQuery} from '@tanstack/react-query';
-import {useCallback, useMemo, useSyncExternalStore} from 'react';
-import {LocationIndex, type IndexState} from './LocationIndex';
-import {newestReceipt, overlay, uncounted} from './overlay';
-import type {Account} from '@/sync/Account';
-import {useDeviceAudits, type AuditRow} from './useAudits';
-import {useOutbox} from '@/features/outbox/useOutbox';
-import {useUnsentLocations} from './useUnsentLocations';
-import type {Cached} from './useCachedQuery';
-import {cachePrefix, liveKey} from './serverCopies';
-import {useAccount, useServices} from './services';
+import {useCallback, useEffect, useSyncExternalStore} from 'react';
+import {ApiError} from '@/api';
+import {useOnReturn} from '@/hooks/useOnReturn';
+import type {IndexState} from './locations/LocationIndex';
+import {useDerived, useReads} from './services';
+import type {Reading} from './useResource';
 
-const indexes = new WeakMap<Account, LocationIndex>();
-
-/** Read at the moment of a request, which may come before the render that follows a receipt. */
-export function receiptsUpTo(account: Account): number {
-  return newestReceipt(account.submitted.get().flatMap(audit => audit.receipt ?? []));
-}
-
-/** Keeps the index up to date for as long as it is mounted. */
-export function useLocationIndex(): Omit<Cached<never>, 'data'> & {state: IndexState} {
-  const account = useAccount();
-  const {cache, engine} = useServices();
-  const index =
-    indexes.get(account) ?? new LocationIndex(cache, `${cachePrefix(account.userId)}locations/`);
-  indexes.set(account, index);
+/** The state of the list of locations, which is brought up to date at each visit to the screen. */
+export function useLocationIndex(): Omit<Reading<never>, 'data'> & {state: IndexState} {
+  const reads = useReads();
+  const {index} = reads;
   const state = useSyncExternalStore(index.changed.subscribe, () => index.state);
-
-  const {isFetching, error, refetch} = useQuery({
-    queryKey: liveKey(account.userId, '/locations'),
-    queryFn: async (): Promise<null> => {
-      const sent = account.locations.get().flatMap(({receipt}) => receipt?.id ?? []);
-      const stored = await index.refresh(account.api.request, receiptsUpTo(account));
-      if (stored && engine.session?.account === account) account.releaseLocations(sent);
-      return null;
-    },
-  });
-  return {
-    state,
-    error,
-    fetchedAt: state.check?.at,
-    loading: !state.opened || (!state.check && !error),
-    refreshing: isFetching,
-    refetch: useCallback(async () => void (await refetch({cancelRefetch: false})), [refetch]),
-  };
-}
-
-/** This device's audits, newest first, without those that the server refused. */
-export function useStandingAudits(): AuditRow[] {
-  const audits = useDeviceAudits();
-  const refused = useOutbox()
-    .items.flatMap(({id, state}) => (state === 'attention' ? id : []))
-    .join();
-  return useMemo(
-    () => audits.filter(({id, receivedAt}) => receivedAt !== null || !refused.includes(id)),
-    [audits, refused],
-  );
+  const refetch = useCallback(() => reads.refreshLocations(), [reads]);
+  const visit = useCallback(() => void (index.state.refreshing || refetch()), [index, refetch]);
+  useEffect(visit, [visit]);
+  useOnReturn(visit);
+  const {opened, check, refreshing, error} = state;
+  const loading = !opened || (!check && (refreshing || !error));
+  return {state, error, fetchedAt: check?.fetchedAt, loading, refreshing, refetch};
 }
 
 /** Every known location, with this device's unsent locations and audits already counted. */
-export function useLocations(): Cached<Location[]> {
-  const {state, ...read} = useLocationIndex();
-  const own = useUnsentLocations();
-  const audits = useStandingAudits();
-  const counted = state.check?.receiptsUpTo ?? 0;
-  const all = useMemo(
-    () => overlay(state.byId, own, uncounted(audits, counted)),
-    [state.byId, own, audits, counted],
-  );
+export function useLocations(): Reading<Location[]> {
+  const {state, ...reading} = useLocationIndex();
+  const all = useDerived(useReads().list.listed).all();
   const known = state.opened && (all.length > 0 || state.check !== null);
-  return {...read, data: known ? all : undefined, loading: read.loading && !known};
+  return {...reading, data: known ? all : undefined, loading: reading.loading && !known};
+}
+
+/** An id that was merged gives the location that was kept. */
+export function useLocation(id: string): Reading<Location> {
+  const {state, ...reading} = useLocationIndex();
+  const data = useDerived(useReads().list.listed).find(id);
+  if (data) return {...reading, data, loading: false};
+  return {
+    ...reading,
+    data,
+    loading: reading.loading || reading.refreshing,
+    error: reading.error ?? new ApiError('refused', {code: 'not_found'}),
+  };
 }

@@ -1,43 +1,27 @@
-import {questionSetSchema, type QuestionSet} from '@audit/core';
-import {useQuery} from '@tanstack/react-query';
-import {getQuestionSet} from '@/api/calls';
-import {BUILT_IN_VERSION} from '@/sync/drafts/QuestionSets';
-import {ACTIVE_SET_KEY} from './serverCopies';
+import type {QuestionSet} from '@audit/core';
+import {useMemo} from 'react';
+import {BUILT_IN_VERSION, type SetRef} from '@/sync/drafts/QuestionSets';
+import {activeSet, questionSet, setFinder, setsOf, type SetOf} from './questionSets';
 import {useAccount} from './services';
-import {useCachedQuery} from './useCachedQuery';
+import {useEvery, useResource, type Reading} from './useResource';
 
-interface LoadedSet {
+interface LoadedSet extends Pick<Reading<never>, 'loading' | 'error' | 'refetch'> {
   set: QuestionSet | undefined;
-  loading: boolean;
-  error: Error | null;
-  refetch(): void;
 }
 
-/** A published set never changes, so any copy will do: the app's own, a draft's, or a cached one. */
-export function useQuestionSet(version: number | undefined): LoadedSet {
-  const {sets, userId} = useAccount();
-  const onDevice = useQuery({
-    queryKey: ['set', userId, version],
-    enabled: version !== undefined,
-    staleTime: Infinity,
-    structuralSharing: false,
-    initialData: () => (version === undefined ? undefined : sets.peek(version)),
-    queryFn: async () => (version === undefined ? null : ((await sets.onDevice(version)) ?? null)),
-  });
-  const fetched = useCachedQuery({
-    key: `/question-sets/${version}`,
-    schema: questionSetSchema,
-    load: api => api.request(getQuestionSet(version ?? BUILT_IN_VERSION)),
-    enabled: onDevice.data === null,
-    staleMs: Infinity,
-  });
-  const set = onDevice.data ?? fetched.data;
-  return {
-    set,
-    loading: !set && (onDevice.isFetching || fetched.loading),
-    error: set ? null : (onDevice.error ?? fetched.error),
-    refetch: () => void (onDevice.isError ? onDevice.refetch() : fetched.refetch()),
-  };
+/** Pass the id wherever there is one: a restored server can give a number to another set. */
+export function useQuestionSet(version: number | undefined, id?: string): LoadedSet {
+  const ref = version === undefined ? undefined : {questionSetVersion: version, questionSetId: id};
+  const {sets} = useAccount();
+  const inMemory = ref && sets.peek(ref);
+  const {data, ...reading} = useEvery(ref && !inMemory ? [questionSet(ref)] : []);
+  return {...reading, set: inMemory ?? data?.[0]};
+}
+
+/** The question set of each of these audits, once all are on the device. */
+export function useSetsOf(audits: readonly SetRef[]): Reading<SetOf> {
+  const {data: sets, ...reading} = useEvery(setsOf(audits));
+  return {...reading, data: useMemo(() => sets && setFinder(sets), [sets])};
 }
 
 /**
@@ -45,12 +29,7 @@ export function useQuestionSet(version: number | undefined): LoadedSet {
  * always accepted: until a first reply, it is the one that ships in the app.
  */
 export function useActiveQuestionSet(): LoadedSet {
-  const active = useCachedQuery({
-    key: ACTIVE_SET_KEY,
-    schema: questionSetSchema,
-    load: api => api.request(getQuestionSet('active')),
-    staleMs: 0,
-  });
-  const builtIn = useQuestionSet(active.data ? undefined : BUILT_IN_VERSION);
-  return active.data ? {...builtIn, set: active.data, loading: false, error: null} : builtIn;
+  const {data: set, refetch} = useResource(activeSet);
+  const builtIn = useQuestionSet(set ? undefined : BUILT_IN_VERSION);
+  return set ? {set, loading: false, error: null, refetch} : builtIn;
 }

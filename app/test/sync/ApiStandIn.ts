@@ -73,8 +73,13 @@ export class ApiStandIn {
     'GET /challenges': () => [200, list([])],
     'GET /locations': () => [
       200,
-      {...list([...this.locations.values()]), deletedIds: [], syncToken: '0'},
+      {...list([...this.locations.values()]), deletedIds: [], merged: [], syncToken: '0'},
     ],
+    'GET /locations/:id/record': (_, id) => {
+      const location = this.locations.get(id);
+      const audits = [...this.audits.values()].filter(audit => audit.locationId === id).reverse();
+      return found(location && {location, history: audits, audits});
+    },
     'POST /locations': (body: NewLocation) => [201, this.addLocation(body)],
     'POST /audits': (body: AuditSubmission) => this.addAudit(body),
     'GET /audits/:id': (_, id) => found(this.audits.get(id)),
@@ -105,7 +110,11 @@ export class ApiStandIn {
       latestScore: null,
       latestCoverage: null,
       latestCriticalBarriers: 0,
+      latestPartial: false,
+      verdict: null,
       auditCount: 0,
+      revision: 1,
+      changeNumber: 1,
       createdAt: new Date().toISOString(),
     };
     this.locations.set(body.id, location);
@@ -130,6 +139,7 @@ export class ApiStandIn {
       const points = pointsFor(0);
       this.audits.set(body.id, {
         ...body,
+        questionSetId: this.set.id,
         locationName: location.name,
         locationType: location.type,
         auditorId: this.user.id,
@@ -143,6 +153,9 @@ export class ApiStandIn {
       });
       location.latestAuditId = body.id;
       location.latestScore = score.overallScore;
+      location.verdict = score.verdict;
+      location.auditCount += 1;
+      location.changeNumber += 1;
       this.user.points += points;
       this.user.auditCount += 1;
     }

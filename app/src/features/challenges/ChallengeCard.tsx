@@ -33,7 +33,8 @@ export function ChallengeCard({challenge, now}: {challenge: Challenge; now: numb
   const {goalCount, locationType, joinedAt, progress} = challenge;
   const phase = phaseOf(challenge, now);
   const reached = progress >= goalCount;
-  const tally = t('challenges.progress', {done: progress, count: goalCount});
+  const done = Math.min(progress, goalCount);
+  const tally = t('challenges.progress', {done, count: goalCount});
   const where = locationType ? t(`common:locationType.${locationType}`) : t('challenges.anyType');
 
   return (
@@ -61,7 +62,7 @@ export function ChallengeCard({challenge, now}: {challenge: Challenge; now: numb
         <View className="gap-1.5">
           <ProgressBar
             label={`${title}: ${tally}`}
-            value={progress}
+            value={done}
             max={goalCount}
             tone={reached ? 'green' : 'primary'}
           />

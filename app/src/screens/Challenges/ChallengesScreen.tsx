@@ -9,6 +9,7 @@ import {Gradually} from '@/features/findings/Gradually';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {useChallenges} from '@/data/useChallenges';
+import {useRefreshReads} from '@/data/useResource';
 import {useNow} from '@/hooks/useNow';
 import type {ScreenProps} from '@/navigation/routes';
 
@@ -34,7 +35,7 @@ function Group({phase, all}: {phase: Phase; all: Challenge[]}): ReactElement | n
 export function ChallengesScreen({navigation}: ScreenProps<'Challenges'>): ReactElement {
   const {t} = useTranslation('home');
   return (
-    <Screen title={t('challenges.title')}>
+    <Screen title={t('challenges.title')} onRefresh={useRefreshReads()}>
       <Loaded read={useChallenges()}>
         {all =>
           all.length > 0 ? (

@@ -5,9 +5,11 @@ import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/Button';
 import {FormScroll} from '@/components/FormScroll';
+import {PullToRefresh} from '@/components/PullToRefresh';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {OfflineBanner} from '@/components/OfflineBanner';
 import {Text} from '@/components/Text';
+import {useRefreshReads} from '@/data/useResource';
 import {useSession} from '@/features/account/useSession';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
@@ -19,6 +21,7 @@ export function HomeFrame({children}: {children: ReactNode}): ReactElement {
   const navigation = useAppNavigation();
   const {top, left, right} = useSafeAreaInsets();
   const sides = {paddingLeft: left, paddingRight: right};
+  const refresh = useRefreshReads();
   const name = useSession().user?.displayName;
   // The screen stays mounted under the others, which are white at the top.
   const inFront = useIsFocused();
@@ -26,8 +29,13 @@ export function HomeFrame({children}: {children: ReactNode}): ReactElement {
   return (
     <View className="flex-1 bg-primary" style={{paddingTop: top}}>
       {inFront && <StatusBar barStyle="light-content" />}
-      <FormScroll bounces={false} contentContainerStyle={FILLS_SCREEN}>
-        <View id="on-primary" style={sides}>
+      {/* What a scroll past the end uncovers on iOS. */}
+      <View className="absolute inset-x-0 bottom-0 h-1/2 bg-white" />
+      <FormScroll
+        refreshControl={<PullToRefresh onRefresh={refresh} color="white" />}
+        contentContainerStyle={FILLS_SCREEN}
+      >
+        <View id="on-primary" className="bg-primary" style={sides}>
           <ScreenHeader root color="white" title={t('common:appName')} />
           <View className="flex-row flex-wrap items-center gap-3 px-5 pb-5">
             <Text color="white" numberOfLines={2} className="max-w-full grow">
@@ -41,9 +49,11 @@ export function HomeFrame({children}: {children: ReactNode}): ReactElement {
             />
           </View>
         </View>
-        <View className="grow overflow-hidden rounded-t-sheet bg-white" style={sides}>
-          <OfflineBanner />
-          <View className="gap-6 px-5 pb-6 pt-5">{children}</View>
+        <View className="grow bg-primary">
+          <View className="grow overflow-hidden rounded-t-sheet bg-white" style={sides}>
+            <OfflineBanner />
+            <View className="gap-6 px-5 pb-6 pt-5">{children}</View>
+          </View>
         </View>
       </FormScroll>
     </View>

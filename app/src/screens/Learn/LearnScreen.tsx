@@ -10,6 +10,7 @@ import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
 import {useActiveQuestionSet} from '@/data/useQuestionSet';
 import {useArticles} from '@/data/useArticles';
+import {useRefreshReads} from '@/data/useResource';
 import {useLocalize} from '@/i18n/useLanguage';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {groupArticles, type Shelf} from './groupArticles';
@@ -43,7 +44,7 @@ export function LearnScreen(): ReactElement {
   const read = useArticles();
   const {set, loading} = useActiveQuestionSet();
   return (
-    <Screen root title={t('common:tabs.Learn')}>
+    <Screen root title={t('common:tabs.Learn')} onRefresh={useRefreshReads()}>
       <Text color="secondary">{t('learn.intro')}</Text>
       <Loaded read={loading ? {...read, data: undefined, loading} : read}>
         {articles =>

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
-import {useDeviceAudits} from '@/data/useAudits';
+import {useTotals} from '@/data/useAudits';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 
 function Total({sum, pending}: {sum: string; pending: string | false}): ReactElement {
@@ -27,7 +27,7 @@ function Total({sum, pending}: {sum: string; pending: string | false}): ReactEle
 export function Identity({user}: {user: User}): ReactElement {
   const {t} = useTranslation('profile');
   const navigation = useAppNavigation();
-  const queued = useDeviceAudits().filter(({points}) => points === null).length;
+  const {auditCount, points, pending} = useTotals(user);
   return (
     <View className="gap-4">
       <View className="flex-row items-center gap-3">
@@ -48,12 +48,12 @@ export function Identity({user}: {user: User}): ReactElement {
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Total
-          sum={t('audits', {count: user.auditCount})}
-          pending={queued > 0 && t('pending', {more: queued})}
+          sum={t('audits', {count: auditCount})}
+          pending={pending > 0 && t('pending', {more: pending})}
         />
         <Total
-          sum={t('points', {count: user.points})}
-          pending={queued > 0 && t('pending', {more: queued * pointsFor(0)})}
+          sum={t('points', {count: points})}
+          pending={pending > 0 && t('pending', {more: pending * pointsFor(0)})}
         />
       </View>
     </View>

@@ -11,6 +11,7 @@ import {Section} from '@/components/Section';
 import {UnsentWork} from '@/features/outbox/UnsentWork';
 import {useSession} from '@/features/account/useSession';
 import {useLanguageReport} from '@/features/account/useLanguageReport';
+import {useRefreshReads} from '@/data/useResource';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {Identity} from './Identity';
@@ -23,11 +24,12 @@ export function ProfileScreen(): ReactElement | null {
   const {user} = useSession();
   const reportLanguage = useLanguageReport();
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
+  const refresh = useRefreshReads();
   const close = (): void => setAsking(null);
   if (!user) return null;
 
   return (
-    <Screen root title={t('common:tabs.Profile')}>
+    <Screen root title={t('common:tabs.Profile')} onRefresh={refresh}>
       <Identity user={user} />
       {user.role === 'admin' && (
         <ListRow
