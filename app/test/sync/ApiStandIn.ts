@@ -67,6 +67,10 @@ export class ApiStandIn {
     'GET /me': () => [200, this.user],
     'PATCH /me': (change: Partial<User>) => [200, (this.user = {...this.user, ...change})],
     'GET /me/audits': () => [200, list([...this.audits.values()].reverse())],
+    'POST /me/totals': ({auditIds}: {auditIds: string[]}) => [
+      200,
+      {...this.user, heldIds: auditIds.filter(id => this.audits.has(id))},
+    ],
     'GET /question-sets/:id': () => [200, this.set],
     'GET /content/news': () => [200, list([])],
     'GET /articles': () => [200, list([])],

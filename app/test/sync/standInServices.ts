@@ -4,6 +4,7 @@ import {v4 as newId} from 'uuid';
 import type {PhotoPick} from '../../src/device/types';
 import {Engine} from '../../src/sync/Engine';
 import {systemTime} from '../../src/sync/platform';
+import {MemoryCache} from '../data/MemoryCache';
 import {ApiStandIn, type Mode} from './ApiStandIn';
 import {MemoryDevice} from './MemoryDevice';
 
@@ -14,7 +15,6 @@ export function standInServices(
 ) {
   const api = new ApiStandIn(set);
   const process = device.start();
-  const cached = new Map<string, unknown>();
   const linkWatchers = new Set<(online: boolean) => void>();
   /** What the next photo pick gives: file names, or a refusal. */
   const picker: {next: string[] | Exclude<PhotoPick['outcome'], 'picked'>} = {next: ['ramp.jpg']};
@@ -43,13 +43,7 @@ export function standInServices(
     device,
     picker,
     engine,
-    cache: {
-      get: async (key: string) => cached.get(key),
-      set: async (key: string, value: unknown) => void cached.set(key, value),
-      async removeByPrefix(prefix: string) {
-        for (const key of cached.keys()) if (key.startsWith(prefix)) cached.delete(key);
-      },
-    },
+    cache: new MemoryCache(),
     connectivity: {
       watch(listener: (online: boolean) => void) {
         linkWatchers.add(listener);
