@@ -39,6 +39,20 @@ const LABELLED_CONTROLS = {
   message: 'Use the control from components/, which needs a role and a label and scales its text.',
 };
 
+/** The app's folders, lowest first. Each may import only from those before it. */
+const LAYERS = ['sync', 'data', 'report', 'features', 'screens', 'navigation'];
+const GENERIC = 'components,hooks,modals,theme,device,api';
+
+const notFrom = (folders, message) => ({
+  // Any screen or part may navigate, and name a route.
+  regex: `^(@/|(\\.\\./)+)(${folders.join('|')})(/(?!(useAppNavigation|routes)$)|$)`,
+  message,
+});
+const above = layer =>
+  notFrom(LAYERS.slice(LAYERS.indexOf(layer) + 1), `Imports go one way: ${LAYERS.join(' < ')}.`);
+const NO_PRODUCT = notFrom(LAYERS, 'This folder is generic: pass what it needs in.');
+const NO_VIEWS = notFrom(['components', 'modals'], 'This layer draws nothing.');
+
 const restrict = (files, patterns, paths = []) => ({
   files,
   ignores: TESTS,
@@ -86,7 +100,14 @@ export default defineConfig(
   restrict(['core/src/**'], [NO_IO]),
   restrict(['server/src/**'], [NOT_APP]),
   restrict(['app/src/**'], [NOT_SERVER]),
-  restrict(['app/src/sync/**'], [NOT_SERVER, NO_PLATFORM]),
-  restrict(['app/src/components/**'], [NOT_SERVER, THROUGH_HOOKS]),
-  restrict(['app/src/{screens,modals}/**'], [NOT_SERVER, THROUGH_HOOKS], [LABELLED_CONTROLS]),
+  restrict([`app/src/{${GENERIC}}/**`], [NOT_SERVER, NO_PRODUCT]),
+  restrict(['app/src/components/**'], [NOT_SERVER, NO_PRODUCT, THROUGH_HOOKS]),
+  restrict(['app/src/modals/**'], [NOT_SERVER, NO_PRODUCT, THROUGH_HOOKS], [LABELLED_CONTROLS]),
+  restrict(['app/src/i18n/**'], [NOT_SERVER, above('sync')]),
+  restrict(['app/src/sync/**'], [NOT_SERVER, NO_PLATFORM, NO_VIEWS, above('sync')]),
+  restrict(['app/src/data/**'], [NOT_SERVER, NO_VIEWS, above('data')]),
+  restrict(['app/src/report/**'], [NOT_SERVER, NO_VIEWS, above('report')]),
+  ...['features', 'screens'].map(layer =>
+    restrict([`app/src/${layer}/**`], [NOT_SERVER, THROUGH_HOOKS, above(layer)], [LABELLED_CONTROLS]),
+  ),
 );

@@ -8,7 +8,8 @@ async function start() {
   const world = await serverWithLocation({storage: 'memory', now: Date.now});
   const phone = await readerOn(world.server, world.asha);
   const {queries, account} = phone.reads;
-  const shown = async () => overlay(await queries.read(totals), totalsLayer, account.submitted.get());
+  const shown = async () =>
+    overlay(await queries.read(totals), totalsLayer, account.submitted.get());
   return {...world, phone, shown};
 }
 
