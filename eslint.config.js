@@ -108,6 +108,10 @@ export default defineConfig(
   restrict(['app/src/data/**'], [NOT_SERVER, NO_VIEWS, above('data')]),
   restrict(['app/src/report/**'], [NOT_SERVER, NO_VIEWS, above('report')]),
   ...['features', 'screens'].map(layer =>
-    restrict([`app/src/${layer}/**`], [NOT_SERVER, THROUGH_HOOKS, above(layer)], [LABELLED_CONTROLS]),
+    restrict(
+      [`app/src/${layer}/**`],
+      [NOT_SERVER, THROUGH_HOOKS, above(layer)],
+      [LABELLED_CONTROLS],
+    ),
   ),
 );

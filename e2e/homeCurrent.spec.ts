@@ -3,7 +3,10 @@ import {TEXTS} from '../server/test/samples';
 import {expect, test} from './support/fixtures';
 import {publishChallenge, publishNews} from './support/publish';
 
-test('what an admin adds or deletes is current on the next visit to its tab', async ({app, site}) => {
+test('what an admin adds or deletes is current on the next visit to its tab', async ({
+  app,
+  site,
+}) => {
   const admin = await site.signUpAdmin();
   await app.signIn(admin);
   await expect(app.text('No news yet.')).toBeVisible();
@@ -37,7 +40,11 @@ test.describe('on a touch screen', () => {
     await expect(app.text('No news yet.')).toBeVisible();
     await publishNews(admin, 'Story');
     const touch = await page.context().newCDPSession(page);
-    for (const [type, y] of [['touchStart', 200], ['touchMove', 260], ['touchMove', 340]] as const)
+    for (const [type, y] of [
+      ['touchStart', 200],
+      ['touchMove', 260],
+      ['touchMove', 340],
+    ] as const)
       await touch.send('Input.dispatchTouchEvent', {type, touchPoints: [{x: 200, y}]});
     await touch.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
     await expect(app.heading('Story')).toBeVisible();

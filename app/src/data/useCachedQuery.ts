@@ -10,6 +10,10 @@ export function useCachedQuery<Data>(
   return useResource({...query, key: [query.key]}, query);
 }
 
-export function useCachedGet<Data>(path: string, schema: z.ZodType<Data>): Reading<Data> {
-  return useResource(getting(path, schema));
+export function useCachedGet<Data>(
+  path: string,
+  schema: z.ZodType<Data>,
+  options?: ReadOptions,
+): Reading<Data> {
+  return useResource(getting(path, schema), options);
 }
