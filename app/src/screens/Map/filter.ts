@@ -1,5 +1,5 @@
 import type {Location, LocationType} from '@audit/core';
-import {findLocations} from './search';
+import {findLocations} from '@/features/locations/search';
 
 export const STATES = ['stepFree', 'notAudited'] as const;
 export type State = (typeof STATES)[number];

@@ -17,8 +17,8 @@ import {LeaveGuard} from '@/modals/LeaveGuard';
 import type {ScreenProps} from '@/navigation/routes';
 import {STREET_ZOOM} from '@/features/locations/regions';
 import {DuplicateSheet} from './DuplicateSheet';
-import {locationFormSchema, type LocationFields} from './locationForm';
-import {PositionFields} from './PositionFields';
+import {locationFormSchema, type LocationFields} from '@/features/locations/form/locationForm';
+import {PositionFields} from '@/features/locations/form/PositionFields';
 
 export function NewLocationScreen({navigation}: ScreenProps<'NewLocation'>): ReactElement {
   const {t} = useTranslation(['places', 'common']);

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '@/components/Notice';
 import {useNow} from '@/hooks/useNow';
-import type {Fix} from '@/features/locations/usePosition';
+import type {Fix} from '../usePosition';
 import {useFormat} from '@/i18n/useFormat';
 
 /** Long enough to have walked to another place. */

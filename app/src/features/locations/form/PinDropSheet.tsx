@@ -4,12 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
-import {MapPanel} from '@/features/locations/MapPanel';
+import {MapPanel} from '../MapPanel';
 import {Text} from '@/components/Text';
 import type {MapMarker, Region} from '@/device/mapTypes';
-import {useLastRegion} from '@/features/locations/useLastRegion';
+import {useLastRegion} from '../useLastRegion';
 import {Sheet} from '@/modals/Sheet';
-import {DEFAULT_REGION, STREET_ZOOM} from '@/features/locations/regions';
+import {DEFAULT_REGION, STREET_ZOOM} from '../regions';
 import {colors} from '@/theme/tokens';
 
 interface Props {
