@@ -10,6 +10,7 @@ const paths = Object.keys({...ENTRY_SCREENS, ...AUDITOR_SCREENS, ...ADMIN_SCREEN
 /** The screens that have nothing to show without this parameter. */
 const SUBJECTS: {[Name in keyof Routes]?: keyof Routes[Name]} = {
   LocationDetail: 'locationId',
+  EditLocation: 'locationId',
   AuditSetup: 'locationId',
   Survey: 'draftId',
   Review: 'draftId',

@@ -14,6 +14,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   NewLocation: undefined;
   LocationDetail: {locationId: string};
+  EditLocation: {locationId: string};
   AuditSetup: {locationId: string};
   /** `missing` is the key of an unanswered question to point out. */
   Survey: {draftId: string; missing?: string};
@@ -25,6 +26,7 @@ export type Routes = {
   EditProfile: undefined;
   Admin: undefined;
   AdminReports: undefined;
+  AdminImport: undefined;
   AdminList: {kind: string};
   /** Without `itemId`, a new item. */
   AdminEditor: {kind: string; itemId?: string};

@@ -3,6 +3,7 @@ import {ArticleScreen} from '@/screens/Article/ArticleScreen';
 import {AuditResultScreen} from '@/screens/AuditResult/AuditResultScreen';
 import {AuditSetupScreen} from '@/screens/AuditSetup/AuditSetupScreen';
 import {ChallengesScreen} from '@/screens/Challenges/ChallengesScreen';
+import {EditLocationScreen} from '@/screens/EditLocation/EditLocationScreen';
 import {EditProfileScreen} from '@/screens/EditProfile/EditProfileScreen';
 import {HomeScreen} from '@/screens/Home/HomeScreen';
 import {LearnScreen} from '@/screens/Learn/LearnScreen';
@@ -42,6 +43,7 @@ export const ENTRY_SCREENS: ScreenTable = {
 export const AUDITOR_SCREENS: ScreenTable = {
   NewLocation: NewLocationScreen,
   LocationDetail: LocationDetailScreen,
+  EditLocation: EditLocationScreen,
   AuditSetup: AuditSetupScreen,
   Survey: SurveyScreen,
   Review: ReviewScreen,
@@ -55,6 +57,7 @@ export const AUDITOR_SCREENS: ScreenTable = {
 export const ADMIN_SCREENS: ScreenTable = {
   Admin: onDemand(async () => (await import('@/screens/Admin')).AdminScreen),
   AdminReports: onDemand(async () => (await import('@/screens/Admin')).AdminReportsScreen),
+  AdminImport: onDemand(async () => (await import('@/screens/Admin')).AdminImportScreen),
   AdminList: onDemand(async () => (await import('@/screens/Admin')).AdminListScreen),
   AdminEditor: onDemand(async () => (await import('@/screens/Admin')).AdminEditorScreen),
 };

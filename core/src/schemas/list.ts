@@ -6,7 +6,10 @@ export const LIST_FIELDS = ['name', 'type', 'address', 'lat', 'lng'] as const;
 export type ListField = (typeof LIST_FIELDS)[number];
 
 /** From a field to a heading. A field that is absent is guessed, and an empty one has no column. */
-export const listColumnsSchema = z.partialRecord(z.enum(LIST_FIELDS), z.string().max(500).nullable());
+export const listColumnsSchema = z.partialRecord(
+  z.enum(LIST_FIELDS),
+  z.string().max(500).nullable(),
+);
 export type ListColumns = z.infer<typeof listColumnsSchema>;
 
 /** A file's headings, each with its first value, and the columns that they suggest. */
@@ -20,10 +23,10 @@ export type ListOutline = z.infer<typeof listOutlineSchema>;
 export const LIST_FAULTS = {
   encoding: 'The file is not UTF-8 text or an xlsx workbook. Save it as "CSV UTF-8" or as xlsx.',
   damaged: 'The workbook cannot be opened. Save it again as xlsx, with no password.',
-  quotes: 'A quotation mark is never closed.',
+  quotes: 'A quotation mark is never closed. The row is:',
   empty: 'The file has no rows under a row of headings.',
-  sheets: 'Several sheets hold a list. Save each in a file of its own.',
-  columns: 'A column is missing.',
+  sheets: 'Several sheets hold a list. Save each in a file of its own:',
+  columns: 'A column is missing:',
   rows: `The list has more than ${LIST_LIMITS.rows} rows. Split it.`,
   size: 'The workbook is too large to open. Remove the other columns, or save it as CSV.',
 } as const;

@@ -43,20 +43,27 @@ export async function outlineList(file: Uint8Array): Promise<ListOutline> {
     headings: cells.flatMap((heading, at) =>
       heading ? {heading, sample: (first?.[at] ?? '').slice(0, SAMPLE_LENGTH)} : [],
     ),
-    columns: Object.fromEntries(LIST_FIELDS.map(field => [field, cells[columnOf[field] ?? -1] ?? null])),
+    columns: Object.fromEntries(
+      LIST_FIELDS.map(field => [field, cells[columnOf[field] ?? -1] ?? null]),
+    ),
   };
 }
 
-export async function readList(file: Uint8Array, chosen: ListColumns, type?: LocationType): Promise<List> {
+export async function readList(
+  file: Uint8Array,
+  chosen: ListColumns,
+  type?: LocationType,
+): Promise<List> {
   const table = await openTable(file, chosen);
   const {heading} = table;
   const missing = LIST_FIELDS.filter(
-    field => heading.columnOf[field] === undefined && (chosen[field] || NEEDED.some(one => one === field)),
+    field =>
+      heading.columnOf[field] === undefined && (chosen[field] || NEEDED.some(one => one === field)),
   );
   if (missing.length > 0) {
     const wanted = missing.map(field => (chosen[field] ? `"${chosen[field]}"` : field)).join(', ');
     const seen = heading.cells.filter(Boolean).join(', ').slice(0, LIMITS.address);
-    throw new ListError('columns', `Not found: ${wanted}. The headings are: ${seen}.`);
+    throw new ListError('columns', `${wanted}. The headings are: ${seen}.`);
   }
 
   const list: List = {places: [], problems: []};

@@ -33,7 +33,7 @@ function csvRows(text: Buffer, delimiter: string, take: (cells: string[]) => voi
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new ListError('quotes', `Look at row ${Number(error.records) + 1}.`);
+    throw new ListError('quotes', String(Number(error.records) + 1));
   }
 }
 
@@ -83,7 +83,7 @@ async function workbookTable(bytes: Uint8Array, chosen: ListColumns): Promise<Ta
     return heading ? {sheet, data, heading} : [];
   });
   const lists = sheets.filter(({heading}) => heading.columnOf.lat !== undefined);
-  if (lists.length > 1) throw new ListError('sheets', `(${lists.map(({sheet}) => sheet).join(', ')})`);
+  if (lists.length > 1) throw new ListError('sheets', lists.map(({sheet}) => sheet).join(', '));
   const [best] = sheets.sort((a, b) => b.heading.fit - a.heading.fit);
   if (!best) throw new ListError('empty');
   return {

@@ -1,4 +1,5 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useKeepNear} from '@/data/records/useKeepNear';
 import {currentPosition} from '@/device/position';
 import type {PositionResult} from '@/device/types';
 
@@ -19,6 +20,7 @@ const IDLE = {searching: false, problem: null};
 
 export function usePosition(): Position {
   const [state, setState] = useState<Pick<Position, 'searching' | 'problem'>>(IDLE);
+  const keepNear = useKeepNear();
   const newest = useRef<object | null>(null);
 
   const cancel = useCallback(() => {
@@ -27,15 +29,20 @@ export function usePosition(): Position {
   }, []);
   useEffect(() => cancel, [cancel]);
 
-  const find = useCallback((onFix: (fix: Fix) => void) => {
-    const search = (newest.current = {});
-    setState({searching: true, problem: null});
-    void currentPosition().then(result => {
-      if (newest.current !== search) return;
-      setState({searching: false, problem: result.outcome === 'fix' ? null : result.outcome});
-      if (result.outcome === 'fix') onFix(result);
-    });
-  }, []);
+  const find = useCallback(
+    (onFix: (fix: Fix) => void) => {
+      const search = (newest.current = {});
+      setState({searching: true, problem: null});
+      void currentPosition().then(result => {
+        if (newest.current !== search) return;
+        setState({searching: false, problem: result.outcome === 'fix' ? null : result.outcome});
+        if (result.outcome !== 'fix') return;
+        keepNear(result);
+        onFix(result);
+      });
+    },
+    [keepNear],
+  );
 
   return {...state, find, cancel};
 }

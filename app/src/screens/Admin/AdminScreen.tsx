@@ -8,14 +8,21 @@ import type {ScreenProps} from '@/navigation/routes';
 import {KINDS} from './kinds';
 
 export function AdminScreen({navigation}: ScreenProps<'Admin'>): ReactElement {
-  const {t} = useTranslation('admin');
+  const {t} = useTranslation(['admin', 'lists']);
   return (
     <Screen title={t('title')}>
-      <ListRow
-        title={t('reports.title')}
-        detail={t('reports.about')}
-        onPress={() => navigation.navigate('AdminReports')}
-      />
+      <View>
+        <ListRow
+          title={t('reports.title')}
+          detail={t('reports.about')}
+          onPress={() => navigation.navigate('AdminReports')}
+        />
+        <ListRow
+          title={t('lists:title')}
+          detail={t('lists:about')}
+          onPress={() => navigation.navigate('AdminImport')}
+        />
+      </View>
       <Section title={t('content')}>
         <View>
           {KINDS.map(kind => (

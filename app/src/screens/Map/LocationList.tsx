@@ -2,7 +2,7 @@ import {nearestFirst, type Location, type Point} from '@audit/core';
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {LongList} from '@/components/LongList';
-import {LocationRow} from './LocationRow';
+import {LocationRow} from '@/features/locations/LocationRow';
 
 interface Props {
   locations: readonly Location[];

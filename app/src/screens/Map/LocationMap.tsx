@@ -9,8 +9,8 @@ import {Sheet} from '@/modals/Sheet';
 import {Clusters, type Group} from './Clusters';
 import {clampZoom, regionAround} from '@/features/locations/regions';
 import {colors} from '@/theme/tokens';
-import {LocationRow} from './LocationRow';
-import {useDescribe} from './useDescribe';
+import {LocationRow} from '@/features/locations/LocationRow';
+import {useDescribe} from '@/features/locations/useDescribe';
 
 interface Props {
   locations: readonly Location[];

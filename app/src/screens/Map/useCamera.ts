@@ -3,6 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useAtom} from 'jotai';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWindowDimensions} from 'react-native';
+import {useKeepNear} from '@/data/records/useKeepNear';
 import type {Region} from '@/device/mapTypes';
 import {useLastRegion} from '@/features/locations/useLastRegion';
 import {newPinAtom} from '@/features/locations/newPin';
@@ -34,6 +35,7 @@ export function useCamera(
   clearFilter: () => void,
 ): Camera {
   const last = useLastRegion();
+  const keepNear = useKeepNear();
   const window = useWindowDimensions();
   const [region, setRegion] = useState(() => last.read() ?? DEFAULT_REGION);
   const [asked, setAsked] = useState(false);
@@ -92,7 +94,9 @@ export function useCamera(
     saw(now) {
       if (!sameView(shown.current, now)) steered.current = true;
       shown.current = now;
-      if (steered.current || region !== DEFAULT_REGION) last.write(now);
+      if (!steered.current && region === DEFAULT_REGION) return;
+      last.write(now);
+      if (!fix) keepNear(now);
     },
     restore() {
       show({...shown.current});

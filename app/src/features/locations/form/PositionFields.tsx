@@ -34,11 +34,13 @@ export function PositionFields({form}: {form: LocationForm}): ReactElement {
     () =>
       find(found => {
         setFix(found);
-        fill(found, false);
+        fill(found, !!getValues('lat'));
       }),
-    [find, fill],
+    [find, fill, getValues],
   );
-  useEffect(locate, [locate]);
+  useEffect(() => {
+    if (!getValues('lat')) locate();
+  }, [locate, getValues]);
 
   const dropFix = (): void => {
     cancel();
