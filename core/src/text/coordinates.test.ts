@@ -6,6 +6,8 @@ import {coordinateText, readCoordinate, readCoordinatePair} from '..';
 test.each([
   [' 9.98 ', 9.98],
   ['9,98', 9.98],
+  ['9.98E+00', 9.98],
+  ['９．９８', 9.98],
   ['9,981', 9.981],
   ['൯.൯൮', 9.98],
   ['9.98° n', 9.98],

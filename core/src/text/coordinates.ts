@@ -24,10 +24,13 @@ function plain(typed: string): string {
     .replace(/[º˚]/g, '°')
     .replace(/[′‘’´`]/g, "'")
     .replace(/[″“”]|''/g, '"')
+    .normalize('NFKC')
     .trim();
 }
 
 function readDegrees(text: string): TypedCoordinate {
+  // A spreadsheet's scientific format.
+  if (/^-?\d([.,]\d+)?e[+-]\d+$/i.test(text)) return {value: Number(text.replace(',', '.'))};
   const [, minus, ...parts] = SEXAGESIMAL.exec(text) ?? [];
   // No coordinate reaches a thousand, so its comma is always a decimal one.
   if (minus === undefined) return readNumber(text.replace(/\s*°$/, '').replace(',', '.'));
