@@ -1,7 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
-import {LocationSync} from '@/data/LocationSync';
 import {SyncPrompts} from '@/features/account/SyncPrompts';
 import {useSession} from '@/features/account/useSession';
 import {useReducedMotion} from '@/hooks/useReducedMotion';
@@ -45,7 +44,6 @@ export function RootNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       {user && <SyncPrompts key={user.id} />}
-      {user && <LocationSync />}
     </NavigationContainer>
   );
 }

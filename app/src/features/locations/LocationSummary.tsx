@@ -2,7 +2,7 @@ import type {Location} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useUnsentLocations} from '@/data/useUnsentLocations';
+import {useUnsent} from '@/data/useLocationActions';
 import {useFormat} from '@/i18n/useFormat';
 import {Badge} from '@/components/Badge';
 import {ScoreSummary} from '@/features/findings/ScoreSummary';
@@ -13,7 +13,7 @@ export function LocationFacts({location}: {location: Location}): ReactElement {
   const {t} = useTranslation(['places', 'common']);
   const format = useFormat();
   const {id, type, address, latestAuditAt} = location;
-  const unsent = useUnsentLocations().some(own => own.id === id && !own.sent);
+  const unsent = useUnsent(id);
   return (
     <View className="gap-1">
       <Text variant="hint" color="secondary">

@@ -1,5 +1,6 @@
 import {serverSettingsSchema} from '@audit/core';
-import {useCachedGet} from '@/data/useCachedQuery';
+import {getting} from '@/data/resource';
+import {useResource} from '@/data/useResource';
 import type {Tiles} from '@/device/mapTypes';
 import {needsTiles} from '@/device/MapView';
 
@@ -11,7 +12,9 @@ function creditFor(url: string): string {
 
 /** Null when this map needs the operator's tiles and none are set. Undefined while that is unknown. */
 export function useTiles(): Tiles | null | undefined {
-  const settings = useCachedGet('/settings', serverSettingsSchema, {enabled: needsTiles}).data;
+  const settings = useResource(getting('/settings', serverSettingsSchema), {
+    enabled: needsTiles,
+  }).data;
   if (!settings) return undefined;
   const {tileUrl: url, tileAttribution} = settings;
   return url ? {url, credit: tileAttribution ?? creditFor(url)} : null;

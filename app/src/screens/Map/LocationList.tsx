@@ -2,6 +2,7 @@ import {nearestFirst, type Location, type Point} from '@audit/core';
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {LongList} from '@/components/LongList';
+import {PullToRefresh} from '@/components/PullToRefresh';
 import {LocationRow} from '@/features/locations/LocationRow';
 
 interface Props {
@@ -10,10 +11,11 @@ interface Props {
   from: Point | null;
   /** Scrolls with the rows, so that large text leaves room for them. */
   header: ReactElement;
+  onRefresh: () => Promise<unknown>;
   onSelect: (id: string) => void;
 }
 
-export function LocationList({locations, from, header, onSelect}: Props): ReactElement {
+export function LocationList({locations, from, header, onRefresh, onSelect}: Props): ReactElement {
   const rows = useMemo<{place: Location; metres?: number}[]>(
     () => (from ? nearestFirst(locations, from) : locations.map(place => ({place}))),
     [locations, from],
@@ -22,6 +24,7 @@ export function LocationList({locations, from, header, onSelect}: Props): ReactE
     <LongList
       data={rows}
       keyExtractor={({place}) => place.id}
+      refreshControl={<PullToRefresh onRefresh={onRefresh} />}
       ListHeaderComponent={header}
       renderItem={({item: {place, metres}}) => (
         <View className="px-5">

@@ -1,4 +1,3 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, View} from 'react-native';
@@ -24,7 +23,6 @@ export function MapScreen(): ReactElement {
   const navigation = useAppNavigation();
   const read = useLocations();
   const {data: all, refetch} = read;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
   const [listed, setListed] = useState(!hasMapKey);
   const [filter, setFilter] = useState(NO_FILTER);
@@ -93,7 +91,13 @@ export function MapScreen(): ReactElement {
       }
     >
       {listed ? (
-        <LocationList locations={found} from={camera.fix} header={header} onSelect={select} />
+        <LocationList
+          locations={found}
+          from={camera.fix}
+          header={header}
+          onRefresh={refetch}
+          onSelect={select}
+        />
       ) : (
         <>
           <View className="max-h-[55%] border-b border-divider">
