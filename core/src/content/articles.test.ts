@@ -3,6 +3,7 @@ import {articleSchema} from '../schemas/content';
 import {ARTICLE_IDS} from './articleIds';
 import {builtInArticles} from './articles';
 import {builtInQuestionSet} from './index';
+import {secondEdition} from './secondEdition';
 
 const {categories} = builtInQuestionSet;
 
@@ -18,7 +19,7 @@ test('each article id belongs to exactly one article', () => {
 
 test('every question links to an article of its own category', () => {
   const categoryOf = new Map(builtInArticles.map(article => [article.id, article.category]));
-  const unlinked = categories.flatMap(({key, questions}) =>
+  const unlinked = [...categories, ...secondEdition.categories].flatMap(({key, questions}) =>
     questions.filter(question => categoryOf.get(question.articleId) !== key),
   );
   expect(unlinked.map(question => question.key)).toEqual([]);
