@@ -5,18 +5,23 @@ import {idSchema, keySchema, localizedSchema, locationTypeSchema, timeSchema} fr
 const titleSchema = localizedSchema(LIMITS.name);
 const bodySchema = localizedSchema(LIMITS.articleBody);
 
+/** Rises at every edit. An update that names an earlier one is refused. */
+export const revisionSchema = z.int32().positive();
+/** The articles that ship in the app, and copies kept from an older server, have no revision. */
+const storedFields = {id: idSchema, revision: revisionSchema.optional()};
+
 /** A body is plain text. A blank line ends a paragraph; a line may start with `## ` or `- `. */
 export const articleInputSchema = z.object({
   category: keySchema,
   title: titleSchema,
   body: bodySchema,
 });
-export const articleSchema = articleInputSchema.extend({id: idSchema, updatedAt: timeSchema});
+export const articleSchema = articleInputSchema.extend({...storedFields, updatedAt: timeSchema});
 export type ArticleInput = z.infer<typeof articleInputSchema>;
 export type Article = z.infer<typeof articleSchema>;
 
 export const newsInputSchema = z.object({title: titleSchema, body: bodySchema});
-export const newsItemSchema = newsInputSchema.extend({id: idSchema, publishedAt: timeSchema});
+export const newsItemSchema = newsInputSchema.extend({...storedFields, publishedAt: timeSchema});
 export type NewsInput = z.infer<typeof newsInputSchema>;
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
@@ -42,7 +47,7 @@ export type ChallengeInput = z.infer<typeof challengeInputSchema>;
 
 /** `joinedAt` and `progress` are the caller's own. */
 export const challengeSchema = challengeFields.extend({
-  id: idSchema,
+  ...storedFields,
   participants: z.array(idSchema),
   joinedAt: timeSchema.nullable(),
   progress: z.int(),

@@ -8,6 +8,7 @@ import {
   locationTypeSchema,
   textSchema,
 } from './fields';
+import {checkFollowUps, checkKeys} from './questionSetChecks';
 
 export const NEEDS = ['mobility', 'vision', 'hearing', 'cognitive'] as const;
 export type Need = (typeof NEEDS)[number];
@@ -92,37 +93,12 @@ export const categorySchema = z.object({
 });
 export type Category = z.infer<typeof categorySchema>;
 
-function checkLinks(categories: Category[], context: z.RefinementCtx): void {
-  const report = (path: (string | number)[], message: string): void =>
-    context.addIssue({code: 'custom', path, message});
-  const categoryKeys = new Set<string>();
-  const categoryOf = new Map<string, Category>();
-  let total = 0;
-
-  categories.forEach((category, c) => {
-    if (categoryKeys.has(category.key)) report([c, 'key'], 'Another category has this key');
-    categoryKeys.add(category.key);
-    total += category.questions.length;
-    category.questions.forEach(({key, dependsOn}, q) => {
-      if (dependsOn && categoryOf.get(dependsOn.questionKey) !== category) {
-        report(
-          [c, 'questions', q, 'dependsOn'],
-          'A follow-up depends on an earlier question of its category',
-        );
-      }
-      if (categoryOf.has(key)) report([c, 'questions', q, 'key'], 'Another question has this key');
-      categoryOf.set(key, category);
-    });
-  });
-  if (total > LIMITS.questions)
-    report([], `A question set has at most ${LIMITS.questions} questions`);
-}
-
 export const categoriesSchema = z
   .array(categorySchema)
   .min(1)
   .max(LIMITS.categories)
-  .superRefine(checkLinks);
+  .superRefine(checkKeys)
+  .superRefine(checkFollowUps);
 
 export const versionSchema = z.int32().positive();
 

@@ -74,3 +74,18 @@ test('an ended challenge cannot be joined until an admin extends it, and a delet
   expect((await admin.delete(`/admin/challenges/${id}`)).status).toBe(204);
   expect((await join()).status).toBe(404);
 });
+
+test.each([
+  ['hospital', 1],
+  ['school', 0],
+] as const)(
+  'retyping an audited hospital leaves a %s challenge at %i',
+  async (locationType, count) => {
+    const {server, asha, location, join, progress} = await serverWithChallenge({locationType});
+    await join();
+    await server.advance(2 * DAY);
+    await asha.submit(location.id, {at: opens});
+    await ok(asha.patch(`/locations/${location.id}`, {type: 'school'}));
+    expect(await progress()).toBe(count);
+  },
+);

@@ -8,13 +8,16 @@ import {iso} from '../time';
 
 type Row = ChallengeRow & {joinedAt: number | null; participants: string | null; progress: number};
 
-/** Counted from the audits at each read, so a void, a late sync or an edited challenge needs no repair. */
+/**
+ * Counted from the audits at each read, so a void, a late sync or an edited challenge needs no
+ * repair. An audit counts under the type that its location had when it arrived.
+ */
 const progress = sql<number>`(
-  select count(*) from audits join locations on locations.id = audits."locationId"
+  select count(*) from audits
   where audits."auditorId" = participants."userId" and audits.status = 'submitted'
     and audits."submittedAt" between challenges."startsAt" and challenges."endsAt"
     and audits."submittedAt" >= participants."joinedAt"
-    and (challenges."locationType" is null or challenges."locationType" = locations.type))`;
+    and (challenges."locationType" is null or challenges."locationType" = audits."locationType"))`;
 
 const participants = sql<string | null>`(
   select string_agg(cast(everyone."userId" as text), ',') from participants as everyone where everyone."challengeId" = challenges.id)`;
@@ -49,7 +52,7 @@ export function challengeColumns({
   endsAt,
   goalCount,
   locationType,
-}: ChallengeInput): Omit<ChallengeRow, 'id'> {
+}: ChallengeInput): Omit<ChallengeRow, 'id' | 'revision'> {
   return {
     title: JSON.stringify(title),
     startsAt: Date.parse(startsAt),

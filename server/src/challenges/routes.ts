@@ -1,6 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {challengeInputSchema, challengeSchema, pageSchema} from '@audit/core';
-import {deleteRoute} from '../content/deleteRoute';
+import {editingRoutes} from '../content/editingRoutes';
 import type {Context} from '../context';
 import {idParams, type Api} from '../http/api';
 import {pageQuery} from '../http/paging';
@@ -23,27 +22,11 @@ export function challengeRoutes(api: Api, context: Context): void {
     ({actor, params}) => joinChallenge(context, actor.id, params.id),
   );
 
-  api.post(
-    '/admin/challenges',
-    {schema: {body: challengeInputSchema, response: {201: challengeSchema}}},
-    async ({actor, body}, reply) => {
-      const id = randomUUID();
-      await db
-        .insertInto('challenges')
-        .values({id, ...challengeColumns(body)})
-        .execute();
-      return reply.code(201).send(await readChallenge(db, actor.id, id));
-    },
-  );
-
-  api.put(
-    '/admin/challenges/:id',
-    {schema: {params: idParams, body: challengeInputSchema, response: {200: challengeSchema}}},
-    async ({actor, params: {id}, body}) => {
-      await db.updateTable('challenges').set(challengeColumns(body)).where('id', '=', id).execute();
-      return readChallenge(db, actor.id, id);
-    },
-  );
-
-  deleteRoute(api, db, 'challenges');
+  editingRoutes(api, context, {
+    table: 'challenges',
+    input: challengeInputSchema,
+    item: challengeSchema,
+    columnsOf: challengeColumns,
+    read: (trx, id, actor) => readChallenge(trx, actor.id, id),
+  });
 }

@@ -1,8 +1,8 @@
 import {builtInArticles} from '@audit/core/articles';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {account} from '../../test/client';
 import {challengeBody, TEXTS} from '../../test/samples';
-import {serverForTest, storageForTest} from '../../test/setup';
+import {refused, serverForTest, storageForTest} from '../../test/setup';
 import {MINUTE} from '../time';
 
 test('a new server has the built-in articles and no other content', async () => {
@@ -36,7 +36,7 @@ test('news is listed newest first, and an edit keeps its date', async () => {
   await admin.put(`/admin/news/${older.id}`, {...TEXTS, title: {en: 'Lifts'}});
   expect((await admin.get('/content/news')).body.items).toEqual([
     newer,
-    {...older, title: {en: 'Lifts'}},
+    {...older, title: {en: 'Lifts'}, revision: 2},
   ]);
   expect(await admin.post('/admin/news', {...TEXTS, title: {ml: 'റാമ്പ്'}})).toMatchObject({
     status: 400,
@@ -61,4 +61,49 @@ test.each([
   }
   expect(paged.length).toBeGreaterThanOrEqual(5);
   expect(paged).toEqual((await admin.get(listUrl)).body.items);
+});
+
+describe.each([
+  ['news', TEXTS],
+  ['articles', {category: 'ramps', ...TEXTS}],
+  ['challenges', challengeBody(-2000, -1000)],
+])('%s', (kind, body) => {
+  const titled = (en: string, more = {}) => ({...body, title: {en}, ...more});
+
+  test('the second of two edits to one revision is refused, and the first stands', async () => {
+    const admin = await (await serverForTest()).signUpAdmin();
+    const {id, revision} = (await admin.post(`/admin/${kind}`, body)).body;
+    const url = `/admin/${kind}/${id}`;
+    const replies = await Promise.all(
+      ['Mine', 'Theirs'].map(title => admin.put(url, titled(title, {revision}))),
+    );
+    const [won, lost] = replies.sort((a, b) => a.status - b.status);
+    expect(lost).toMatchObject(refused(409, 'stale_revision'));
+    expect((await admin.get(url)).body).toEqual({...won.body, revision: 2});
+    expect((await admin.put(url, titled('Unconditional'))).body.revision).toBe(3);
+  });
+
+  test('a repeated create or update happens once, and is reported as done', async () => {
+    const admin = await (await serverForTest()).signUpAdmin();
+    const id = crypto.randomUUID();
+    for (let times = 0; times < 2; times++)
+      expect(await admin.post(`/admin/${kind}`, titled('First', {id}))).toMatchObject({
+        status: 201,
+        body: {id, revision: 1},
+      });
+    for (let times = 0; times < 2; times++)
+      expect(await admin.put(`/admin/${kind}/${id}`, titled('Next', {revision: 1}))).toMatchObject({
+        status: 200,
+        body: {revision: 2},
+      });
+    expect(await admin.post(`/admin/${kind}`, titled('Other', {id}))).toMatchObject(
+      refused(409, 'id_conflict'),
+    );
+    await admin.delete(`/admin/${kind}/${id}`);
+    expect((await admin.get('/admin/actions')).body.items).toMatchObject([
+      {action: 'delete_content', subject: 'Next'},
+      {action: 'save_content', subject: 'Next'},
+      {action: 'save_content', subject: 'First'},
+    ]);
+  });
 });

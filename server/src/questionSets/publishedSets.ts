@@ -17,11 +17,12 @@ export interface PublishedSets {
   byId(id: string, db?: Database): Promise<PublishedSet | undefined>;
 }
 
-/** The active set is the one published last. */
+/** The active set is the one published last, unless that was only offered. */
 export async function activeVersion(db: Database): Promise<number> {
   const {version} = await db
     .selectFrom('questionSets')
     .select(({fn}) => fn.max('version').$notNull().as('version'))
+    .where('offered', '=', 0)
     .executeTakeFirstOrThrow();
   return version;
 }

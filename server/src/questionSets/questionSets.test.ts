@@ -1,4 +1,4 @@
-import type {Category, ManagedQuestionSet} from '@audit/core';
+import {questionSetSchema, type Category, type ManagedQuestionSet} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import {expect, test} from 'vitest';
 import {ok} from '../../test/client';
@@ -73,13 +73,107 @@ test('a published set cannot change, and the active one cannot be deleted', asyn
   expect((await admin.get(url)).status).toBe(404);
 });
 
-test('sets published at once get versions of their own', async () => {
+test('of two copies published at once, one wins, and the other must say what it replaces', async () => {
   const {admin, copy} = await serverWithCopy();
-  const other = await ok<ManagedQuestionSet>(admin.post('/admin/question-sets'));
-  const replies = await Promise.all(
-    [copy, other].map(({id}) => admin.post(`/admin/question-sets/${id}/publish`)),
+  const copies = [copy, await ok<ManagedQuestionSet>(admin.post('/admin/question-sets'))];
+  const publish = ({id}, body?) => admin.post(`/admin/question-sets/${id}/publish`, body);
+  const replies = await Promise.all(copies.map(one => publish(one)));
+  expect(replies.map(({status}) => status).sort()).toEqual([200, 409]);
+
+  const loser = copies[replies.findIndex(({status}) => status === 409)];
+  expect(await publish(loser, {replaces: 1})).toMatchObject(refused(409, 'stale_revision'));
+  expect((await publish(loser, {replaces: 2})).body).toMatchObject({version: 3, status: 'active'});
+});
+
+test('any version can be copied, and a repeated copy is made once', async () => {
+  const {admin, url} = await serverWithCopy();
+  await ok(admin.put(url, {categories: [POOL]}));
+  await ok(admin.post(`${url}/publish`));
+  const wanted = {id: crypto.randomUUID(), version: 1};
+  for (let times = 0; times < 2; times++)
+    expect((await admin.post('/admin/question-sets', wanted)).body).toMatchObject({
+      id: wanted.id,
+      basedOn: 1,
+      categories: builtInQuestionSet.categories,
+    });
+  expect((await admin.get('/admin/question-sets')).body.items).toHaveLength(3);
+  expect((await admin.post('/admin/question-sets', {version: 9})).status).toBe(404);
+});
+
+test('a save or a publish that names an earlier revision is refused', async () => {
+  const {admin, url} = await serverWithCopy();
+  await ok(admin.put(url, {categories: [POOL], revision: 1}));
+  const stale = refused(409, 'stale_revision');
+  expect(await admin.put(url, {categories: [{...POOL, weight: 2}], revision: 1})).toMatchObject(
+    stale,
   );
-  expect(replies.map(({body}) => body.version).sort()).toEqual([2, 3]);
+  expect(await admin.post(`${url}/publish`, {revision: 1})).toMatchObject(stale);
+  expect((await admin.get(url)).body).toMatchObject({
+    version: null,
+    revision: 2,
+    categories: [POOL],
+  });
+});
+
+test('saving and publishing again, as after a lost reply, is reported as done', async () => {
+  const {admin, url} = await serverWithCopy();
+  for (let times = 0; times < 2; times++) {
+    const {revision} = await ok<ManagedQuestionSet>(
+      admin.put(url, {categories: [POOL], revision: 1}),
+    );
+    expect((await admin.post(`${url}/publish`, {revision})).body).toMatchObject({version: 2});
+  }
+  expect((await admin.get('/admin/actions')).body.items).toMatchObject([
+    {action: 'publish_question_set', subject: 'Version 2'},
+    {action: 'save_content'},
+    {action: 'save_content'},
+  ]);
+});
+
+test('a set is fetched by an id that it got at publishing, which no backup holds', async () => {
+  const {asha, admin, copy, url} = await serverWithCopy();
+  const {id} = await ok<ManagedQuestionSet>(admin.post(`${url}/publish`));
+  expect((await asha.get(`/question-sets/${id}`)).body).toMatchObject({id, version: 2});
+  expect((await asha.get(`/question-sets/${copy.id}`)).status).toBe(404);
+});
+
+const measured = (measure, featureTags = []) => [
+  {...POOL, questions: [{...question('hoist', 1), featureTags, measure: {unit: 'mm', ...measure}}]},
+];
+
+test.each([
+  ['categories', []],
+  ['categories.0.questions', [{...POOL, questions: []}]],
+  ['categories.0.title.en', [{...POOL, title: {en: '', ml: 'കുളം'}}]],
+  ['categories.0.key', [{...POOL, key: ''}]],
+  [
+    'categories.0.questions.0.dependsOn',
+    [{...POOL, questions: [{...question('a', 1), dependsOn: {questionKey: 'b', whenNo: 'no'}}]}],
+  ],
+  ['categories.0.questions.0.measure.yes', measured({yes: {}})],
+  ['categories.0.questions.0.measure.partial', measured({yes: {min: 900}, partial: {min: 1000}})],
+  ['categories.0.questions.0.measure.plausible', measured({yes: {min: 900}, plausible: {max: 9}})],
+  ['categories.0.questions.0.featureTags', measured({yes: {min: 900}}, ['ramp'])],
+])('a set with a problem at %s is saved, but not published', async (path, categories) => {
+  const {admin, url} = await serverWithCopy();
+  expect((await admin.put(url, {categories})).body.categories).toEqual(categories);
+  expect(await admin.post(`${url}/publish`)).toMatchObject({
+    status: 422,
+    body: {code: 'invalid_question_set', details: [{path}]},
+  });
+});
+
+test('a set published before those checks is still served, and can be copied', async () => {
+  const {server, asha, admin, copy} = await serverWithCopy();
+  const categories = measured({yes: {min: 900}, partial: {min: 1000}}, ['ramp']);
+  await server.context.db
+    .updateTable('questionSets')
+    .set({version: 2, categories: JSON.stringify(categories)})
+    .where('id', '=', copy.id)
+    .execute();
+  const {body} = await asha.get('/question-sets/active');
+  expect(questionSetSchema.parse(body).categories).toEqual(categories);
+  expect((await admin.post('/admin/question-sets')).body.categories).toEqual(categories);
 });
 
 test('problems are named by field, and change nothing', async () => {

@@ -2,7 +2,9 @@ import {
   idSchema,
   managedQuestionSetSchema,
   pageSchema,
+  questionSetCopySchema,
   questionSetInputSchema,
+  questionSetPublishingSchema,
   questionSetSchema,
   questionSetSummarySchema,
   versionSchema,
@@ -13,8 +15,9 @@ import type {Context} from '../context';
 import {idParams, noContent, type Api} from '../http/api';
 import {found} from '../http/errors';
 import {pageQuery} from '../http/paging';
+import {copySet, editSet, publishSet, removeSet} from './changes';
 import {activeVersion} from './publishedSets';
-import {copyActiveSet, editSet, listSets, publishSet, readSet, removeSet} from './queries';
+import {listSets, readSet} from './queries';
 
 export function questionSetRoutes(api: Api, context: Context): void {
   const {db, questionSets} = context;
@@ -59,8 +62,8 @@ export function questionSetRoutes(api: Api, context: Context): void {
 
   api.post(
     '/admin/question-sets',
-    {schema: {response: {201: managedQuestionSetSchema}}},
-    async (_, reply) => reply.code(201).send(await copyActiveSet(context)),
+    {schema: {body: questionSetCopySchema.nullish(), response: {201: managedQuestionSetSchema}}},
+    async ({actor, body}, reply) => reply.code(201).send(await copySet(context, actor, body ?? {})),
   );
 
   api.get('/admin/question-sets/:id', {schema: one}, ({params}) => readSet(db, params.id));
@@ -68,18 +71,20 @@ export function questionSetRoutes(api: Api, context: Context): void {
   api.put(
     '/admin/question-sets/:id',
     {config: {invalidBody: 'invalid_question_set'}, schema: {...one, body: questionSetInputSchema}},
-    ({params, body}) => editSet(context, params.id, body.categories),
+    ({actor, params, body}) => editSet(context, actor, params.id, body),
   );
 
-  api.post('/admin/question-sets/:id/publish', {schema: one}, ({params}) =>
-    publishSet(context, params.id),
+  api.post(
+    '/admin/question-sets/:id/publish',
+    {schema: {...one, body: questionSetPublishingSchema.nullish()}},
+    ({actor, params, body}) => publishSet(context, actor, params.id, body ?? {}),
   );
 
   api.delete(
     '/admin/question-sets/:id',
     {schema: {params: idParams, response: noContent}},
-    async ({params}, reply) => {
-      await removeSet(context, params.id);
+    async ({actor, params}, reply) => {
+      await removeSet(context, actor, params.id);
       return reply.code(204).send();
     },
   );

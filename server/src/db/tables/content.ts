@@ -6,6 +6,11 @@ export interface QuestionSetRow {
   version: number | null;
   basedOn: number | null;
   retired: Flag;
+  /** A built-in edition that arrived after an admin's own set, and so did not become active. */
+  offered: Flag;
+  /** The id it had before it was published. */
+  draftId: string | null;
+  revision: number;
   categoryCount: number;
   questionCount: number;
   updatedAt: Time;
@@ -18,6 +23,7 @@ export interface ArticleRow {
   title: Json;
   body: Json;
   position: number;
+  revision: number;
   updatedAt: Time;
 }
 
@@ -26,6 +32,7 @@ export interface NewsRow {
   title: Json;
   body: Json;
   publishedAt: Time;
+  revision: number;
 }
 
 export interface ChallengeRow {
@@ -35,13 +42,14 @@ export interface ChallengeRow {
   endsAt: Time;
   goalCount: number;
   locationType: LocationType | null;
+  revision: number;
 }
 
 export interface ContentTables {
   questionSets: QuestionSetRow;
   articles: ArticleRow;
-  /** Built-in articles that were added once, and so are never added again. */
-  seededArticles: {id: string};
+  /** The built-in articles that were ever added, each with the date of the text last written. */
+  seededArticles: {id: string; updatedAt: Time};
   news: NewsRow;
   challenges: ChallengeRow;
   participants: {challengeId: string; userId: string; joinedAt: Time};
