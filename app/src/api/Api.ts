@@ -2,34 +2,29 @@ import {tokensSchema, type Page, type Tokens} from '@audit/core';
 import {z} from 'zod';
 import type {Exclusive, Secrets} from '../device/types';
 import {ApiError, isRefusal} from './ApiError';
+import {isAccountGone, tokensFor, tokensKey} from './tokens';
 import type {Call, Request} from './transport';
 
 interface ApiOptions {
   userId: string;
+  serverUrl: string;
+  /** The build's own server, which issued any tokens that name none. */
+  defaultUrl: string;
   transport: Request;
   secrets: Secrets;
   exclusive: Exclusive;
   onNeedsSignInChange(): void;
+  /** The server no longer has the account. */
+  onGone(): void;
 }
 
 function isUnauthenticated(error: unknown): boolean {
   return isRefusal(error) && error.status === 401;
 }
 
-function tokensKey(userId: string): string {
-  return `tokens.${userId}`;
-}
-
-function parseTokens(text: string | undefined): Tokens | null {
-  try {
-    return tokensSchema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return null;
-  }
-}
-
 /** Calls the server as one account, and never as another. */
 export class Api {
+  readonly serverUrl: string;
   needsSignIn = false;
   private readonly options: ApiOptions;
   private tokens: Tokens | null = null;
@@ -40,6 +35,7 @@ export class Api {
 
   constructor(options: ApiOptions) {
     this.options = options;
+    this.serverUrl = options.serverUrl;
   }
 
   readonly request: Request = async call => {
@@ -93,6 +89,11 @@ export class Api {
     this.setNeedsSignIn(false);
   }
 
+  /** Needs no session: the server says so whatever the token. */
+  isGone(): Promise<boolean> {
+    return this.askForTokens('none').then(() => false, isAccountGone);
+  }
+
   close(): void {
     this.closed = true;
   }
@@ -111,10 +112,23 @@ export class Api {
 
   private send<Reply>(call: Call<Reply>, {accessToken}: Tokens): Promise<Reply> {
     if (this.closed) throw new ApiError('signed_out');
-    return this.options.transport({
+    return this.ask({
       ...call,
       headers: () => ({...call.headers?.(), authorization: `Bearer ${accessToken}`}),
     });
+  }
+
+  private readonly ask: Request = call =>
+    this.options.transport(call).catch((error: unknown) => {
+      if (!isAccountGone(error)) throw error;
+      if (!this.closed) this.options.onGone();
+      // Not a refusal of this call: what it carried may yet go under a new account.
+      throw new ApiError('signed_out', {code: 'account_gone'});
+    });
+
+  private askForTokens(refreshToken: string): Promise<Tokens> {
+    const body = {refreshToken, userId: this.options.userId};
+    return this.ask({method: 'POST', path: '/auth/refresh', body, schema: tokensSchema});
   }
 
   private async storedTokens(): Promise<Tokens | null> {
@@ -124,7 +138,7 @@ export class Api {
       // A locked keychain opens later; it does not end the session.
       throw new ApiError('not_now', {cause});
     });
-    return parseTokens(text);
+    return tokensFor(this.options, text);
   }
 
   private async currentTokens(): Promise<Tokens> {
@@ -146,16 +160,11 @@ export class Api {
   }
 
   private async exchange(): Promise<Tokens> {
-    const {secrets, transport, userId} = this.options;
+    const {secrets, userId} = this.options;
     const before = this.tokens;
     const stored = await this.storedTokens();
     if (!stored) throw this.askForSignIn();
-    const fresh = await transport({
-      method: 'POST',
-      path: '/auth/refresh',
-      body: {refreshToken: stored.refreshToken},
-      schema: tokensSchema,
-    }).catch((error: unknown) => {
+    const fresh = await this.askForTokens(stored.refreshToken).catch((error: unknown) => {
       if (isUnauthenticated(error)) return null;
       // Any other refusal is about the refresh, not about the call that is waiting for it.
       throw isRefusal(error) ? new ApiError('not_now', {cause: error}) : error;
@@ -177,7 +186,7 @@ export class Api {
     this.tokens = tokens;
     this.unstored = true;
     try {
-      await secrets.set(tokensKey(userId), JSON.stringify(tokens));
+      await secrets.set(tokensKey(userId), JSON.stringify({...tokens, serverUrl: this.serverUrl}));
       this.unstored = false;
     } catch {
       // This run goes on from memory, and the next refresh tries the keychain again.

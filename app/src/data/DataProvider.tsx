@@ -1,5 +1,7 @@
+import {getDefaultStore} from 'jotai';
 import type {ReactElement, ReactNode} from 'react';
 import {v4 as newId} from 'uuid';
+import {entryEmailAtom, lostAccountAtom, storageAtRiskAtom} from '@/atoms/session';
 import {cache, dropCache} from '@/device/cache';
 import {connectivity} from '@/device/connectivity';
 import {exclusive} from '@/device/exclusive';
@@ -29,14 +31,21 @@ function startServices(): Services {
     newId,
     builtInSet: async () => (await import('@audit/core/content')).builtInQuestionSet,
   });
+  const atoms = getDefaultStore();
   // Some browsers show a prompt, so this waits until there is an account whose work needs keeping.
   const stop = engine.changed.subscribe(session => {
     if (!session) return;
     stop();
-    void requestPersistence();
+    void requestPersistence().then(granted => atoms.set(storageAtRiskAtom, !granted));
   });
   engine.changed.subscribe(session => {
-    if (!session) void forgetPictures();
+    if (!session) return void forgetPictures();
+    atoms.set(lostAccountAtom, null);
+    atoms.set(entryEmailAtom, '');
+  });
+  engine.accountLost.subscribe(email => {
+    atoms.set(lostAccountAtom, email);
+    atoms.set(entryEmailAtom, email);
   });
   if (engine.session) engine.changed.emit(engine.session);
   void sweepLeftovers();

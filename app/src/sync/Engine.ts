@@ -8,20 +8,19 @@ import {
 } from '@audit/core';
 import {z} from 'zod';
 import {Api} from '../api/Api';
-import {ApiError} from '../api/ApiError';
+import {ApiError, isRefusal} from '../api/ApiError';
+import {isAccountGone} from '../api/tokens';
 import {createTransport, type Request} from '../api/transport';
 import type {Unsubscribe} from '../device/types';
 import {Account} from './Account';
 import {Clock} from './Clock';
-import {decode, encode} from './format';
 import type {Platform} from './platform';
-import {Room} from './transfer/Room';
+import {FormerAccounts} from './session/FormerAccounts';
+import {isSameServer, mailboxOf, Owners, type Owner} from './session/owners';
+import {Room} from './session/Room';
+import {storedServerUrl, storedUser, storeSignIn, USER_KEY, userShape} from './session/signedIn';
 import {Signal} from './Signal';
 import {WorkError} from './WorkError';
-
-const USER_KEY = 'device/user';
-/** How soon a clock jump is stored, in case the app is then killed. */
-const CLOCK_WATCH_MS = 30_000;
 
 export interface SessionState {
   user: User;
@@ -30,37 +29,54 @@ export interface SessionState {
   needsSignIn: boolean;
 }
 
-/** The root of sync: knows who is signed in, and opens and closes their account. */
+/** The root of sync: knows who is signed in and where, and opens and closes their account. */
 export class Engine {
   /** For the calls that need no session. */
-  readonly transport: Request;
+  readonly transport: Request = call => this.transportTo(this.serverUrl)(call);
   readonly changed = new Signal<SessionState | null>();
+  /** The server no longer has the account that was signed in. Carries its email. */
+  readonly accountLost = new Signal<string>();
   readonly room: Room;
+  readonly former: FormerAccounts;
   session: SessionState | null = null;
+  serverUrl: string;
   private readonly platform: Platform;
   private readonly clock: Clock;
+  private readonly owners: Owners;
   private readonly stopWatching: Unsubscribe;
-  private perhapsDeleted: Account | undefined;
-  private stopClockWatch: Unsubscribe | undefined;
 
-  constructor(platform: Platform) {
-    this.room = new Room(platform, () => false);
-    this.platform = this.room.platform;
-    this.clock = new Clock(platform.records, platform.time);
-    this.transport = createTransport({
-      serverUrl: platform.serverUrl,
-      adapter: platform.adapter,
-      onServerTime: time => this.clock.sawServerTime(time),
-    });
+  constructor(device: Platform) {
+    this.room = new Room(device, () => this.session?.account.releaseSentCopy() ?? false);
+    const platform = (this.platform = this.room.platform);
+    // The clock's notes are not worth a cache or a copy.
+    this.clock = new Clock(device.records, device.time);
+    this.owners = new Owners(platform.records);
+    this.former = new FormerAccounts(platform, this.owners);
+    this.serverUrl = storedServerUrl(platform);
     this.followStoredUser();
-    this.watchClock();
+    this.former.resume();
     this.stopWatching = platform.records.onExternalChange(key => {
       if (key === USER_KEY) this.followStoredUser();
     });
   }
 
+  transportTo(serverUrl: string): Request {
+    const {adapter} = this.platform;
+    return createTransport({serverUrl, adapter, onServerTime: at => this.clock.sawServerTime(at)});
+  }
+
+  /** Where the next sign-in goes. A session keeps its server. */
+  chooseServer(url: string): void {
+    if (!this.session) this.serverUrl = url;
+  }
+
   signIn(body: SignIn): Promise<User> {
-    return this.enter('/auth/signin', body);
+    return this.enter('/auth/signin', body).catch(async (error: unknown) => {
+      if (!isRefusal(error) || error.code !== 'wrong_credentials') throw error;
+      throw (await this.findGone(body.email))
+        ? new ApiError('refused', {code: 'account_gone'})
+        : error;
+    });
   }
 
   signUp(body: SignUp): Promise<User> {
@@ -75,18 +91,22 @@ export class Engine {
     await account?.api.revoke();
   }
 
+  /** If the reply is lost, the next call finds the account gone, and the wish is still on record. */
   async deleteAccount(): Promise<void> {
-    const account = this.requireAccount();
+    const {api, userId} = this.requireAccount();
+    this.owners.change(userId, {deletionAsked: this.clock.stamp()});
     try {
-      await account.api.request({method: 'DELETE', path: '/me', schema: z.unknown()});
+      await api.request({method: 'DELETE', path: '/me', schema: z.unknown()});
     } catch (error) {
       const kind = error instanceof ApiError ? error.kind : undefined;
-      if (kind === 'unreachable') this.perhapsDeleted = account;
-      // If only the reply was lost, the next try finds that the session has ended with the account.
-      if (kind !== 'signed_out' || this.perhapsDeleted !== account) throw error;
+      if (!isAccountGone(error)) {
+        if (kind === 'refused' || kind === 'signed_out')
+          this.owners.change(userId, {deletionAsked: undefined});
+        throw error;
+      }
     }
-    if (this.session?.account === account) await this.signOut();
-    await account.wipe();
+    this.leave(userId);
+    await this.former.clear(userId);
   }
 
   async updateProfile(body: ProfileChange): Promise<void> {
@@ -95,15 +115,17 @@ export class Engine {
   }
 
   async refreshUser(): Promise<void> {
-    this.update(await this.requireAccount().api.request({path: '/me', schema: userSchema}));
+    const {api, userId} = this.requireAccount();
+    const asked = this.owners.get(userId)?.deletionAsked;
+    this.update(await api.request({path: '/me', schema: userSchema}));
+    // The account has outlived that request for its deletion.
+    if (asked && asked.at === this.owners.get(userId)?.deletionAsked?.at)
+      this.owners.change(userId, {deletionAsked: undefined});
   }
 
   setForeground(foreground: boolean): void {
     this.clock.setForeground(foreground);
-    this.stopClockWatch?.();
-    if (!foreground) return;
-    this.watchClock();
-    this.reconnected();
+    if (foreground) this.reconnected();
   }
 
   reconnected(): void {
@@ -114,69 +136,106 @@ export class Engine {
   close(): void {
     this.stopWatching();
     this.room.close();
-    this.stopClockWatch?.();
+    this.clock.close();
     this.session?.account.close();
   }
 
   private async enter(path: string, body: SignIn | SignUp): Promise<User> {
-    const {user, ...tokens} = await this.transport({
-      method: 'POST',
-      path,
-      body,
-      schema: sessionSchema,
-    });
+    const url = this.serverUrl;
+    const call = {method: 'POST', path, body, schema: sessionSchema} as const;
+    const {user, serverId, ...tokens} = await this.transport(call);
+    const owner: Owner = {server: {url, id: serverId}, mailbox: mailboxOf(user.email)};
+    const earlier = this.owners.get(user.id)?.server;
+    if (earlier?.id && !isSameServer(earlier, owner.server) && this.former.hasWork(user.id))
+      throw new ApiError('refused', {code: 'other_server'});
+
+    this.serverUrl = url;
     const current = this.session?.user.id === user.id ? this.session.account.api : undefined;
     const api = current ?? this.apiFor(user.id);
-    this.perhapsDeleted = undefined;
     await api.adopt(tokens);
+    this.owners.set(user.id, owner);
     try {
-      this.platform.records.set(USER_KEY, encode(user));
+      storeSignIn(this.platform, user, url);
     } catch (cause) {
       // A full device must still be able to sign in and send, which is how it gets its space back.
       if (this.session && !current) throw new WorkError('storage_full', cause);
     }
     this.show(user, api);
-    this.session?.account.outbox.hurry();
+    this.session?.account.signedIn();
+    // A server has one account for an email, so any other is gone.
+    for (const id of this.owners.namesakes(owner)) if (id !== user.id) this.lose(id);
+    this.former.work.invalidate();
     return user;
+  }
+
+  /** A refused password may mean that the account which this device knows is gone. */
+  private async findGone(email: string): Promise<boolean> {
+    const known = this.owners.namesakes({server: {url: this.serverUrl}, mailbox: mailboxOf(email)});
+    const [userId] = known.filter(id => !this.owners.get(id)?.gone);
+    return !!userId && this.apiFor(userId).isGone();
+  }
+
+  private lose(userId: string): void {
+    if (this.session?.user.id === userId) this.accountLost.emit(this.session.user.email);
+    this.leave(userId);
+    // What is left undone is taken up at the next launch.
+    this.former.retire(userId).catch(() => undefined);
+  }
+
+  private leave(userId: string): void {
+    this.owners.change(userId, {gone: true});
+    if (storedUser(this.platform)?.id === userId) this.platform.records.remove(USER_KEY);
+    if (this.session?.user.id === userId) this.show(undefined);
   }
 
   private update(user: User): void {
     if (this.session?.user.id !== user.id) return;
-    if (encode(user) === encode(this.session.user)) return;
+    const text = userShape.encode(user);
+    if (text === userShape.encode(this.session.user)) return;
     this.show(user);
     try {
-      if (this.storedUser()?.id === user.id) this.platform.records.set(USER_KEY, encode(user));
+      if (storedUser(this.platform)?.id === user.id) this.platform.records.set(USER_KEY, text);
     } catch {
       // The server holds the profile; the stored copy is only for starting offline.
     }
   }
 
-  private storedUser(): User | undefined {
-    return decode(this.platform.records.get(USER_KEY), userSchema);
-  }
-
   private followStoredUser(): void {
-    this.show(this.storedUser());
+    const user = storedUser(this.platform);
+    const owner = user && this.owners.get(user.id);
+    if (user && owner?.gone) return this.leave(user.id);
+    // The first release kept no owner, and knew only the default server.
+    if (user && !owner)
+      this.owners.set(user.id, {server: {url: this.serverUrl}, mailbox: mailboxOf(user.email)});
+    this.show(user);
+    this.former.work.invalidate();
     void this.session?.account.sendNow();
   }
 
   private show(user: User | undefined, api?: Api): void {
     const kept = this.session?.user.id === user?.id ? this.session?.account : undefined;
     if (!kept) this.session?.account.close();
+    this.session = null;
     if (user) {
-      const account =
-        kept ?? new Account(user.id, this.platform, this.clock, api ?? this.apiFor(user.id));
+      const account = kept ?? this.open(user.id, api ?? this.apiFor(user.id));
       this.session = {user, account, needsSignIn: account.api.needsSignIn};
-    } else this.session = null;
+    }
     this.changed.emit(this.session);
   }
 
+  private open(userId: string, api: Api): Account {
+    const account = new Account(userId, this.platform, this.clock, api);
+    account.profileChanged.subscribe(user => this.update(user));
+    return account;
+  }
+
   private apiFor(userId: string): Api {
+    const {secrets, exclusive, serverUrl: defaultUrl} = this.platform;
+    const {serverUrl} = this;
     return new Api({
-      userId,
-      transport: this.transport,
-      secrets: this.platform.secrets,
-      exclusive: this.platform.exclusive,
+      ...{userId, serverUrl, defaultUrl, secrets, exclusive},
+      transport: this.transportTo(serverUrl),
+      onGone: () => this.lose(userId),
       onNeedsSignInChange: () => {
         this.show(this.session?.user);
         this.session?.account.outboxState.invalidate();
@@ -187,12 +246,5 @@ export class Engine {
   private requireAccount(): Account {
     if (!this.session) throw new ApiError('signed_out');
     return this.session.account;
-  }
-
-  private watchClock(): void {
-    this.stopClockWatch = this.platform.time.after(CLOCK_WATCH_MS, () => {
-      this.clock.observe();
-      this.watchClock();
-    });
   }
 }

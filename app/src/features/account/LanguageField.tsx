@@ -4,12 +4,14 @@ import {chooseLanguage} from '@/i18n/chooseLanguage';
 import {LANGUAGES} from '@/i18n/languages';
 import {useLanguage} from '@/i18n/useLanguage';
 import {RadioField} from '@/components/form/RadioField';
+import {useAccountLanguage} from './useAccountLanguage';
 
 const OPTIONS = LANGUAGES.map(({tag, name}) => ({value: tag, label: name}));
 
-export function LanguageField({onChosen}: {onChosen?: (tag: string) => void}): ReactElement {
+export function LanguageField(): ReactElement {
   const {t} = useTranslation(['common', 'errors']);
   const {tag} = useLanguage();
+  const {report} = useAccountLanguage();
   // Shown as chosen while the language loads.
   const [asked, setAsked] = useState<string>();
   const [failed, setFailed] = useState(false);
@@ -17,10 +19,8 @@ export function LanguageField({onChosen}: {onChosen?: (tag: string) => void}): R
   const choose = async (chosen: string): Promise<void> => {
     setAsked(chosen);
     setFailed(false);
-    await chooseLanguage(chosen).then(
-      () => onChosen?.(chosen),
-      () => setFailed(true),
-    );
+    report(chosen);
+    await chooseLanguage(chosen).catch(() => setFailed(true));
     setAsked(latest => (latest === chosen ? undefined : latest));
   };
   return (

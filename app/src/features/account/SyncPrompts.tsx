@@ -1,6 +1,7 @@
 import {useAtom} from 'jotai';
 import type {ReactElement} from 'react';
 import {signInDeferredAtom} from '@/atoms/session';
+import {ClaimWorkSheet} from './ClaimWorkSheet';
 import {useSession} from './useSession';
 import {SignInAgainSheet} from './SignInAgainSheet';
 import {useSyncAnnouncements} from '@/features/outbox/useSyncAnnouncements';
@@ -10,6 +11,7 @@ export function SyncPrompts(): ReactElement | null {
   const {user, needsSignIn} = useSession();
   const [deferred, setDeferred] = useAtom(signInDeferredAtom);
   useSyncAnnouncements();
-  if (!user || !needsSignIn || deferred) return null;
+  if (!needsSignIn) return <ClaimWorkSheet />;
+  if (!user || deferred) return null;
   return <SignInAgainSheet email={user.email} onClose={() => setDeferred(true)} />;
 }

@@ -1,4 +1,4 @@
-import type {ProfileChange, SignIn, SignUp, User} from '@audit/core';
+import type {ProfileChange, SignIn, User} from '@audit/core';
 import {useAtomValue} from 'jotai';
 import {useMemo} from 'react';
 import {sessionAtom} from '@/atoms/session';
@@ -9,7 +9,6 @@ interface SessionHandle {
   /** The server ended the session. Surveying goes on; sending waits for `signIn`. */
   needsSignIn: boolean;
   signIn(body: SignIn): Promise<User>;
-  signUp(body: SignUp): Promise<User>;
   /** Works offline, and keeps unsent work for this account's return. */
   signOut(): Promise<void>;
   /** Also wipes the account's work from this device. */
@@ -25,7 +24,6 @@ export function useSession(): SessionHandle {
       user: session?.user ?? null,
       needsSignIn: session?.needsSignIn ?? false,
       signIn: body => engine.signIn(body),
-      signUp: body => engine.signUp(body),
       signOut: () => engine.signOut(),
       deleteAccount: () => engine.deleteAccount(),
       updateProfile: change => engine.updateProfile(change),

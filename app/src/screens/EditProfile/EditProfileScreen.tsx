@@ -26,8 +26,14 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>): Rea
     values: {displayName: user?.displayName ?? '', phone: user?.phone ?? ''},
     resetOptions: {keepDirtyValues: true},
   });
-  const save = useAction(async (change: ProfileChange) => {
-    await updateProfile(change);
+  const {dirtyFields} = formState;
+  const save = useAction(async ({displayName, phone}: ProfileChange) => {
+    // An untouched field may have been changed on another device.
+    const change = {
+      ...(dirtyFields.displayName && {displayName}),
+      ...(dirtyFields.phone && {phone}),
+    };
+    if (Object.keys(change).length > 0) await updateProfile(change);
     announce(t('edit.saved'));
     setSaved(true);
   });

@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function CodeRequestForm({email, onDone}: Props): ReactElement {
-  const {t} = useTranslation('profile');
+  const {t} = useTranslation('account');
   const request = usePublicRequest();
   const {control, handleSubmit} = useForm({
     resolver: zodResolver(resetRequestSchema),

@@ -21,7 +21,7 @@ interface Props {
 }
 
 export function NewPasswordForm({request: {email, delivery}, onBack, onDone}: Props): ReactElement {
-  const {t} = useTranslation('profile');
+  const {t} = useTranslation('account');
   const request = usePublicRequest();
   const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(resetConfirmSchema),

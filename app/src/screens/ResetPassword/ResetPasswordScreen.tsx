@@ -1,5 +1,7 @@
+import {useAtom} from 'jotai';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {entryEmailAtom} from '@/atoms/session';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
@@ -8,8 +10,9 @@ import {CodeRequestForm, type CodeRequest} from './CodeRequestForm';
 import {NewPasswordForm} from './NewPasswordForm';
 
 export function ResetPasswordScreen({navigation}: ScreenProps<'ResetPassword'>): ReactElement {
-  const {t} = useTranslation(['profile', 'account']);
-  const [request, setRequest] = useState<CodeRequest>({email: ''});
+  const {t} = useTranslation('account');
+  const [email, setEmail] = useAtom(entryEmailAtom);
+  const [request, setRequest] = useState<CodeRequest>({email});
   const [step, setStep] = useState<'request' | 'code' | 'done'>('request');
 
   return (
@@ -20,6 +23,7 @@ export function ResetPasswordScreen({navigation}: ScreenProps<'ResetPassword'>):
           email={request.email}
           onDone={made => {
             setRequest(made);
+            setEmail(made.email);
             setStep('code');
           }}
         />
@@ -34,7 +38,7 @@ export function ResetPasswordScreen({navigation}: ScreenProps<'ResetPassword'>):
       {step === 'done' && (
         <>
           <Notice kind="success" live message={t('reset.done')} />
-          <Button label={t('account:signIn')} onPress={() => navigation.popTo('SignIn')} />
+          <Button label={t('signIn')} onPress={() => navigation.popTo('SignIn')} />
         </>
       )}
     </Screen>

@@ -1,5 +1,6 @@
-import {signUpSchema, type SignUp} from '@audit/core';
+import {signUpSchema} from '@audit/core';
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useAtomValue} from 'jotai';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,21 +9,20 @@ import {EmailField, NameField, PasswordField, PhoneField} from '@/features/accou
 import {LanguageField} from '@/features/account/LanguageField';
 import {Problem} from '@/components/Problem';
 import {Screen} from '@/components/Screen';
-import {useSession} from '@/features/account/useSession';
-import {useAction} from '@/hooks/useAction';
-import {useLanguage} from '@/i18n/useLanguage';
+import {entryEmailAtom} from '@/atoms/session';
+import {FormField} from '@/components/form/FormField';
+import {useSignUp} from './useSignUp';
 
 const formSchema = signUpSchema.omit({language: true});
 
 export function SignUpScreen(): ReactElement {
   const {t} = useTranslation('account');
-  const {signUp} = useSession();
-  const language = useLanguage().tag;
+  const {enter, needsCode} = useSignUp();
+  const email = useAtomValue(entryEmailAtom);
   const {control, handleSubmit, setFocus} = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: {displayName: '', email: '', password: '', phone: ''},
+    defaultValues: {displayName: '', email, password: '', phone: '', code: ''},
   });
-  const enter = useAction((fields: Omit<SignUp, 'language'>) => signUp({...fields, language}));
   const submit = (): void => void handleSubmit(fields => enter.run(fields))();
 
   return (
@@ -35,6 +35,19 @@ export function SignUpScreen(): ReactElement {
         </>
       }
     >
+      {needsCode && (
+        <FormField
+          control={control}
+          name="code"
+          label={t('code.label')}
+          hint={t('code.hint')}
+          problem={t('code.hint')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="next"
+          onSubmitEditing={() => setFocus('displayName')}
+        />
+      )}
       <NameField
         control={control}
         name="displayName"

@@ -1,8 +1,10 @@
-import {questionSetSchema, type QuestionSet} from '@audit/core';
+import {type QuestionSet} from '@audit/core';
 import {strFromU8, strToU8} from 'fflate';
+import {z} from 'zod';
 import {getQuestionSet} from '../../api/calls';
-import {decode, encode, type AuditRecord} from '../format';
-import type {Workspace} from '../Sender';
+import {frozenOf, type AuditRecord} from '../kinds/audit/record';
+import {declareShape} from '../stored/shape';
+import type {Workspace} from '../Workspace';
 import {WorkError} from '../WorkError';
 
 /** This version ships inside the app and is the same on every server, so it needs no copy. */
@@ -14,15 +16,21 @@ export interface SetRef {
   questionSetId?: string | undefined;
 }
 
-const pointerSchema = questionSetSchema.pick({id: true});
+/** A set was checked when it arrived, and a stricter rule must not lock its drafts out later. */
+const wholeSchema = z.object({
+  id: z.string(),
+  version: z.number(),
+  categories: z.array(z.unknown()),
+});
+const setShape = declareShape(z.custom<QuestionSet>(set => wholeSchema.safeParse(set).success));
+const pointerShape = declareShape(wholeSchema.pick({id: true}));
 
 export function setFolder(userId: string): string {
   return `sets/${userId}`;
 }
 
 export function setRefOf(audit: AuditRecord): SetRef | undefined {
-  if (audit.stage === 'draft') return audit;
-  return 'submission' in audit ? audit.submission : undefined;
+  return audit.stage === 'draft' ? audit : frozenOf(audit)?.submission;
 }
 
 function asRef(ref: SetRef | number): SetRef {
@@ -42,7 +50,7 @@ export class QuestionSets {
   private builtIn: QuestionSet | undefined;
   private tidying: Promise<void> | undefined;
 
-  constructor(workspace: Workspace & {userId: string}) {
+  constructor(workspace: Workspace) {
     this.workspace = workspace;
     this.folder = setFolder(workspace.userId);
     this.pinPrefix = `${workspace.store.prefix}set/`;
@@ -77,37 +85,47 @@ export class QuestionSets {
     const ref = asRef(wanted);
     const held = await this.onDevice(ref);
     if (held) return held;
-    const {api, platform} = this.workspace;
+    const {api} = this.workspace;
     const id = this.idOf(ref);
     const call = getQuestionSet(ref.questionSetVersion);
     const set = await api.request(id ? {...call, path: `/question-sets/${id}`} : call);
     await this.write(set);
-    if (!id) platform.records.set(this.pinPrefix + set.version, encode({id: set.id}));
+    if (!id) this.point(set);
     return set;
   }
 
   /** Stores the set, and then runs `use`, which stores the work that needs it. Rejects with a `WorkError`. */
   async keep<Result>(set: QuestionSet, use: () => Result | Promise<Result>): Promise<Result> {
-    if (set.version === BUILT_IN_VERSION) {
-      this.builtIn = set;
-      return use();
-    }
+    if (set.version !== BUILT_IN_VERSION) return this.keepAll([{set}], use);
+    this.builtIn = set;
+    return use();
+  }
+
+  /** As `keep`, for work from elsewhere, where a `ref` may name its set by number alone. */
+  keepAll<Result>(
+    uses: readonly {set: QuestionSet; ref?: SetRef | undefined}[],
+    use: () => Result | Promise<Result>,
+  ): Promise<Result> {
     const {exclusive, files} = this.workspace.platform;
     return exclusive(this.folder, async () => {
-      if (!(await files.uploadPart(this.pathOf(set.id)))) await this.write(set);
-      this.loaded.set(set.id, set);
+      for (const {set, ref} of uses) {
+        if (!(await files.uploadPart(this.pathOf(set.id)))) await this.write(set);
+        if (ref && !this.idOf(ref)) this.point(set);
+        this.loaded.set(set.id, set);
+      }
       return use();
     });
   }
 
-  pin(set: QuestionSet): void {
-    if (set.version === BUILT_IN_VERSION) this.builtIn = set;
-    else this.workspace.platform.records.set(this.pinPrefix + set.version, encode(set));
-    this.loaded.set(set.id, set);
+  /** The copy that must travel with a piece of work. */
+  async carried(ref: SetRef | undefined): Promise<QuestionSet | undefined> {
+    return ref && ref.questionSetVersion !== BUILT_IN_VERSION ? this.onDevice(ref) : undefined;
   }
 
-  unpinUnused(): void {
-    void this.tidy();
+  pin(set: QuestionSet): void {
+    if (set.version === BUILT_IN_VERSION) this.builtIn = set;
+    else this.workspace.platform.records.set(this.pinPrefix + set.version, setShape.encode(set));
+    this.loaded.set(set.id, set);
   }
 
   /** Lets go of the sets that no work uses. A failure costs only space, until the next try. */
@@ -139,18 +157,22 @@ export class QuestionSets {
   private async movePinned(): Promise<void> {
     const {records} = this.workspace.platform;
     for (const key of this.pinKeys()) {
-      const set = decode(records.get(key), questionSetSchema);
+      const set = setShape.decode(records.get(key));
       if (!set) continue;
       await this.write(set);
-      records.set(key, encode({id: set.id}));
+      this.point(set);
     }
   }
 
   private idOf({questionSetId, questionSetVersion}: SetRef): string | undefined {
     const {records} = this.workspace.platform;
     return (
-      questionSetId ?? decode(records.get(this.pinPrefix + questionSetVersion), pointerSchema)?.id
+      questionSetId ?? pointerShape.decode(records.get(this.pinPrefix + questionSetVersion))?.id
     );
+  }
+
+  private point({id, version}: QuestionSet): void {
+    this.workspace.platform.records.set(this.pinPrefix + version, pointerShape.encode({id}));
   }
 
   private pinKeys(): string[] {
@@ -159,7 +181,7 @@ export class QuestionSets {
 
   private pinned(version: number, id: string): QuestionSet | undefined {
     const {records} = this.workspace.platform;
-    const set = decode(records.get(this.pinPrefix + version), questionSetSchema);
+    const set = setShape.decode(records.get(this.pinPrefix + version));
     return set?.id === id ? set : undefined;
   }
 
@@ -169,14 +191,16 @@ export class QuestionSets {
 
   private async read(id: string): Promise<QuestionSet | undefined> {
     const bytes = await this.workspace.platform.files.read(this.pathOf(id));
-    return bytes ? decode(strFromU8(bytes), questionSetSchema) : undefined;
+    return bytes ? setShape.decode(strFromU8(bytes)) : undefined;
   }
 
   private async write(set: QuestionSet): Promise<void> {
     const {files} = this.workspace.platform;
-    await files.write(this.pathOf(set.id), strToU8(encode(set))).catch((cause: unknown) => {
-      throw new WorkError('storage_full', cause);
-    });
+    await files
+      .write(this.pathOf(set.id), strToU8(setShape.encode(set)))
+      .catch((cause: unknown) => {
+        throw new WorkError('storage_full', cause);
+      });
     this.loaded.set(set.id, set);
   }
 }
