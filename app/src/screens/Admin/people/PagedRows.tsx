@@ -1,10 +1,10 @@
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {Loaded} from '@/components/Loaded';
 import type {Pages} from '@/data/usePages';
+import {ShowMore, useShown} from '@/features/lists/ShowMore';
 
 /** Few enough rows that a page is drawn without a pause. */
 export const PAGE = {limit: 30};
@@ -21,18 +21,16 @@ export function PagedRows<Item extends {id: string}>({
   children,
 }: Props<Item>): ReactElement {
   const {t} = useTranslation();
-  const {loadMore, loadingMore} = pages;
+  const shown = useShown(pages, PAGE.limit, PAGE.limit);
   return (
     <Loaded read={pages}>
       {items => (
         <View>
           {items.length === 0 && <EmptyState message={empty} />}
-          {items.map(item => (
+          {items.slice(0, shown.count).map(item => (
             <Fragment key={item.id}>{children(item)}</Fragment>
           ))}
-          {loadMore && (
-            <Button kind="link" label={t('showMore')} busy={loadingMore} onPress={loadMore} />
-          )}
+          <ShowMore shown={shown} kind="link" label={t('showMore')} />
         </View>
       )}
     </Loaded>
