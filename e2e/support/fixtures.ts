@@ -4,6 +4,8 @@ import {App} from './App';
 import {startSite, type Site} from './site';
 
 interface Fixtures {
+  /** The built-in questions that are active. A real server has the latest. */
+  edition: 'first' | 'latest';
   /** A server of this test's own. */
   site: Site;
   /** Not yet opened or signed in. */
@@ -13,8 +15,9 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
-  site: async ({browserName: _browser}, provide) => {
-    const site = await startSite();
+  edition: ['first', {option: true}],
+  site: async ({edition}, provide) => {
+    const site = await startSite({EDITION: edition});
     await provide(site);
     await site.close();
   },

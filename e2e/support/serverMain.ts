@@ -4,5 +4,9 @@ import {fakeAnalyser} from '../../server/test/fakes';
 
 // The real server, but for an analyser that needs no model.
 const settings = readSettings(process.env);
-const {api} = await createServer({settings, analyser: fakeAnalyser()});
+const {api} = await createServer({
+  settings,
+  analyser: fakeAnalyser(),
+  edition: process.env.EDITION === 'latest' ? 'latest' : 'first',
+});
 console.log(`running at ${await api.listen({host: settings.HOST, port: settings.PORT})}`);

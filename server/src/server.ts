@@ -19,7 +19,7 @@ import type {Analyser} from './photos/analyser';
 import {photoRoutes} from './photos/routes';
 import {photoStoreFor, type PhotoStore} from './photos/store';
 import {cachePublishedSets} from './questionSets/publishedSets';
-import {seedQuestionSet} from './questionSets/queries';
+import {seedQuestionSets, type Edition} from './questionSets/editions';
 import {questionSetRoutes} from './questionSets/routes';
 import {refillRoutes} from './refill/routes';
 import {reportRoutes} from './reports/routes';
@@ -28,6 +28,7 @@ import type {Settings} from './settings';
 export interface ServerOptions {
   settings: Settings;
   analyser: Analyser;
+  edition?: Edition;
   now?: () => number;
   hashOptions?: HashOptions;
   dialect?: Dialect;
@@ -64,6 +65,7 @@ const FEATURES: ((api: Api, context: Context) => void | Promise<void>)[] = [
 export async function createServer({
   settings,
   analyser,
+  edition = 'latest',
   now = Date.now,
   hashOptions = HASH_OPTIONS,
   dialect = dialectFor(settings),
@@ -81,7 +83,7 @@ export async function createServer({
     accessTokens: await loadAccessTokens(db, now),
     questionSets: cachePublishedSets(db),
   };
-  await seedQuestionSet(context);
+  await seedQuestionSets(context, edition);
   await seedArticles(context);
 
   const api = await createApi(context, logStream);

@@ -3,6 +3,7 @@ import Sqlite from 'better-sqlite3';
 import type {InjectOptions} from 'fastify';
 import {makeAdmin} from '../src/accounts/users';
 import {sqliteDialect} from '../src/db/sqlite';
+import type {Edition} from '../src/questionSets/editions';
 import {createServer} from '../src/server';
 import {readSettings} from '../src/settings';
 import {sweep} from '../src/sweep';
@@ -14,6 +15,8 @@ export const START = Date.parse('2027-03-01T09:00:00Z');
 
 export interface TestServerOptions {
   environment?: Environment;
+  /** The newest built-in questions that the server publishes. Most tests need only the first. */
+  edition?: Edition;
   /** Storage that outlives this server, or `memory` for none. By default, fresh storage that `close` removes. */
   storage?: Storage | 'memory';
   /** By default the clock stands at START until `advance` moves it. */
@@ -21,7 +24,12 @@ export interface TestServerOptions {
 }
 
 /** The real server in this process, with a cheap password hash and a fake analyser. */
-export async function startTestServer({environment, storage, now: clock}: TestServerOptions = {}) {
+export async function startTestServer({
+  environment,
+  storage,
+  edition = 'first',
+  now: clock,
+}: TestServerOptions = {}) {
   let time = START;
   const now = clock ?? (() => time);
   const owned = storage ? undefined : await emptyStorage();
@@ -34,6 +42,7 @@ export async function startTestServer({environment, storage, now: clock}: TestSe
     }),
     now,
     analyser,
+    edition,
     hashOptions: {memoryCost: 8, timeCost: 1},
     logStream: {write: line => void logs.push(line)},
     ...(storage === 'memory' && {
