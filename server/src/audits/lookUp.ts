@@ -4,7 +4,14 @@ import {selectKept} from '../locations/read';
 import type {Arrived} from './row';
 
 type Author = Spender & Pick<UserRow, 'displayName' | 'phone' | 'createdAt'>;
-export type Place = Pick<LocationRow, 'id' | 'type' | 'hidden' | 'auditCount' | 'standingIds'>;
+
+export interface Place extends Pick<
+  LocationRow,
+  'id' | 'name' | 'type' | 'hidden' | 'auditCount' | 'standingIds' | 'latestAuditId'
+> {
+  latestAt: number | null;
+  latestCategoryKeys: string | null;
+}
 
 /** What the database says about a batch. Two names for one account or location give one object. */
 export interface Known {
@@ -44,8 +51,13 @@ export async function lookUp(trx: Database, batch: Arrived[]): Promise<Known> {
     trx,
     batch.map(({submission}) => submission.locationId),
   )
+    .leftJoin('audits', 'audits.id', 'locations.latestAuditId')
     .select([
       'sent.id as sentId',
+      'locations.name',
+      'locations.latestAuditId',
+      'submittedAt as latestAt',
+      'categoryKeys as latestCategoryKeys',
       'locations.id',
       'locations.type',
       'locations.hidden',

@@ -8,7 +8,7 @@ import {listPhotos} from '../photos/listing';
 import {lookUp, type Known, type Place} from './lookUp';
 import {newestFirst} from './order';
 import {auditRow, type Arrived} from './row';
-import {selectSummaries, toSummary} from './summary';
+import {selectSummaries, toSummary, type SummaryRow} from './summary';
 
 export interface Stored {
   created: boolean;
@@ -17,8 +17,8 @@ export interface Stored {
 
 /** What a batch adds to the database. */
 interface Additions {
-  rows: AuditRow[];
-  places: Set<Place>;
+  rowsByPlace: Map<Place, AuditRow[]>;
+  repeatedIds: string[];
   days: Map<string, AllowanceRow>;
 }
 
@@ -37,7 +37,9 @@ async function admit(
   const earlier = known.audits.get(id);
   if (earlier) {
     const same = earlier.auditorId === actor.id && earlier.contentHash === arrived.contentHash;
-    return same ? {id, created: false} : new Refusal('id_conflict');
+    if (!same) return new Refusal('id_conflict');
+    added.repeatedIds.push(id);
+    return {id, created: false};
   }
   const place = known.placesBySentId.get(submission.locationId);
   if (!place) return new Refusal('unknown_location');
@@ -54,10 +56,44 @@ async function admit(
   const row = auditRow(arrived, author, place, analysed);
   known.audits.set(id, row);
   place.auditCount += 1;
-  added.rows.push(row);
-  added.places.add(place);
+  added.rowsByPlace.set(place, [...(added.rowsByPlace.get(place) ?? []), row]);
   added.days.set(author.id, day);
   return {id, created: true};
+}
+
+/** The usual case needs no reading back: a plainly later audit of all that the only standing one covered. */
+function replacesAll(place: Place, row: AuditRow): boolean {
+  if (place.latestAt === null) return true;
+  const keys = JSON.parse(row.categoryKeys) as string[];
+  return (
+    row.submittedAt > place.latestAt &&
+    place.standingIds === JSON.stringify([place.latestAuditId]) &&
+    (JSON.parse(place.latestCategoryKeys ?? '[]') as string[]).every(key => keys.includes(key))
+  );
+}
+
+/** The summaries of the batch's audits and of all that may now stand, each location's newest first. */
+async function summariesOf(trx: Database, added: Additions): Promise<SummaryRow[]> {
+  const rows: SummaryRow[] = [];
+  const unknownIds = [...added.repeatedIds];
+  for (const [place, arrivals] of added.rowsByPlace) {
+    const [row] = arrivals;
+    if (row && arrivals.length === 1 && replacesAll(place, row))
+      rows.push({
+        ...row,
+        locationName: place.name,
+        hidden: 0,
+        previousAuditId: place.latestAuditId,
+      });
+    else
+      unknownIds.push(
+        ...arrivals.map(({id}) => id),
+        ...(JSON.parse(place.standingIds) as string[]),
+      );
+  }
+  if (unknownIds.length === 0) return rows;
+  const read = selectSummaries(trx).where('audits.id', 'in', unknownIds).orderBy(newestFirst());
+  return [...rows, ...(await read.execute())];
 }
 
 /** Stores a batch with a fixed number of statements, plus one for each audit that has photos. */
@@ -68,33 +104,21 @@ export async function storeAudits(
   batch: Arrived[],
 ): Promise<(Stored | Refusal | null)[]> {
   const known = await lookUp(trx, batch);
-  const added: Additions = {rows: [], places: new Set(), days: new Map()};
+  const added: Additions = {rowsByPlace: new Map(), repeatedIds: [], days: new Map()};
   const outcomes = [];
   for (const arrived of batch) outcomes.push(await admit(trx, known, added, arrived));
-  if (added.rows.length > 0) {
-    await trx.insertInto('audits').values(added.rows).execute();
+  const fresh = [...added.rowsByPlace.values()].flat();
+  if (fresh.length > 0) {
+    await trx.insertInto('audits').values(fresh).execute();
     await storeAllowances(trx, [...added.days.values()]);
   }
 
-  // What stands after an arrival is among what stood before and what arrived.
-  const places = [...added.places];
-  const stoodIds = places.flatMap(({standingIds}) => JSON.parse(standingIds) as string[]);
-  const rows = await selectSummaries(trx)
-    .where('audits.id', 'in', [...batch.map(({submission}) => submission.id), ...stoodIds])
-    .orderBy(newestFirst())
-    .execute();
-  await storeStanding(
-    context,
-    trx,
-    change,
-    places,
-    rows.filter(row => row.status === 'submitted'),
-  );
+  const rows = await summariesOf(trx, added);
+  const candidates = rows.filter(row => row.status === 'submitted');
+  await storeStanding(context, trx, change, [...added.rowsByPlace.keys()], candidates);
 
   const byId = new Map(rows.map(row => [row.id, row]));
-  const backdated = added.rows.filter(
-    row => row.arrivedAsReaudit && !byId.get(row.id)?.previousAuditId,
-  );
+  const backdated = fresh.filter(row => row.arrivedAsReaudit && !byId.get(row.id)?.previousAuditId);
   if (backdated.length > 0) {
     const ids = backdated.map(row => row.id);
     await trx.updateTable('audits').set({arrivedAsReaudit: 0}).where('id', 'in', ids).execute();

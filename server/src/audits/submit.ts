@@ -7,7 +7,7 @@ import {Refusal} from '../http/errors';
 import {photoGaps} from '../photos/listing';
 import {assess} from './assess';
 import type {TimeHints} from './clock';
-import {contentHashOf} from './contentHash';
+import {fingerprint} from './fingerprint';
 import type {Arrived} from './row';
 import {storeAudits, type Stored} from './store';
 
@@ -37,8 +37,7 @@ export function auditSubmitter(context: Context): Submit {
       submission,
       set,
       sections: assess(submission, set),
-      answersJson: JSON.stringify(answers),
-      contentHash: contentHashOf(submission),
+      ...fingerprint(submission),
       photoIds,
       receivedAt,
       hints,
