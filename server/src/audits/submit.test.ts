@@ -213,7 +213,7 @@ describe('device clocks', () => {
     ['an unseen jump ahead ends at notBefore', 0, iso(received), START + DAY, START + DAY],
     ["without notBefore, at the account's creation", 0, undefined, undefined, START],
     ['a notBefore in the future ends at receipt', real, undefined, received + YEAR, received],
-    ['times before 1970 end there', -3000 * YEAR, undefined, -3000 * YEAR, 0],
+    ['no notBefore reaches back past the account', -3000 * YEAR, undefined, -3000 * YEAR, START],
     ['a header that is no time is ignored', real, '1', undefined, real],
   ])('%s', async (_, at, deviceTime, notBefore, expected) => {
     const {server, asha, location} = await serverWithLocation();

@@ -11,22 +11,22 @@ import {openSqliteFile, sqliteDialect} from './sqlite';
 import type {Database, Tables} from './tables';
 
 /** A released migration is never edited; a change of schema is the next entry. */
-function migrations(progress: Progress): Record<string, Migration> {
-  return {
+export function migratorFor(db: Database, progress: Progress = console.error): Migrator {
+  const migrations: Record<string, Migration> = {
     '001-tables': tables,
-    '002-verdicts': {up: db => verdicts.up(db, progress)},
+    '002-verdicts': {up: trx => verdicts.up(trx, progress)},
     '003-people': people,
     '004-content': content,
   };
+  return new Migrator({db, provider: {getMigrations: () => Promise.resolve(migrations)}});
 }
 
 export function dialectFor({DATABASE_URL, DATA_DIR}: Settings): Dialect {
   return DATABASE_URL ? postgresDialect(DATABASE_URL) : sqliteDialect(openSqliteFile(DATA_DIR));
 }
 
-async function migrate(db: Database, progress: Progress): Promise<void> {
-  const provider = {getMigrations: () => Promise.resolve(migrations(progress))};
-  const {error} = await new Migrator({db, provider}).migrateToLatest();
+async function migrate(db: Database, progress?: Progress): Promise<void> {
+  const {error} = await migratorFor(db, progress).migrateToLatest();
   if (error) {
     const {message, code} = error as NodeJS.ErrnoException;
     throw new OperatorError(
@@ -42,10 +42,7 @@ async function migrate(db: Database, progress: Progress): Promise<void> {
     .execute();
 }
 
-export async function openDatabase(
-  dialect: Dialect,
-  progress: Progress = console.error,
-): Promise<Database> {
+export async function openDatabase(dialect: Dialect, progress?: Progress): Promise<Database> {
   const db = new Kysely<Tables>({dialect});
   try {
     await migrate(db, progress);
