@@ -15,6 +15,7 @@ const SUBJECTS: {[Name in keyof Routes]?: keyof Routes[Name]} = {
   Survey: 'draftId',
   Review: 'draftId',
   AuditResult: 'auditId',
+  AdminPerson: 'userId',
   Article: 'articleId',
 };
 

@@ -27,6 +27,11 @@ export type Routes = {
   Admin: undefined;
   AdminReports: undefined;
   AdminImport: undefined;
+  AdminPeople: undefined;
+  AdminPerson: {userId: string};
+  /** Without `auditorId`, everyone's. */
+  AdminAudits: {auditorId?: string} | undefined;
+  AdminActions: undefined;
   AdminList: {kind: string};
   /** Without `itemId`, a new item. */
   AdminEditor: {kind: string; itemId?: string};

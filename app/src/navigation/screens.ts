@@ -58,6 +58,10 @@ export const ADMIN_SCREENS: ScreenTable = {
   Admin: onDemand(async () => (await import('@/screens/Admin')).AdminScreen),
   AdminReports: onDemand(async () => (await import('@/screens/Admin')).AdminReportsScreen),
   AdminImport: onDemand(async () => (await import('@/screens/Admin')).AdminImportScreen),
+  AdminPeople: onDemand(async () => (await import('@/screens/Admin')).AdminPeopleScreen),
+  AdminPerson: onDemand(async () => (await import('@/screens/Admin')).AdminPersonScreen),
+  AdminAudits: onDemand(async () => (await import('@/screens/Admin')).AdminAuditsScreen),
+  AdminActions: onDemand(async () => (await import('@/screens/Admin')).AdminActionsScreen),
   AdminList: onDemand(async () => (await import('@/screens/Admin')).AdminListScreen),
   AdminEditor: onDemand(async () => (await import('@/screens/Admin')).AdminEditorScreen),
 };

@@ -6,6 +6,7 @@ import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import type {ScreenProps} from '@/navigation/routes';
 import {KINDS} from './kinds';
+import {PeopleMenu} from './people/PeopleMenu';
 
 export function AdminScreen({navigation}: ScreenProps<'Admin'>): ReactElement {
   const {t} = useTranslation(['admin', 'lists']);
@@ -23,6 +24,7 @@ export function AdminScreen({navigation}: ScreenProps<'Admin'>): ReactElement {
           onPress={() => navigation.navigate('AdminImport')}
         />
       </View>
+      <PeopleMenu />
       <Section title={t('content')}>
         <View>
           {KINDS.map(kind => (

@@ -3,3 +3,7 @@ export {AdminListScreen} from './AdminListScreen';
 export {AdminScreen} from './AdminScreen';
 export {AdminReportsScreen} from './reports/AdminReportsScreen';
 export {AdminImportScreen} from './import/AdminImportScreen';
+export {AdminPeopleScreen} from './people/AdminPeopleScreen';
+export {AdminPersonScreen} from './people/AdminPersonScreen';
+export {AdminAuditsScreen} from './people/AdminAuditsScreen';
+export {AdminActionsScreen} from './people/AdminActionsScreen';
