@@ -1,12 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
+import {readdirSync} from 'node:fs';
 import {request, type ClientRequest} from 'node:http';
 import {setTimeout} from 'node:timers/promises';
 import {LIMITS} from '@audit/core';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {account, httpTransport, type Account} from '../../test/client';
 import {photoForm, plainJpeg} from '../../test/samples';
-import {refused, serverWithLocation} from '../../test/setup';
+import {folderForTest, refused, serverWithLocation} from '../../test/setup';
 import {PATIENCE_MS} from './form';
 
 const largeJpeg = async () => Buffer.concat([await plainJpeg()], 4_000_000);
@@ -41,6 +42,9 @@ const closed = (upload: ClientRequest) => new Promise(resolve => upload.once('cl
 
 test("one account's stalled uploads hold up nobody else, and one that is abandoned gives up its turn", async () => {
   const {server, asha, binu, remote, stall} = await listening();
+  const temporary = folderForTest().environment.DATA_DIR;
+  vi.stubEnv('TMPDIR', temporary);
+  onTestFinished(() => void vi.unstubAllEnvs());
   const stalled = await Promise.all(Array.from({length: 8}, () => stall(asha)));
   const large = await largeJpeg();
   expect(await remote(asha).upload(randomUUID())).toMatchObject({listed: false});
@@ -54,6 +58,9 @@ test("one account's stalled uploads hold up nobody else, and one that is abandon
   );
   for (const upload of stalled) upload.destroy();
   expect(await waiting).toHaveLength(6);
+  await vi.waitFor(() =>
+    expect(readdirSync(temporary).filter(name => name.includes('audit'))).toEqual([]),
+  );
   expect(server.logs).toEqual([]);
 });
 

@@ -3,6 +3,7 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
 import type {Api} from './api';
 import {sizeText, Refusal, tooLarge} from './errors';
+import {spool, SpooledFile} from './spool';
 import {dropIfStalled, takeTurn} from './turns';
 
 const FIELD_BYTES = 64 * 1024;
@@ -13,18 +14,30 @@ const SMALL_BYTES = 2 * 2 ** 20;
 /** How long a form may stand still. Others wait behind a large one; a small one delays nobody. */
 export const PATIENCE_MS = {large: 8000, small: 30_000};
 
+const BINARY = {type: 'string', format: 'binary'};
+
 export const bytesSchema = z
   .custom<Buffer>(value => Buffer.isBuffer(value), 'Attach a file')
-  .meta({type: 'string', format: 'binary'});
+  .meta(BINARY);
+
+/** The file of a form that `spools`. */
+export const spooledSchema = z
+  .custom<Buffer | SpooledFile>(
+    value => Buffer.isBuffer(value) || value instanceof SpooledFile,
+    'Attach a file',
+  )
+  .meta(BINARY);
 
 /** What a form's one file is called in a refusal, and how large it may be. */
 interface FileLimit {
   noun: string;
   bytes: number;
+  /** A large file goes to disk instead of memory. */
+  spools?: boolean;
 }
 
 async function readForm(
-  {noun, bytes}: FileLimit,
+  {noun, bytes, spools}: FileLimit,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Promise<void> {
@@ -34,7 +47,7 @@ async function readForm(
   const overLimit = (): Refusal => tooLarge(`The ${noun}`, sizeText(bytes));
   const declared = Number(request.headers['content-length'] ?? bytes);
   if (declared > bytes + FIELD_BYTES) throw overLimit();
-  // A form is held in memory, so large ones wait their turn unread.
+  // A form takes memory or disk, so large ones wait their turn unread.
   const size = declared > SMALL_BYTES ? 'large' : 'small';
   if (size === 'large') await takeTurn(request, reply);
 
@@ -42,12 +55,16 @@ async function readForm(
   const fields = new Map<string, unknown>();
   try {
     for await (const part of request.parts()) {
-      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
+      if (part.type !== 'file') fields.set(part.fieldname, part.value);
+      else if (spools && size === 'large')
+        fields.set(part.fieldname, await spool(part.file, reply));
+      else fields.set(part.fieldname, await part.toBuffer());
     }
   } catch (error) {
-    const {code, statusCode} = error as FastifyError;
+    const {code, statusCode, syscall} = error as FastifyError & NodeJS.ErrnoException;
     if (code === 'FST_REQ_FILE_TOO_LARGE') throw overLimit();
-    if (statusCode) throw error;
+    // A failed system call is the temporary file's fault, not the sender's.
+    if (statusCode || syscall) throw error;
     throw new Refusal('invalid_request', {message: 'The form is malformed or was cut short.'});
   } finally {
     stopWatching();

@@ -117,6 +117,13 @@ describe('refusals', () => {
       'JPEG',
     ],
     ['half a JPEG', async () => (await plainJpeg(900, 900)).subarray(0, 2000), 422, 'JPEG'],
+    ['a large file that is no image', () => Buffer.alloc(3_000_000), 422, 'JPEG'],
+    [
+      'a large pixel bomb',
+      async () => Buffer.concat([await claim(50_000, 50_000, small().png())()], 3_000_000),
+      413,
+      '100 megapixels',
+    ],
     ['an empty file', () => Buffer.alloc(0), 422, 'JPEG'],
   ])('%s is refused by name', async (_, file, status, named) => {
     const {asha} = await serverWithLocation();

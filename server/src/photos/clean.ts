@@ -1,63 +1,52 @@
+import {once} from 'node:events';
 import {LIMITS} from '@audit/core';
 import pLimit from 'p-limit';
-import sharp, {type Sharp} from 'sharp';
 import {Refusal} from '../http/errors';
-import {checkImageSize} from './imageLimits';
-import {withoutPngText} from './pngText';
+import {SpooledFile} from '../http/spool';
+import {forkWorker} from '../startWorker';
+import {openImage, type CleanPhoto} from './decode';
+import type {DecodeJob, DecodeResult} from './decode.worker';
 
-const THUMBNAIL_EDGE = 320;
-const SMALL_PIXELS = LIMITS.photoEdge ** 2;
-
-// A small file can hold a huge image, so those take turns and never delay the app's own uploads.
-// Together they leave a thread of Node's four for files and passwords.
-const decodeSmall = pLimit(2);
-const decodeLarge = pLimit(1);
+// Two leave two of Node's four threads for files and passwords.
+const here = pLimit(2);
+const apart = pLimit(1);
 
 /** Uploads wait for a decoder in memory, even after their sender has hung up. */
-const MOST_WAITING_BYTES = 100 * 2 ** 20;
+const MOST_WAITING_BYTES = 64 * 2 ** 20;
 let waitingBytes = 0;
 
-// Uploads are untrusted, so no other decoder (SVG, TIFF, PDF) may even read their header.
-sharp.block({operation: ['VipsForeignLoad']});
-sharp.unblock({operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng', 'VipsForeignLoadWebp']});
-sharp.cache(false);
+const DECODER_TIMEOUT_MS = 60_000;
 
-export interface CleanPhoto {
-  full: Buffer;
-  thumbnail: Buffer;
+/** The memory that a large image takes comes back only when its process ends. */
+async function decodeApart(job: DecodeJob): Promise<CleanPhoto> {
+  const worker = forkWorker(new URL('./decode.worker.ts', import.meta.url));
+  const timer = setTimeout(() => worker.kill('SIGKILL'), DECODER_TIMEOUT_MS);
+  const results: DecodeResult[] = [];
+  worker.once('message', (result: DecodeResult) => results.push(result));
+  worker.send(job);
+  await Promise.all([once(worker, 'disconnect'), once(worker, 'exit')]).finally(() =>
+    clearTimeout(timer),
+  );
+  const [result] = results;
+  if (!result) throw new Error('The image decoder stopped without a result');
+  if ('code' in result) throw new Refusal(result.code, {message: result.message});
+  return result;
 }
 
-function shrink(image: Sharp, edge: number): Promise<Buffer> {
-  return image
-    .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
-    .jpeg({quality: 82})
-    .toBuffer();
-}
-
-function unreadable(): never {
-  throw new Refusal('invalid_photo');
-}
-
-async function decode(upload: Buffer): Promise<CleanPhoto> {
-  const image = sharp(upload, {limitInputPixels: false, autoOrient: true, failOn: 'error'});
-  const header = await decodeSmall(() => image.metadata()).catch(unreadable);
-  checkImageSize(header);
-  return (header.width * header.height > SMALL_PIXELS ? decodeLarge : decodeSmall)(async () => {
-    const full = await shrink(image.flatten({background: 'white'}), LIMITS.photoEdge).catch(
-      unreadable,
-    );
-    return {full, thumbnail: await shrink(sharp(full), THUMBNAIL_EDGE)};
-  });
-}
-
-/** Upright, no longer than the limit on its long edge, and without metadata. It may alter `upload`. */
-export async function cleanPhoto(upload: Buffer): Promise<CleanPhoto> {
-  if (upload.length === 0) unreadable();
+/**
+ * Photos of the size that the app sends are decoded at once. Larger ones take turns in a process of
+ * their own, and so never delay those. It may alter `upload`.
+ */
+export async function cleanPhoto(upload: Buffer | SpooledFile): Promise<CleanPhoto> {
+  if (upload instanceof SpooledFile) return apart(decodeApart, upload.path);
   if (waitingBytes + upload.length > MOST_WAITING_BYTES)
     throw new Refusal('unavailable', {retryAfterSeconds: 5});
   waitingBytes += upload.length;
   try {
-    return await decode(withoutPngText(upload));
+    const image = await here(openImage, upload);
+    return await (image.longEdge > LIMITS.photoEdge
+      ? apart(decodeApart, image.file)
+      : here(() => image.decode()));
   } finally {
     waitingBytes -= upload.length;
   }

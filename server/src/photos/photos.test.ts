@@ -3,6 +3,7 @@ import {describe, expect, test} from 'vitest';
 import {RAMP} from '../../test/fakes';
 import {auditBody, photoForm, plainJpeg} from '../../test/samples';
 import {refused, serverWithLocation} from '../../test/setup';
+import {digest} from '../digest';
 import {DAILY, spendAllowance} from '../limits/allowance';
 import {DAY} from '../time';
 
@@ -24,6 +25,18 @@ describe('arrival', () => {
       refused(409, 'id_conflict'),
     );
   });
+
+  test.each([1000, 3_000_000])(
+    'a photo of %i bytes that release 0.1.0 stored is still the same photo',
+    async size => {
+      const {server, asha} = await serverWithLocation();
+      const [ids, file] = [newIds(), Buffer.concat([await plainJpeg()], size)];
+      await asha.upload(ids.auditId, ids.id, file);
+      const contentHash = digest(ids.auditId, 'ramp', file);
+      await server.context.db.updateTable('photos').set({contentHash}).execute();
+      expect((await asha.post('/photos', photoForm(ids, file))).status).toBe(200);
+    },
+  );
 
   test('a photo keeps its spot, and is the same photo when sent without one', async () => {
     const {asha} = await serverWithLocation();

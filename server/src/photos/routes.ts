@@ -9,7 +9,7 @@ import {z} from 'zod';
 import type {Context} from '../context';
 import {idParams, noContent, type Api} from '../http/api';
 import {found} from '../http/errors';
-import {acceptForms, bytesSchema} from '../http/form';
+import {acceptForms, bytesSchema, spooledSchema} from '../http/form';
 import {analysePhoto} from './analysis';
 import {toPhoto, visiblePhoto} from './queries';
 import {removePhoto} from './removal';
@@ -17,7 +17,7 @@ import {thumbnailPath} from './store';
 import {uploadPhoto} from './upload';
 
 export async function photoRoutes(api: Api, context: Context): Promise<void> {
-  const readForm = await acceptForms(api, {noun: 'photo', bytes: LIMITS.photoBytes});
+  const readForm = await acceptForms(api, {noun: 'photo', bytes: LIMITS.photoBytes, spools: true});
 
   api.post(
     '/photos',
@@ -25,7 +25,7 @@ export async function photoRoutes(api: Api, context: Context): Promise<void> {
       preValidation: readForm,
       schema: {
         consumes: ['multipart/form-data'],
-        body: photoUploadSchema.extend({file: bytesSchema}),
+        body: photoUploadSchema.extend({file: spooledSchema}),
         response: {200: photoSchema, 201: photoSchema},
       },
     },

@@ -3,12 +3,14 @@ import type {Photo, PhotoUpload} from '@audit/core';
 import type {Context} from '../context';
 import type {Database, PhotoRow} from '../db/tables';
 import {write} from '../db/write';
-import {digest} from '../digest';
 import {roomForPhotos} from '../disk';
 import type {Actor} from '../http/access';
 import {diskFull, Refusal} from '../http/errors';
+import type {SpooledFile} from '../http/spool';
 import {checkAllowance, spendAllowance} from '../limits/allowance';
-import {cleanPhoto, type CleanPhoto} from './clean';
+import {cleanPhoto} from './clean';
+import {contentHashOf} from './contentHash';
+import type {CleanPhoto} from './decode';
 import {touchAuditLocation} from './listing';
 import {findPhoto, toPhoto} from './queries';
 import {holdsFiles, removeFiles, thumbnailPath, type PhotoStore} from './store';
@@ -92,13 +94,13 @@ export async function uploadPhoto(
   context: Context,
   actor: Actor,
   fields: PhotoUpload,
-  file: Buffer,
+  file: Buffer | SpooledFile,
 ): Promise<{created: boolean; photo: Photo}> {
   const {db, photoStore, now} = context;
   const upload = {
     ...fields,
     uploaderId: actor.id,
-    contentHash: digest(fields.auditId, fields.questionKey, file),
+    contentHash: await contentHashOf(fields, file),
   };
   const repeat = await findRepeat(db, upload);
   if (repeat && (await holdsFiles(photoStore, repeat.storagePath)))
