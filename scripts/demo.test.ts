@@ -7,7 +7,7 @@ import {join} from 'node:path';
 import {createInterface} from 'node:readline';
 import {fileURLToPath, pathToFileURL} from 'node:url';
 import {bandOf, type Audit, type Location, type NewsItem} from '@audit/core';
-import {builtInQuestionSet} from '@audit/core/content';
+import {secondEdition} from '@audit/core/second-edition';
 import {expect, onTestFinished, test} from 'vitest';
 import {account, client, httpTransport, ok} from '../server/test/client';
 import {PLACES} from './demo/places';
@@ -65,7 +65,12 @@ test('the demo is seeded once, in its own folder, whatever the real settings are
   const hospital = locations.find(({name}) => name === 'Demo General Hospital');
   const [latest, first] = (await auditor.get(`/locations/${hospital?.id}`)).body.audits;
   expect(latest).toMatchObject({isReaudit: true, auditorPhone: '+910000000002'});
-  const {answers} = await ok<Audit>(auditor.get(`/audits/${first.id}`));
+  const {answers, spots} = await ok<Audit>(auditor.get(`/audits/${first.id}`));
+  expect([spots.length, first.verdict.status, latest.verdict.status]).toEqual([
+    9,
+    'blocked',
+    'limited',
+  ]);
   expect(answers.filter(({note, suggestion}) => note && suggestion)).toHaveLength(2);
 
   const news: NewsItem[] = (await auditor.get('/content/news')).body.items;
@@ -83,7 +88,7 @@ test('the demo is seeded once, in its own folder, whatever the real settings are
 });
 
 test('every finding of the demo names a built-in question', () => {
-  const keys = builtInQuestionSet.categories.flatMap(({questions}) => questions.map(q => q.key));
+  const keys = secondEdition.categories.flatMap(({questions}) => questions.map(q => q.key));
   const named = PLACES.flatMap(({visits}) => visits.flatMap(v => Object.keys(v.findings ?? {})));
-  expect(keys).toEqual(expect.arrayContaining(named));
+  expect(keys).toEqual(expect.arrayContaining(named.map(key => key.split('@')[0])));
 });

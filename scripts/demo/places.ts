@@ -8,7 +8,8 @@ export const PEOPLE = {
 };
 export type Person = keyof typeof PEOPLE;
 
-type Findings = Record<string, Pick<Answer, 'value' | 'note' | 'suggestion'>>;
+/** By question key, followed by `@` and a name at a place that has spots. */
+type Findings = Record<string, Pick<Answer, 'value' | 'note' | 'suggestion' | 'measurement'>>;
 
 export interface Visit {
   by: Person;
@@ -24,14 +25,50 @@ const STEPS_ONLY: Findings = {
     note: 'Four steps at the main door, and no other way in.',
     suggestion: 'There is room for a ramp along the left wall.',
   },
-  'entrances.ramp': {value: 'no'},
 };
 
 const NO_TOILET: Findings = {
-  'restrooms.provided': {
+  'restrooms.unlocked': {
     value: 'no',
     note: 'The only wide cubicle is locked and used as a store.',
     suggestion: 'Clear the cubicle and keep it unlocked in opening hours.',
+  },
+};
+
+function at(spot: string, findings: Findings): Findings {
+  return Object.fromEntries(Object.entries(findings).map(([key, one]) => [`${key}@${spot}`, one]));
+}
+
+const HOSPITAL_SPOTS = {
+  entrances: ['Main gate', 'Casualty', 'Outpatients'],
+  restrooms: ['Casualty', 'Outpatients', 'Block B, floor 1', 'Maternity'],
+  lifts: ['Block A', 'Maternity'],
+};
+
+const HOSPITAL_UNMENDED: Findings = {
+  ...at('Main gate', STEPS_ONLY),
+  ...at('Block B, floor 1', NO_TOILET),
+  'entrances.ramp@Outpatients': {value: 'yes'},
+  'entrances.ramp_slope@Outpatients': {value: 'no', measurement: {rise: 450, run: 2700}},
+  'restrooms.door_width@Maternity': {value: 'no', measurement: 680},
+};
+
+const HOSPITAL_BEFORE: Findings = {
+  ...HOSPITAL_UNMENDED,
+  'entrances.door_width@Casualty': {
+    value: 'no',
+    measurement: 720,
+    note: 'One leaf is bolted shut.',
+  },
+  'lifts.provided@Maternity': {value: 'no', note: 'Out of order since the monsoon.'},
+};
+
+const HOSPITAL_AFTER: Findings = {
+  ...HOSPITAL_UNMENDED,
+  'entrances.door_width@Casualty': {value: 'yes', measurement: 1440, note: 'Both leaves now open.'},
+  'lifts.provided@Maternity': {
+    value: 'partial',
+    note: 'It runs again, but an attendant holds the key.',
   },
 };
 
@@ -53,16 +90,20 @@ const NEW_RAMP: Findings = {
 };
 
 /** The towns are real. The places, addresses and findings are invented. */
-export const PLACES: (Omit<NewLocation, 'id'> & {visits: Visit[]})[] = [
+export const PLACES: (Omit<NewLocation, 'id'> & {
+  spots?: Record<string, string[]>;
+  visits: Visit[];
+})[] = [
   {
     name: 'Demo General Hospital',
     type: 'hospital',
     address: '1 Imaginary Road, Kochi',
     lat: 9.99,
     lng: 76.3,
+    spots: HOSPITAL_SPOTS,
     visits: [
-      {by: 'auditor', daysAgo: 58, pattern: 'ynpypny', findings: {...STEPS_ONLY, ...NO_TOILET}},
-      {by: 'colleague', daysAgo: 4, pattern: 'ypyyypy', findings: NEW_RAMP},
+      {by: 'auditor', daysAgo: 58, pattern: 'ynpypny', findings: HOSPITAL_BEFORE},
+      {by: 'colleague', daysAgo: 4, pattern: 'ypyyypy', findings: HOSPITAL_AFTER},
     ],
   },
   {
@@ -134,7 +175,9 @@ export const PLACES: (Omit<NewLocation, 'id'> & {visits: Visit[]})[] = [
     address: '6 Imaginary Road, Thiruvananthapuram',
     lat: 8.52,
     lng: 76.95,
-    visits: [{by: 'colleague', daysAgo: 13, pattern: 'pnynpnn', findings: STEPS_ONLY}],
+    visits: [
+      {by: 'colleague', daysAgo: 13, pattern: 'pnnnpnn', findings: {...STEPS_ONLY, ...NO_TOILET}},
+    ],
   },
   {
     name: 'Demo Market',

@@ -1,11 +1,11 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import type {Challenge, Session, SignIn} from '@audit/core';
+import type {Challenge, QuestionSet, Session, SignIn} from '@audit/core';
 import {makeAdmin} from '../../server/src/accounts/users';
 import {createServer} from '../../server/src/server';
 import type {Settings} from '../../server/src/settings';
 import {HOUR} from '../../server/src/time';
 import {startAnalyser} from '../../server/src/vision';
-import {answersFor} from './answers';
+import {answersFor, spotsNamed} from './answers';
 import {CHALLENGES, NEWS} from './content';
 import {PEOPLE, PLACES, type Person} from './places';
 
@@ -64,7 +64,11 @@ export async function seedDemo(settings: Settings): Promise<SignIns> {
       const {id} = await act<Challenge>('admin', FIRST_DAY, '/admin/challenges', body);
       for (const who of joinedBy) await act(who, FIRST_DAY, `/challenges/${id}/join`, {});
     }
-    for (const {visits, ...place} of PLACES) {
+    const {accessToken} = await post<Session>('/auth/signin', signIns.auditor);
+    const headers = {authorization: `Bearer ${accessToken}`};
+    const set = (await api.inject({url: '/question-sets/active', headers})).json<QuestionSet>();
+    for (const {visits, spots: names, ...place} of PLACES) {
+      const spots = spotsNamed(names);
       const locationId = randomUUID();
       await act(visits[0]?.by ?? 'auditor', FIRST_DAY, '/locations', {id: locationId, ...place});
       for (const visit of visits) {
@@ -73,7 +77,7 @@ export async function seedDemo(settings: Settings): Promise<SignIns> {
           locationId,
           startedAt: dateOf(visit.daysAgo + HOUR / DAY),
           submittedAt: dateOf(visit.daysAgo),
-          ...answersFor(place.type, visit),
+          ...answersFor(set, place.type, spots, visit),
         });
       }
     }
