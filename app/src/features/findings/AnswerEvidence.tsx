@@ -1,49 +1,29 @@
-import type {Answer, Question} from '@audit/core';
+import type {Finding} from '@audit/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
-import {measurementText} from '@/i18n/measurementText';
-import {PhotoGrid} from '@/features/photos/PhotoGrid';
-import {Text} from '@/components/Text';
+import type {Evidence} from '@/report/facts/answers';
+import type {Findings} from '@/report/facts/findings';
+import {Fact} from './Fact';
+import {FindingPhotos} from './FindingPhotos';
+import {useWording} from './useWording';
 
-export function hasEvidence(answer: Answer | undefined): boolean {
-  return (
-    !!answer && (!!answer.note || !!answer.photoIds?.length || answer.measurement !== undefined)
-  );
+interface Props {
+  findings: Findings;
+  finding: Finding;
+  evidence: Evidence | null;
+  /** Shown under the measurement. */
+  required?: string;
 }
 
 /** What the auditor recorded beside an answer. */
-export function AnswerEvidence({
-  question,
-  answer,
-}: {
-  question: Question;
-  answer: Answer | undefined;
-}): ReactElement {
-  const {t} = useTranslation('result');
-  const {t: survey} = useTranslation('survey');
-  const {measurement, suggestion, note, photoIds} = answer ?? {};
-  const lines = [
-    [
-      t('measured'),
-      measurement !== undefined &&
-        question.measure &&
-        measurementText(survey, question.measure.unit, measurement),
-    ],
-    [t('suggestion'), suggestion],
-    [t('note'), note],
-  ] as const;
+export function AnswerEvidence({evidence, required, ...about}: Props): ReactElement {
+  const {t} = useWording();
   return (
     <>
-      {lines.map(
-        ([label, text]) =>
-          !!text && (
-            <Text key={label} variant="hint" selectable>
-              <Text variant="label">{label}: </Text>
-              {text}
-            </Text>
-          ),
-      )}
-      {!!photoIds?.length && <PhotoGrid ids={photoIds} />}
+      <Fact label={t('measured')} text={evidence?.measured} />
+      <Fact label={t('required')} text={required} />
+      <Fact label={t('suggestion')} text={evidence?.suggestion} />
+      <Fact label={t('note')} text={evidence?.note} />
+      <FindingPhotos {...about} ids={evidence?.photoIds ?? []} />
     </>
   );
 }

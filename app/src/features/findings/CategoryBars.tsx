@@ -10,17 +10,21 @@ import {Text} from '@/components/Text';
 interface Props {
   categories: readonly Category[];
   scores: AuditScore['categoryScores'];
+  /** A line under a category's bar, such as its date. */
+  noteOn?: (category: Category) => string | undefined;
 }
 
-export function CategoryBars({categories, scores}: Props): ReactElement {
+export function CategoryBars({categories, scores, noteOn}: Props): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const localize = useLocalize();
   return (
     <View className="gap-4">
-      {categories.map(({key, title}) => {
+      {categories.map(category => {
+        const {key, title} = category;
+        const note = noteOn?.(category);
         const score = scores[key] ?? null;
-        const spoken = format.score(score);
+        const spoken = [format.score(score), note].filter(Boolean).join(', ');
         return (
           <View
             key={key}
@@ -36,6 +40,11 @@ export function CategoryBars({categories, scores}: Props): ReactElement {
               </Text>
             </View>
             <ProgressBar label={null} value={score ?? 0} max={100} tone={bandOf(score)} />
+            {!!note && (
+              <Text variant="meta" color="secondary">
+                {note}
+              </Text>
+            )}
           </View>
         );
       })}

@@ -1,70 +1,59 @@
-import type {Answer, Fix} from '@audit/core';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {EFFORTS, type Effort} from '@audit/core';
+import {Fragment, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Findings} from './useAuditFindings';
-import {useLocalize} from '@/i18n/useLanguage';
-import {Badge} from '@/components/Badge';
-import {Card} from '@/components/Card';
+import {Chip} from '@/components/Chip';
 import {Heading} from '@/components/Heading';
 import {Section} from '@/components/Section';
-import {Text} from '@/components/Text';
-import {AnswerEvidence} from './AnswerEvidence';
+import type {Findings} from '@/report/facts/findings';
+import {groupHeading, keyOf} from '@/report/facts/fixes';
+import {FixCard} from './FixCard';
 import {Gradually} from './Gradually';
+import {useWording} from './useWording';
 
-function FixCard({
-  fix,
-  rank,
-  answer,
-}: {
-  fix: Fix;
-  rank: number;
-  answer: Answer | undefined;
-}): ReactElement {
-  const {t} = useTranslation(['result', 'common']);
-  const localize = useLocalize();
-  const {category, question, value, gain} = fix;
-  const critical = fix.urgency === 'barrier';
-  const remedy = localize(question.fix ?? question.text);
-  return (
-    <Card className="!gap-2">
-      <Heading level={3}>{`${rank}. ${remedy}`}</Heading>
-      <View className="flex-row flex-wrap gap-1.5">
-        {critical && <Badge tone="red" icon="warning" label={t('fixes.critical')} />}
-        <Badge tone="primary" label={gain > 0 ? t('fixes.gain', {gain}) : t('fixes.smallGain')} />
-        <Badge label={localize(category.title)} />
-      </View>
-      <Text variant="hint" color="secondary">
-        {!!question.fix && `${localize(question.text)} `}
-        <Text variant="label">{t(`common:answer.${value}`)}</Text>
-      </Text>
-      <AnswerEvidence
-        question={question}
-        answer={answer?.suggestion === remedy ? {...answer, suggestion: undefined} : answer}
-      />
-    </Card>
-  );
-}
+/** Every critical barrier is shown at once, up to what can be drawn without a pause. */
+const FIRST = {least: 3, most: 8};
 
-export function FixList({findings: {fixes, answers}}: {findings: Findings}): ReactElement {
-  const {t} = useTranslation('result');
-  // No critical barrier is ever folded away.
-  const first = Math.max(3, fixes.filter(fix => fix.urgency === 'barrier').length);
+export function FixList({findings}: {findings: Findings}): ReactElement {
+  const wording = useWording();
+  const {t} = wording;
+  const [chosen, choose] = useState<Effort>();
+  const efforts = EFFORTS.map(effort => ({
+    effort,
+    fixes: findings.fixes.filter(fix => fix.effort === effort),
+  })).filter(({fixes}) => fixes.length > 0);
+  const filter = efforts.find(({effort}) => effort === chosen);
+  const fixes = filter?.fixes ?? findings.fixes;
+  const barriers = fixes.filter(({urgency}) => urgency === 'barrier').length;
+  const first = Math.min(FIRST.most, filter ? Infinity : Math.max(FIRST.least, barriers));
+
   return (
-    <Section
-      banded
-      title={t('fixes.title')}
-      hint={t(fixes.length > 0 ? 'fixes.hint' : 'fixes.none')}
-    >
-      <Gradually items={fixes} first={first}>
-        {(fix, index) => (
-          <FixCard
-            key={fix.question.key}
-            fix={fix}
-            rank={index + 1}
-            answer={answers.get(fix.question.key)}
-          />
-        )}
+    <Section banded title={t('fixes.title')} hint={t(fixes.length > 0 ? 'fixes.hint' : 'fixes.none')}>
+      {efforts.length > 1 && (
+        <View role="group" aria-label={t('fixes.byEffort')} className="flex-row flex-wrap gap-x-2">
+          {efforts.map(({effort, fixes: {length: total}}) => (
+            <Chip
+              key={effort}
+              label={t('fixes.counted', {what: t(`effort.${effort}`), total})}
+              checked={effort === chosen}
+              onPress={() => choose(effort === chosen ? undefined : effort)}
+            />
+          ))}
+        </View>
+      )}
+      <Gradually key={filter?.effort} items={fixes} first={first}>
+        {(fix, index) => {
+          const heading = groupHeading(wording, fixes, index);
+          return (
+            <Fragment key={keyOf(fix)}>
+              {!!heading && (
+                <Heading level={3} color={fix.urgency === 'barrier' ? 'red' : 'heading'}>
+                  {heading}
+                </Heading>
+              )}
+              <FixCard findings={findings} fix={fix} />
+            </Fragment>
+          );
+        }}
       </Gradually>
     </Section>
   );

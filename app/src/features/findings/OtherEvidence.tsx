@@ -1,34 +1,40 @@
-import {needsFixing} from '@audit/core';
-import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
-import type {Findings} from './useAuditFindings';
 import {Section} from '@/components/Section';
-import {AnswerEvidence, hasEvidence} from './AnswerEvidence';
+import {answerWord, evidenceOf, placeOf} from '@/report/facts/answers';
+import {everyFinding, type Findings} from '@/report/facts/findings';
+import {keyOf, membersOf} from '@/report/facts/fixes';
+import {AnswerEvidence} from './AnswerEvidence';
 import {Gradually} from './Gradually';
 import {QuestionLine} from './QuestionLine';
+import {useWording} from './useWording';
 
-/** The notes, measurements and photos of the answers that need no fix. */
-export function OtherEvidence({
-  findings: {categories, answers, valueOf},
-}: {
-  findings: Findings;
-}): ReactElement | null {
-  const {t} = useTranslation(['result', 'common']);
-  const questions = categories
-    .flatMap(category => category.questions)
-    .filter(({key}) => !needsFixing(valueOf(key)) && hasEvidence(answers.get(key)));
-  if (questions.length === 0) return null;
+/** The notes, measurements and photos that no fix shows. An overruled measurement comes first. */
+export function OtherEvidence({findings}: {findings: Findings}): ReactElement | null {
+  const wording = useWording();
+  const items = useMemo(() => {
+    const inFixes = new Set(findings.fixes.flatMap(membersOf).map(keyOf));
+    return findings.sections
+      .flatMap(everyFinding)
+      .flatMap(finding => {
+        const evidence = !inFixes.has(keyOf(finding)) && evidenceOf(wording, findings, finding);
+        return evidence ? {finding, evidence} : [];
+      })
+      .sort((a, b) => Number(b.evidence.overruled) - Number(a.evidence.overruled));
+  }, [wording, findings]);
+
+  if (items.length === 0) return null;
   return (
-    <Section banded title={t('evidence')}>
-      <Gradually items={questions} first={3}>
-        {question => (
-          <View key={question.key} className="gap-2">
+    <Section banded title={wording.t('evidence')}>
+      <Gradually items={items} first={3}>
+        {({finding, evidence}) => (
+          <View key={keyOf(finding)} className="gap-2 pb-2">
             <QuestionLine
-              question={question}
-              verdict={t(`common:answer.${valueOf(question.key) ?? 'na'}`)}
+              place={placeOf(wording, findings, finding)}
+              question={wording.localize(finding.question.text)}
+              outcome={answerWord(wording, findings, finding)}
             />
-            <AnswerEvidence question={question} answer={answers.get(question.key)} />
+            <AnswerEvidence findings={findings} finding={finding} evidence={evidence} />
           </View>
         )}
       </Gradually>

@@ -1,20 +1,19 @@
-import type {Question} from '@audit/core';
 import type {ReactElement} from 'react';
-import {useLocalize} from '@/i18n/useLanguage';
 import {Text} from '@/components/Text';
 
-export function QuestionLine({
-  question,
-  verdict,
-}: {
-  question: Question;
-  verdict: string;
-}): ReactElement {
+interface Props {
+  place?: string;
+  question?: string;
+  /** The answer, or what came of it. */
+  outcome?: string;
+}
+
+export function QuestionLine({place, question, outcome}: Props): ReactElement {
   return (
     <Text variant="hint" color="secondary">
-      {useLocalize()(question.text)}
-      {'\n'}
-      <Text variant="label">{verdict}</Text>
+      {[place, question].filter(Boolean).join('\n')}
+      {!!outcome && '\n'}
+      {!!outcome && <Text variant="label">{outcome}</Text>}
     </Text>
   );
 }
