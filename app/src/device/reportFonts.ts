@@ -32,3 +32,6 @@ export function loadReportFonts(
     ),
   );
 }
+
+/** About 300 dots an inch at the size that the report prints a photo. */
+export const PRINTED_PHOTO = {edge: 480, quality: 0.7};

@@ -21,6 +21,7 @@ const DAY = 24 * HOUR;
 
 export function formatFor(tag: string): Format {
   const t = i18n.getFixedT(tag, 'common');
+  const words = i18n.getFixedT(tag, 'verdict');
   // The month is a word, since 01/02 reads differently from one country to the next.
   const day = {day: 'numeric', month: 'short', year: 'numeric'} as const;
   const date = new Intl.DateTimeFormat(`${tag}-IN`, day);
@@ -34,8 +35,8 @@ export function formatFor(tag: string): Format {
     dateTime: time => dateTime.format(new Date(time)),
     score(score, partial) {
       if (score === null) return t('score.none');
-      const words = t('score.outOf', {score});
-      return partial ? i18n.getFixedT(tag, 'verdict')('partial.spoken', {score: words}) : words;
+      const outOf = t('score.outOf', {score});
+      return partial ? words('partial.spoken', {score: outOf}) : outOf;
     },
     verdict: (verdict, gaps) => verdictWords(tag, verdict, gaps),
     spot({category, spots}, spotId) {
@@ -45,7 +46,7 @@ export function formatFor(tag: string): Format {
       const noun = localize(category.spots?.noun ?? category.title, tag);
       return spot.name.trim() || `${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`;
     },
-    auditor: ({auditorId, auditorName}) => (auditorId ? auditorName : t('formerAuditor')),
+    auditor: ({auditorId, auditorName}) => auditorId ? auditorName || words('nameless') : t('formerAuditor'),
     ago(elapsed) {
       if (elapsed < MINUTE) return t('ago.now');
       if (elapsed < HOUR) return t('ago.minutes', {count: Math.floor(elapsed / MINUTE)});

@@ -1,6 +1,6 @@
 import {compareAudits, type Category, type Section, type Spot, type Standing} from '@audit/core';
-import {placeOf} from './answers';
-import {newestAudit, type Findings, type FoundBy} from './findings';
+import {barrierWords, placeOf} from './answers';
+import {findingsOf, newestAudit, type Findings, type FoundBy} from './findings';
 import {keyOf} from './fixes';
 import type {Wording} from './wording';
 
@@ -107,4 +107,20 @@ export function describeChanges(
         lines,
       })),
   };
+}
+
+/** The barriers that an audit cannot have cleared, since it left their categories out. Each has its date. */
+export function barriersLeftStanding(
+  wording: Wording,
+  before: Standing<FoundBy>,
+  {sections}: Findings,
+): string[] {
+  const covered = new Set(sections.map(({category}) => category.key));
+  const barriers = before.judgement.barriers.filter(({category}) => !covered.has(category.key));
+  if (barriers.length === 0) return [];
+  const earlier = findingsOf(before, () => false);
+  return barriers.map(barrier => {
+    const date = wording.format.date(earlier.sectionOf(barrier).audit.submittedAt);
+    return `${barrierWords(wording, earlier, barrier)} · ${date}`;
+  });
 }

@@ -40,8 +40,11 @@ export interface Findings extends Standing<FoundBy> {
   answerTo(finding: Finding): Answer | undefined;
 }
 
-function answersOf({answers, absentPhotoIds = []}: FoundBy): Map<string, Answer> {
-  const absent = new Set(absentPhotoIds);
+/** A photo that the server lacks may still be on its way from this device. */
+type HoldsPhoto = (photoId: string) => boolean;
+
+function answersOf({answers, absentPhotoIds = []}: FoundBy, holds: HoldsPhoto): Map<string, Answer> {
+  const absent = new Set(absentPhotoIds.filter(id => !holds(id)));
   return new Map(
     answers.map(answer => [
       answerKey(answer.questionKey, answer.spotId),
@@ -50,10 +53,10 @@ function answersOf({answers, absentPhotoIds = []}: FoundBy): Map<string, Answer>
   );
 }
 
-export function findingsOf({sections, judgement}: Standing<FoundBy>): Findings {
+export function findingsOf({sections, judgement}: Standing<FoundBy>, holds: HoldsPhoto): Findings {
   const byKey = new Map(sections.map(section => [section.category.key, section]));
   const audits = new Set(sections.map(({audit}) => audit));
-  const answers = new Map([...audits].map(audit => [audit, answersOf(audit)]));
+  const answers = new Map([...audits].map(audit => [audit, answersOf(audit, holds)]));
   const sectionOf: Findings['sectionOf'] = ({category}) => {
     const section = byKey.get(category.key);
     if (!section) throw new Error(`These findings have no category ${category.key}`);

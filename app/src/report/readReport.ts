@@ -1,0 +1,36 @@
+import {standingOf} from '@audit/core';
+import {readAudit, readLocationRecord, readStandingBefore} from '../data/records/read';
+import type {Services} from '../data/services';
+import type {Account} from '../sync/Account';
+import {findingsOf} from './facts/findings';
+import {loadPhotos, photoIdsIn} from './photos';
+import type {Report} from './Report';
+
+export interface ReportSubject {
+  locationId: string;
+  /** Without it, the report is of what stands at the location. */
+  auditId?: string;
+}
+
+async function readOneAudit(services: Services, auditId: string) {
+  const [{audit, set}, before] = await Promise.all([
+    readAudit(services, auditId),
+    readStandingBefore(services, auditId),
+  ]);
+  return {audit, before, standing: standingOf([audit], () => set, audit.locationType)};
+}
+
+export async function readReport(
+  services: Services,
+  account: Account,
+  {locationId, auditId}: ReportSubject,
+): Promise<Report> {
+  const record = await readLocationRecord(services, locationId);
+  const {location, history, ready, asOf} = record;
+  const {audit, standing, before} = auditId
+    ? await readOneAudit(services, auditId)
+    : {...record, audit: history[0]};
+  const findings = standing ? findingsOf(standing, id => account.holdsPhoto(id)) : undefined;
+  const photos = await loadPhotos(account, findings ? photoIdsIn(findings) : []);
+  return {location, audit, findings, before, history, current: ready, asOf, photos};
+}
