@@ -15,21 +15,23 @@ interface Props {
   score: number | null;
   coverage: Coverage | null;
   /** Null where nothing has been audited. */
-  verdict?: Verdict | null;
+  verdict: Verdict | null;
   /** The number comes from an audit that left out a category. */
   partial?: boolean;
   gaps?: Gaps;
-  /** @deprecated The verdict holds them. */
-  criticalBarriers?: number;
+  /** Leaves out who is failed, where lines of their own follow. */
+  brief?: boolean;
 }
 
 /** A mean can hide a blocked entrance, so the verdict sets the words and the ground, and the score only its own colour. */
-export function ScoreSummary({score, coverage, verdict, partial, gaps}: Props): ReactElement {
+export function ScoreSummary({score, coverage, verdict, partial, gaps, brief}: Props): ReactElement {
   const {t} = useTranslation(['common', 'verdict']);
   const format = useFormat();
   const words = verdict && format.verdict(verdict, gaps);
   const {tone, icon} = STATUS_LOOKS[verdict?.status ?? 'unchecked'];
   const blocked = verdict?.status === 'blocked';
+  const details = (!brief && words?.details) || [];
+  const marked = partial && score !== null;
   const count = verdict?.barriers.length ?? 0;
   const facts = [
     verdict && score === null && t('score.none'),
@@ -60,14 +62,14 @@ export function ScoreSummary({score, coverage, verdict, partial, gaps}: Props): 
           )}
         </View>
       </View>
-      {words && (words.details.length > 0 || partial) && (
+      {(details.length > 0 || marked) && (
         <View className="gap-1">
-          {words.details.map(line => (
+          {details.map(line => (
             <Text key={line} variant="label">
               {line}
             </Text>
           ))}
-          {partial && score !== null && <Text variant="hint">{t('verdict:partial.note')}</Text>}
+          {marked && <Text variant="hint">{t('verdict:partial.note')}</Text>}
         </View>
       )}
     </View>

@@ -23,7 +23,7 @@ export interface FoundBy
     >,
     Omit<AuditAnswers, 'answers'> {
   answers: readonly Answer[];
-  absentPhotoIds?: readonly string[];
+  missingPhotoIds?: readonly string[];
 }
 
 export type FoundSection = StandingSection<FoundBy>;
@@ -43,8 +43,8 @@ export interface Findings extends Standing<FoundBy> {
 /** A photo that the server lacks may still be on its way from this device. */
 type HoldsPhoto = (photoId: string) => boolean;
 
-function answersOf({answers, absentPhotoIds = []}: FoundBy, holds: HoldsPhoto): Map<string, Answer> {
-  const absent = new Set(absentPhotoIds.filter(id => !holds(id)));
+function answersOf({answers, missingPhotoIds = []}: FoundBy, holds: HoldsPhoto): Map<string, Answer> {
+  const absent = new Set(missingPhotoIds.filter(id => !holds(id)));
   return new Map(
     answers.map(answer => [
       answerKey(answer.questionKey, answer.spotId),

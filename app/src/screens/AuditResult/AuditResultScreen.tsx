@@ -1,52 +1,57 @@
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Loaded} from '@/components/Loaded';
-import {AuditFindings} from '@/features/findings/AuditFindings';
 import {Screen} from '@/components/Screen';
-import {useAuditFindings} from '@/features/findings/useAuditFindings';
+import {useAudit} from '@/data/useAudits';
+import {useLocation} from '@/data/useLocations';
+import {useQuestionSet} from '@/data/useQuestionSet';
+import {useRefreshReads} from '@/data/useResource';
+import {useStartAudit} from '@/features/drafts/useStartAudit';
+import {PdfButton} from '@/features/findings/PdfButton';
 import type {ScreenProps} from '@/navigation/routes';
+import {AuditFindings} from './AuditFindings';
 import {ResultHeading} from './ResultHeading';
-import {ResultPdf} from './ResultPdf';
+import {VoidAudit} from './VoidAudit';
 
-export function AuditResultScreen({route, navigation}: ScreenProps<'AuditResult'>): ReactElement {
+function Actions({locationId, auditId}: {locationId: string; auditId?: string}): ReactElement {
+  const {t} = useTranslation('result');
+  const start = useStartAudit(locationId);
+  return (
+    <ButtonRow>
+      {!!auditId && <PdfButton locationId={locationId} auditId={auditId} />}
+      <Button label={t('reaudit')} onPress={start} />
+    </ButtonRow>
+  );
+}
+
+export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactElement {
   const {t} = useTranslation('result');
   const {auditId, fresh} = route.params;
-  const read = useAuditFindings(auditId);
-  const audit = read.data?.audit;
+  const read = useAudit(auditId);
+  const audit = read.data;
+  const {set, ...setRead} = useQuestionSet(audit?.questionSetVersion, audit?.questionSetId);
+  const location = useLocation(audit?.locationDeleted ? undefined : audit?.locationId).data;
+  const page = useRef<ScrollView>(null);
+  const counts = audit?.status === 'submitted';
 
   return (
     <Screen
-      title={t(fresh ? 'thanks' : 'title')}
-      footer={
-        audit && (
-          <ButtonRow>
-            <ResultPdf audit={audit} />
-            <Button
-              label={t('reaudit')}
-              onPress={() => navigation.navigate('AuditSetup', {locationId: audit.locationId})}
-            />
-          </ButtonRow>
-        )
-      }
+      title={t(fresh && audit?.status !== 'void' ? 'thanks' : 'title')}
+      scrollRef={page}
+      onRefresh={useRefreshReads()}
+      footer={location && <Actions locationId={location.id} auditId={counts ? auditId : undefined} />}
     >
       <Loaded read={read}>
-        {findings => (
+        {shown => (
           <>
-            <View>
-              <ResultHeading audit={findings.audit} />
-              <Button
-                kind="link"
-                icon="pin"
-                label={t('location')}
-                onPress={() =>
-                  navigation.popTo('LocationDetail', {locationId: findings.audit.locationId})
-                }
-              />
-            </View>
-            <AuditFindings findings={findings} />
+            <ResultHeading audit={shown} locationId={location?.id} />
+            <Loaded read={{...setRead, data: set, fetchedAt: undefined}}>
+              {questions => <AuditFindings key={shown.id} audit={shown} set={questions} />}
+            </Loaded>
+            <VoidAudit audit={shown} onVoided={() => page.current?.scrollTo({y: 0, animated: false})} />
           </>
         )}
       </Loaded>

@@ -1,51 +1,48 @@
-import {pointsFor} from '@audit/core';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import {useOutbox} from '@/features/outbox/useOutbox';
-import {useSession} from '@/features/account/useSession';
 import type {AuditView} from '@/data/useAudits';
-import {useFormat} from '@/i18n/useFormat';
+import {useSession} from '@/features/account/useSession';
+import {useWording} from '@/features/findings/useWording';
+import {AuditStatus} from '@/features/outbox/AuditStatus';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {VoidNotice} from './VoidNotice';
+
+interface Props {
+  audit: AuditView;
+  /** Undefined if there is no location to open. */
+  locationId: string | undefined;
+}
 
 /** Where, when and by whom, and whether the server has the audit yet. */
-export function ResultHeading({audit}: {audit: AuditView}): ReactElement {
-  const {t} = useTranslation(['result', 'common']);
+export function ResultHeading({audit, locationId}: Props): ReactElement {
+  const {t, format} = useWording();
   const navigation = useAppNavigation();
-  const format = useFormat();
-  const date = format.date(audit.submittedAt);
   const isOwn = useSession().user?.id === audit.auditorId;
-  const refused = useOutbox().items.some(
-    item => item.id === audit.id && item.state === 'attention',
-  );
-  const auditor = format.auditor(audit);
-  const {points, status} = audit;
+  const type = t(`common:locationType.${audit.locationType}`);
 
   return (
-    <View className="gap-2">
+    <View className="-mb-3 gap-2">
       <Heading variant="title">{audit.locationName}</Heading>
       <Text variant="hint" color="secondary">
-        {[t(`common:locationType.${audit.locationType}`), date, auditor].join(' · ')}
+        {[type, format.date(audit.submittedAt), format.auditor(audit)].join(' · ')}
       </Text>
-      {status === 'void' && <Notice kind="warning" message={t('void')} />}
-      {status !== 'void' && isOwn && points !== null && (
-        <Badge tone="green" icon="done" label={t('points', {points})} />
+      {audit.status === 'void' ? (
+        <VoidNotice audit={audit} correctable={isOwn && !!locationId} />
+      ) : (
+        isOwn && <AuditStatus auditId={audit.id} />
       )}
-      {points === null && <Badge icon="clock" label={t('pointsPending', {points: pointsFor(0)})} />}
-      {points === null && !refused && <Notice message={t('queued')} />}
-      {refused && (
-        <Notice kind="error" message={t(points === null ? 'refused' : 'photoRefused')}>
-          <Button
-            kind="outline"
-            label={t('openOutbox')}
-            onPress={() => navigation.navigate('Outbox')}
-          />
-        </Notice>
+      {audit.locationDeleted && <Notice message={t('deletedLocation')} />}
+      {!!locationId && (
+        <Button
+          kind="link"
+          icon="pin"
+          label={t('location')}
+          onPress={() => navigation.popTo('LocationDetail', {locationId})}
+        />
       )}
     </View>
   );

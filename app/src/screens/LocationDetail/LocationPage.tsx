@@ -6,69 +6,60 @@ import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {EmptyState} from '@/components/EmptyState';
 import {Heading} from '@/components/Heading';
-import {Loaded, type Read} from '@/components/Loaded';
-import {Notice} from '@/components/Notice';
-import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
-import {PdfButton} from '@/features/findings/PdfButton';
-import {AuditFindings} from '@/features/findings/AuditFindings';
+import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
 import {Skeleton} from '@/components/Skeleton';
-import {useLocationRecord} from '@/data/useLocationRecord';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {useLocationRecord} from '@/data/records/useLocationRecord';
+import {useRefreshReads} from '@/data/useResource';
+import {useStartAudit} from '@/features/drafts/useStartAudit';
+import {PdfButton} from '@/features/findings/PdfButton';
+import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
+import {NotReady} from '@/features/readiness/NotReady';
 import {AuditHistory} from './AuditHistory';
-import {DeleteLocation} from './DeleteLocation';
+import {LocationFindings} from './LocationFindings';
+import {ManageLocation} from './manage/ManageLocation';
 
-export function LocationPage({
-  location,
-  read,
-}: {
-  location: Location;
-  read: Read<Location>;
-}): ReactElement {
-  const {t} = useTranslation(['places', 'common']);
-  const navigation = useAppNavigation();
-  const record = useLocationRecord(location);
-  const {findings, history} = record;
+export function LocationPage({location}: {location: Location}): ReactElement {
+  const {t} = useTranslation('result');
+  const read = useLocationRecord(location.id);
+  const start = useStartAudit(location.id);
+  const record = read.data;
+  const audited = location.latestAuditId !== null;
+  const history = <AuditHistory history={record?.history ?? []} />;
 
   return (
     <Screen
-      title={t('detail.title')}
+      title={t('place.title')}
+      onRefresh={useRefreshReads()}
       footer={
         <ButtonRow>
-          <PdfButton record={record} />
-          <Button
-            label={t(findings ? 'reaudit' : 'audit')}
-            onPress={() => navigation.navigate('AuditSetup', {locationId: location.id})}
-          />
+          <PdfButton locationId={location.id} />
+          <Button label={t(audited ? 'reaudit' : 'audit')} onPress={start} />
         </ButtonRow>
       }
     >
       <View className="gap-1">
         <Heading variant="title">{location.name}</Heading>
-        <LocationFacts location={location} />
-        <Loaded read={read}>{() => null}</Loaded>
+        {/* The date belongs with the findings below, which may be of an older moment. */}
+        <LocationFacts location={record?.standing ? {...location, latestAuditAt: record.location.latestAuditAt} : location} />
+        {record && <Loaded read={read}>{() => null}</Loaded>}
       </View>
-      {!findings && <EmptyState message={t('detail.empty')} />}
-      {findings?.data && (
-        <AuditFindings key={location.latestAuditId} findings={findings.data}>
-          <AuditHistory history={history} />
-        </AuditFindings>
-      )}
-      {findings && !findings.data && (
+      <NotReady locationId={location.id} />
+      {record?.standing ? (
+        <LocationFindings
+          location={record.location}
+          standing={record.standing}
+          before={record.before}
+          history={history}
+        />
+      ) : (
         <>
-          <LatestScore location={location} />
-          {findings.loading ? (
-            <Skeleton />
-          ) : (
-            <Notice kind="warning" message={t('noAnswers')}>
-              <Button kind="outline" label={t('common:retry')} onPress={() => findings.refetch()} />
-            </Notice>
-          )}
-          <AuditHistory history={history} />
+          {audited ? <LatestScore location={location} /> : <EmptyState message={t('place.empty')} />}
+          {audited && (read.loading || read.refreshing) && <Skeleton />}
+          {history}
         </>
       )}
-
-      <DeleteLocation location={location} audits={history.audits} />
+      <ManageLocation location={location} />
     </Screen>
   );
 }

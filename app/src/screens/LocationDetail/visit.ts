@@ -8,10 +8,10 @@ import {
   type Spot,
   type VerdictStatus,
 } from '@audit/core';
-import {barrierWords} from './answers';
-import {newestAudit, type Findings, type FoundSection} from './findings';
-import {keyOf} from './fixes';
-import type {Wording} from './wording';
+import {barrierWords, placeOf} from '../../report/facts/answers';
+import {newestAudit, type Findings, type FoundSection} from '../../report/facts/findings';
+import {keyOf} from '../../report/facts/fixes';
+import type {Wording} from '../../report/facts/wording';
 
 /** What a visitor asks first, and the question that says whether the thing is there. Keys keep their meaning across sets. */
 const TOPICS = [
@@ -36,7 +36,7 @@ export interface Visit {
   places: VisitLine[];
   needs: VisitLine[];
   /** Of the entrance that the first line speaks of. */
-  photo: {id: string; finding: Finding} | undefined;
+  photo: {id: string; finding: Finding; place: string} | undefined;
 }
 
 interface SpotState {
@@ -127,10 +127,10 @@ function topicLine(
   return {spot, status: 'limited', text: `${text} ${t('verdict:visit.shortfalls', {count: shortfalls})}`};
 }
 
-function photoAt(findings: Findings, {category}: FoundSection, spot?: Spot): Visit['photo'] {
+function photoAt(wording: Wording, findings: Findings, {category}: FoundSection, spot?: Spot): Visit['photo'] {
   return category.questions.flatMap(question => {
     const finding = {category, spot, question};
-    return findings.answerTo(finding)?.photoIds?.map(id => ({id, finding})) ?? [];
+    return findings.answerTo(finding)?.photoIds?.map(id => ({id, finding, place: placeOf(wording, findings, finding)})) ?? [];
   })[0];
 }
 
@@ -164,7 +164,7 @@ export function describeVisit(wording: Wording, findings: Findings): Visit {
       const date = dateOf(section);
       places.push({title, status, text, date: date && t('checkedOn', {date})});
       for (const barrier of barriers) told.add(keyOf(barrier));
-      if (topic === 'entrance') photo = photoAt(findings, section, spot);
+      if (topic === 'entrance') photo = photoAt(wording, findings, section, spot);
     } else if (findings.judgement.leftOut.some(category => holds(category, key)))
       places.push({title, status: 'unchecked', text: t('notChecked')});
   }
