@@ -1,3 +1,4 @@
+import {fromByteArray} from 'base64-js';
 import {z} from 'zod';
 import {isRefusal} from '../api/ApiError';
 import {printablePhoto} from '../device/printablePhoto';
@@ -37,7 +38,7 @@ export async function loadPhotos(
         if (!isRefusal(error)) reachable = false;
         throw error;
       });
-    return z.util.uint8ArrayToBase64(new Uint8Array(bytes));
+    return fromByteArray(new Uint8Array(bytes));
   };
   const load = async (id: string): Promise<string | undefined> => {
     const file = await platform.files.uploadPart(store.photoPath(id));
