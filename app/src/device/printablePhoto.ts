@@ -6,7 +6,6 @@ import type {UploadPart} from './types';
 export async function printablePhoto(file: UploadPart): Promise<string> {
   if (!('uri' in file)) throw new Error('A phone keeps its photos as files');
   return Image.compress(file.uri, {
-    compressionMethod: 'manual',
     maxWidth: PRINTED_PHOTO.edge,
     maxHeight: PRINTED_PHOTO.edge,
     quality: PRINTED_PHOTO.quality,

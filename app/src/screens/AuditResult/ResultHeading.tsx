@@ -1,5 +1,7 @@
+import {pointsFor} from '@audit/core';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
@@ -33,8 +35,9 @@ export function ResultHeading({audit, locationId}: Props): ReactElement {
       {audit.status === 'void' ? (
         <VoidNotice audit={audit} correctable={isOwn && !!locationId} />
       ) : (
-        isOwn && <AuditStatus auditId={audit.id} />
+        isOwn && <AuditStatus auditId={audit.id} points={audit.points} />
       )}
+      {audit.points === null && <Badge icon="clock" label={t('pointsPending', {points: pointsFor(0)})} />}
       {audit.locationDeleted && <Notice message={t('deletedLocation')} />}
       {!!locationId && (
         <Button
