@@ -26,7 +26,7 @@ export async function readReport(
   {locationId, auditId}: ReportSubject,
 ): Promise<Report> {
   const record = await readLocationRecord(services, locationId);
-  const {location, history, ready, asOf} = record;
+  const {location, history, ready, asOf = Date.now()} = record;
   const {audit, standing, before} = auditId
     ? await readOneAudit(services, auditId)
     : {...record, audit: history[0]};

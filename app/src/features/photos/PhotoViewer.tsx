@@ -6,11 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
-import {TakeDownPhoto} from '@/features/moderation/TakeDownPhoto';
 import {useFormat} from '@/i18n/useFormat';
 import {SheetLayer} from '@/modals/SheetLayer';
 import {Photo} from './Photo';
-import {PhotoDetections} from './PhotoDetections';
+import {PhotoDetails} from './PhotoDetails';
 
 export interface PhotoContext {
   question: string;
@@ -67,8 +66,7 @@ export function PhotoViewer({id, ids, about, onShow}: Props): ReactElement {
                 {[about.place, audit && format.date(audit.submittedAt)].filter(Boolean).join(' · ')}
               </Text>
               <Text variant="strong">{about.question}</Text>
-              <PhotoDetections id={id} />
-              {audit && <TakeDownPhoto photoId={id} uploaderId={audit.auditorId} onDone={close} />}
+              <PhotoDetails id={id} audit={audit} onTakenDown={close} />
             </View>
           </ScrollView>
         )}

@@ -33,7 +33,7 @@ export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactEle
   const read = useAudit(auditId);
   const audit = read.data;
   const {set, ...setRead} = useQuestionSet(audit?.questionSetVersion, audit?.questionSetId);
-  const location = useLocation(audit?.locationDeleted ? undefined : audit?.locationId).data;
+  const location = useLocation(audit && !audit.locationDeleted ? audit.locationId : '').data;
   const page = useRef<ScrollView>(null);
   const counts = audit?.status === 'submitted';
 
