@@ -16,7 +16,9 @@ test('a many-spot hospital says which entrance to use, and its photo opens full 
   const other = await site.signUp();
   const {id} = await other.addLocation();
   const audit = await submitWalk(other, id, districtHospital(), () => plainJpeg());
-  const {answers} = await ok<{answers: {photoIds?: string[]}[]}>(auditor.get(`/audits/${audit.id}`));
+  const {answers} = await ok<{answers: {photoIds?: string[]}[]}>(
+    auditor.get(`/audits/${audit.id}`),
+  );
   for (const photoId of answers.flatMap(answer => answer.photoIds ?? []))
     await ok(other.post(`/photos/${photoId}/analyze`));
 
@@ -35,7 +37,9 @@ test('a many-spot hospital says which entrance to use, and its photo opens full 
   const viewer = page.getByRole('dialog');
   await expect(viewer).toContainText(/Entrances · Casualty · \d+ \w+ \d{4}/);
   await expect(viewer).toContainText(/Detected automatically: |detected no features/);
-  expect(await viewer.locator('img').boundingBox()).toMatchObject({width: page.viewportSize()!.width});
+  expect(await viewer.locator('img').boundingBox()).toMatchObject({
+    width: page.viewportSize()!.width,
+  });
   await expect(viewer.getByRole('button')).toHaveCount(1);
   await expectAccessible(page);
   await page.keyboard.press('Escape');
@@ -65,7 +69,10 @@ test('Void asks for a reason on the audit’s own page, and then offers a correc
   auditor,
 }) => {
   const {id} = await auditor.addLocation();
-  const walk = {only: ['lifts'], answers: {'lifts.provided': {value: 'no' as const, note: 'Dead.'}}};
+  const walk = {
+    only: ['lifts'],
+    answers: {'lifts.provided': {value: 'no' as const, note: 'Dead.'}},
+  };
   const audit = await submitWalk(auditor, id, walk);
   await app.open(`audit-result?auditId=${audit.id}`);
   await app.button('Void audit').click();
@@ -84,7 +91,10 @@ test('Void asks for a reason on the audit’s own page, and then offers a correc
   await expect(page.getByRole('radio', {name: /^No\b/, checked: true}).first()).toBeVisible();
 });
 
-test('an own audit at a deleted location still opens, with nothing that leads nowhere', async ({app, auditor}) => {
+test('an own audit at a deleted location still opens, with nothing that leads nowhere', async ({
+  app,
+  auditor,
+}) => {
   const {id} = await auditor.addLocation();
   const audit = await submitWalk(auditor, id, {only: ['signage']});
   await ok(auditor.delete(`/locations/${id}`));

@@ -25,9 +25,15 @@ const fixes = (page: Page) => page.getByRole('heading', {level: 4});
 const score = (page: Page, name: string) => page.getByRole('img', {name, exact: true}).first();
 const REASSURING = /(Mostly|Partly) accessible|No critical barriers/;
 
-test('the words beside a high score say who cannot get in, and what was not checked', async ({app, page, result}) => {
+test('the words beside a high score say who cannot get in, and what was not checked', async ({
+  app,
+  page,
+  result,
+}) => {
   await test.step('steps only, and no ramp', async () => {
-    const {overallScore} = await result({answers: {'entrances.step_free': 'no', 'entrances.ramp': 'no'}});
+    const {overallScore} = await result({
+      answers: {'entrances.step_free': 'no', 'entrances.ramp': 'no'},
+    });
     expect(overallScore).toBeGreaterThanOrEqual(80);
     await expect(score(page, `Score ${overallScore} out of 100`)).toBeVisible();
     await expect(app.text(/^No step-free way in$/)).toHaveCSS('color', 'rgb(200, 26, 28)');
@@ -62,7 +68,9 @@ test('a re-audit of the counter alone is marked partial, and the other barriers 
     {otherwise: 'partial', answers: {'entrances.step_free': 'no'}},
     {only: ['service_counters'], answers: {'service_counters.hearing_loop': 'no'}},
   );
-  const partial = page.getByRole('img', {name: /^Score \d+ out of 100, from a partial audit$/}).first();
+  const partial = page
+    .getByRole('img', {name: /^Score \d+ out of 100, from a partial audit$/})
+    .first();
   await expect(partial).toBeVisible();
   await expect(app.text('Partly checked')).toBeVisible();
   await expect(app.text(/They still stand:\s+No step-free way in · \d+ \w+ \d{4}/)).toBeVisible();
@@ -72,13 +80,21 @@ test('a re-audit of the counter alone is marked partial, and the other barriers 
   await app.button('Location and history').click();
   await expect(app.heading('Can I visit?')).toBeVisible();
   await expect(partial).toBeVisible();
-  await expect(page.getByRole('listitem').first()).toHaveText(/No step-free way inChecked on \d+ \w+ \d{4}/);
+  await expect(page.getByRole('listitem').first()).toHaveText(
+    /No step-free way inChecked on \d+ \w+ \d{4}/,
+  );
   await expect(fixes(page).first()).toHaveText(/^1\. Make the main entrance step-free/);
-  await expect(page.getByRole('img', {name: /^Parking: Score 50 out of 100, Checked on/})).toBeVisible();
+  await expect(
+    page.getByRole('img', {name: /^Parking: Score 50 out of 100, Checked on/}),
+  ).toBeVisible();
   await expect(app.button(/^Show more \(\d\d left\)/)).toBeVisible();
 });
 
-test('a missing thing is one fix, with its whole gain and what to build to', async ({app, page, result}) => {
+test('a missing thing is one fix, with its whole gain and what to build to', async ({
+  app,
+  page,
+  result,
+}) => {
   const {overallScore} = await result({answers: {'restrooms.provided': 'no'}});
   await expect(fixes(page)).toHaveCount(1);
   await expect(app.text(/^Score \+/)).toHaveText(`Score +${100 - overallScore!}`);
@@ -111,7 +127,13 @@ test('critical Partials and hazards come next after barriers, and free fixes can
     'Hazards (1)',
     'Other fixes (2)',
   ]);
-  await expect(fixes(page)).toHaveText([/^1\./, /^2\..*lift/, /^3\..*drain/, /^4\..*couch/, /^5\./]);
+  await expect(fixes(page)).toHaveText([
+    /^1\./,
+    /^2\..*lift/,
+    /^3\..*drain/,
+    /^4\..*couch/,
+    /^5\./,
+  ]);
   await page.getByRole('checkbox', {name: 'No cost (1)'}).click();
   await expect(fixes(page)).toHaveText([/^5\..*plan/]);
 });

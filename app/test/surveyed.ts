@@ -35,17 +35,14 @@ export function surveyed(all: readonly Category[], walk: Walk = {}) {
         return {value: otherwise, ...(typeof answer === 'string' ? {value: answer} : answer)};
       };
       const derived = deriveFollowUps(category, key => entered(key).value);
-      return category.questions.map(
-        ({key}): Answer => ({
-          questionKey: key,
-          categoryKey: category.key,
-          spotId: spot?.id,
-          ...entered(key),
-          ...(derived.has(key) && {value: derived.get(key)!.value}),
-        }),
-      );
+      return category.questions.map(({key}): Answer => ({
+        questionKey: key,
+        categoryKey: category.key,
+        spotId: spot?.id,
+        ...entered(key),
+        ...(derived.has(key) && {value: derived.get(key)!.value}),
+      }));
     });
   });
   return {categoryKeys: categories.map(({key}) => key), spots, answers};
 }
-

@@ -4,13 +4,19 @@ import {surveyed, type Walk} from '../../app/test/surveyed';
 import {ok, type Account} from '../../server/test/client';
 
 /** Submits a walk through a hospital on the active question set, and uploads `photo` for each id it lists. */
-export async function submitWalk(auditor: Account, locationId: string, walk: Walk, photo?: (index: number) => Promise<Buffer>) {
+export async function submitWalk(
+  auditor: Account,
+  locationId: string,
+  walk: Walk,
+  photo?: (index: number) => Promise<Buffer>,
+) {
   const set = await ok<QuestionSet>(auditor.get('/question-sets/active'));
   const answered = surveyed(set.categories, walk);
   const receipt = await auditor.submit(locationId, {questionSetVersion: set.version, ...answered});
   const photoIds = answered.answers.flatMap(answer => answer.photoIds ?? []);
   if (photo)
-    for (const [index, id] of photoIds.entries()) await auditor.upload(receipt.id, id, await photo(index));
+    for (const [index, id] of photoIds.entries())
+      await auditor.upload(receipt.id, id, await photo(index));
   return receipt;
 }
 
@@ -27,7 +33,11 @@ export function districtHospital(): Walk {
       lifts: ['Block A', 'Maternity'],
     },
     answers: {
-      'entrances.step_free@Main gate': {value: 'no', note: 'Six steps, no ramp.', photoIds: newIds(2)},
+      'entrances.step_free@Main gate': {
+        value: 'no',
+        note: 'Six steps, no ramp.',
+        photoIds: newIds(2),
+      },
       'entrances.step_free@Casualty': {value: 'yes', note: 'Open all night.', photoIds: newIds(1)},
       'entrances.ramp_slope@OP block': {value: 'no', measurement: {rise: 450, run: 2700}},
       'entrances.door_width@Casualty': {value: 'yes', measurement: 880},

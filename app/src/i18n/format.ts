@@ -46,7 +46,8 @@ export function formatFor(tag: string): Format {
       const noun = localize(category.spots?.noun ?? category.title, tag);
       return spot.name.trim() || `${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`;
     },
-    auditor: ({auditorId, auditorName}) => auditorId ? auditorName || words('nameless') : t('formerAuditor'),
+    auditor: ({auditorId, auditorName}) =>
+      auditorId ? auditorName || words('nameless') : t('formerAuditor'),
     ago(elapsed) {
       if (elapsed < MINUTE) return t('ago.now');
       if (elapsed < HOUR) return t('ago.minutes', {count: Math.floor(elapsed / MINUTE)});

@@ -29,9 +29,9 @@ test('a limited verdict names who has the difficulty, in its one line too', () =
 
 test('one poor need is named in the headline, and several beside it', () => {
   expect(wordsFor(failing('vision')).headline).toMatch(/^Needs major work/);
-  expect(wordsFor({answers: {...failing('hearing').answers, 'signage.directions': 'yes'}}).headline).toBe(
-    'Needs major work for deaf visitors',
-  );
+  expect(
+    wordsFor({answers: {...failing('hearing').answers, 'signage.directions': 'yes'}}).headline,
+  ).toBe('Needs major work for deaf visitors');
   expect(wordsFor(failing('vision', 'hearing')).line).toMatch(
     /^Needs major work · Worst for blind visitors, deaf visitors/,
   );

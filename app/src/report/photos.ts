@@ -15,7 +15,10 @@ const TIMEOUT_MS = 8000;
 
 /** Those of the most urgent fixes first, since the last may find no room. */
 export function photoIdsIn(findings: Findings): string[] {
-  const ordered = [...findings.fixes.flatMap(membersOf), ...findings.sections.flatMap(everyFinding)];
+  const ordered = [
+    ...findings.fixes.flatMap(membersOf),
+    ...findings.sections.flatMap(everyFinding),
+  ];
   return [...new Set(ordered.flatMap(finding => findings.answerTo(finding)?.photoIds ?? []))];
 }
 

@@ -31,7 +31,10 @@ function withFindings(
     score: audit.overallScore,
     verdict: findings.verdict,
     gaps: findings.judgement,
-    byline: t('report:auditedBy', {date: format.date(audit.submittedAt), name: format.auditor(audit)}),
+    byline: t('report:auditedBy', {
+      date: format.date(audit.submittedAt),
+      name: format.auditor(audit),
+    }),
   });
   return markup`${summary}
 ${notice(standing.length > 0 && [t('stillStanding'), ...standing].join('\n'))}

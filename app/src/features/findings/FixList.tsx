@@ -27,7 +27,11 @@ export function FixList({findings}: {findings: Findings}): ReactElement {
   const first = Math.min(FIRST.most, filter ? Infinity : Math.max(FIRST.least, barriers));
 
   return (
-    <Section banded title={t('fixes.title')} hint={t(fixes.length > 0 ? 'fixes.hint' : 'fixes.none')}>
+    <Section
+      banded
+      title={t('fixes.title')}
+      hint={t(fixes.length > 0 ? 'fixes.hint' : 'fixes.none')}
+    >
       {efforts.length > 1 && (
         <View role="group" aria-label={t('fixes.byEffort')} className="flex-row flex-wrap gap-x-2">
           {efforts.map(({effort, fixes: {length: total}}) => (

@@ -24,7 +24,14 @@ interface Props {
 }
 
 /** A mean can hide a blocked entrance, so the verdict sets the words and the ground, and the score only its own colour. */
-export function ScoreSummary({score, coverage, verdict, partial, gaps, brief}: Props): ReactElement {
+export function ScoreSummary({
+  score,
+  coverage,
+  verdict,
+  partial,
+  gaps,
+  brief,
+}: Props): ReactElement {
   const {t} = useTranslation(['common', 'verdict']);
   const format = useFormat();
   const words = verdict && format.verdict(verdict, gaps);

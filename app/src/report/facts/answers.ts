@@ -66,7 +66,11 @@ function isDerived(findings: Findings, finding: Finding): boolean {
 }
 
 /** Null if there is nothing but the answer. */
-export function evidenceOf(wording: Wording, findings: Findings, finding: Finding): Evidence | null {
+export function evidenceOf(
+  wording: Wording,
+  findings: Findings,
+  finding: Finding,
+): Evidence | null {
   const {t, localize} = wording;
   const {measure, fix} = finding.question;
   const {value, measurement, note, photoIds = [], ...answer} = findings.answerTo(finding) ?? {};

@@ -85,7 +85,12 @@ export function describeChanges(
   ];
 
   const alike = sameCategories(earlier, later);
-  const overall = scoreChange(wording, t('working.overall'), earlier.overallScore, later.overallScore);
+  const overall = scoreChange(
+    wording,
+    t('working.overall'),
+    earlier.overallScore,
+    later.overallScore,
+  );
   return {
     scores: [
       alike ? overall : {...overall, tone: 'grey'},

@@ -17,10 +17,7 @@ import {
 /** What the findings need of an audit, whether it is on the server or still queued. */
 export interface FoundBy
   extends
-    Pick<
-      AuditSummary,
-      'id' | 'auditorId' | 'submittedAt' | 'overallScore' | 'questionSetVersion'
-    >,
+    Pick<AuditSummary, 'id' | 'auditorId' | 'submittedAt' | 'overallScore' | 'questionSetVersion'>,
     Omit<AuditAnswers, 'answers'> {
   answers: readonly Answer[];
   missingPhotoIds?: readonly string[];
@@ -43,12 +40,17 @@ export interface Findings extends Standing<FoundBy> {
 /** A photo that the server lacks may still be on its way from this device. */
 type HoldsPhoto = (photoId: string) => boolean;
 
-function answersOf({answers, missingPhotoIds = []}: FoundBy, holds: HoldsPhoto): Map<string, Answer> {
+function answersOf(
+  {answers, missingPhotoIds = []}: FoundBy,
+  holds: HoldsPhoto,
+): Map<string, Answer> {
   const absent = new Set(missingPhotoIds.filter(id => !holds(id)));
   return new Map(
     answers.map(answer => [
       answerKey(answer.questionKey, answer.spotId),
-      answer.photoIds ? {...answer, photoIds: answer.photoIds.filter(id => !absent.has(id))} : answer,
+      answer.photoIds
+        ? {...answer, photoIds: answer.photoIds.filter(id => !absent.has(id))}
+        : answer,
     ]),
   );
 }

@@ -23,7 +23,9 @@ export function answerTable(writing: Writing): Markup {
   const {wording, findings} = writing;
   const {t, format, localize} = wording;
   const fixNumbers = new Map(
-    findings.fixes.flatMap((fix, index) => membersOf(fix).map(member => [keyOf(member), index + 1])),
+    findings.fixes.flatMap((fix, index) =>
+      membersOf(fix).map(member => [keyOf(member), index + 1]),
+    ),
   );
   const tables = findings.sections.flatMap(section => {
     const {category, spots, audit} = section;

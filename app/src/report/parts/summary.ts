@@ -61,7 +61,8 @@ function byEffort({t}: Wording, {fixes}: Findings): string {
     const all = fixes.flatMap((fix, index) => (fix.effort === effort ? index + 1 : []));
     if (all.length === 0) return [];
     const counted = t('fixes.counted', {what: t(`effort.${effort}`), total: all.length});
-    const numbers = all.slice(0, LISTED_NUMBERS).join(', ') + (all.length > LISTED_NUMBERS ? '…' : '');
+    const numbers =
+      all.slice(0, LISTED_NUMBERS).join(', ') + (all.length > LISTED_NUMBERS ? '…' : '');
     return effort === 'free' ? `${counted}: ${t('report:fixes.numbers', {numbers})}` : counted;
   }).join(' · ');
 }

@@ -34,7 +34,11 @@ export function AuditFindings({audit, set}: {audit: AuditView; set: QuestionSet}
         gaps={findings.judgement}
       />
       {standing.length > 0 && (
-        <Notice kind="error" live={false} message={[wording.t('stillStanding'), ...standing].join('\n')} />
+        <Notice
+          kind="error"
+          live={false}
+          message={[wording.t('stillStanding'), ...standing].join('\n')}
+        />
       )}
       <FixList findings={findings} />
       <CategoryScores findings={findings} />

@@ -42,7 +42,9 @@ export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactEle
       title={t(fresh && audit?.status !== 'void' ? 'thanks' : 'title')}
       scrollRef={page}
       onRefresh={useRefreshReads()}
-      footer={location && <Actions locationId={location.id} auditId={counts ? auditId : undefined} />}
+      footer={
+        location && <Actions locationId={location.id} auditId={counts ? auditId : undefined} />
+      }
     >
       <Loaded read={read}>
         {shown => (
@@ -51,7 +53,10 @@ export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactEle
             <Loaded read={{...setRead, data: set, fetchedAt: undefined}}>
               {questions => <AuditFindings key={shown.id} audit={shown} set={questions} />}
             </Loaded>
-            <VoidAudit audit={shown} onVoided={() => page.current?.scrollTo({y: 0, animated: false})} />
+            <VoidAudit
+              audit={shown}
+              onVoided={() => page.current?.scrollTo({y: 0, animated: false})}
+            />
           </>
         )}
       </Loaded>

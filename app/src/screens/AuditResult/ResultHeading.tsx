@@ -37,7 +37,9 @@ export function ResultHeading({audit, locationId}: Props): ReactElement {
       ) : (
         isOwn && <AuditStatus auditId={audit.id} points={audit.points} />
       )}
-      {audit.points === null && <Badge icon="clock" label={t('pointsPending', {points: pointsFor(0)})} />}
+      {audit.points === null && (
+        <Badge icon="clock" label={t('pointsPending', {points: pointsFor(0)})} />
+      )}
       {audit.locationDeleted && <Notice message={t('deletedLocation')} />}
       {!!locationId && (
         <Button

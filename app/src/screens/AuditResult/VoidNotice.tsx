@@ -7,7 +7,13 @@ import type {AuditView} from '@/data/useAudits';
 import {useCorrectedCopy} from '@/features/drafts/useCorrectedCopy';
 import {Fact} from '@/features/findings/Fact';
 
-export function VoidNotice({audit, correctable}: {audit: AuditView; correctable: boolean}): ReactElement {
+export function VoidNotice({
+  audit,
+  correctable,
+}: {
+  audit: AuditView;
+  correctable: boolean;
+}): ReactElement {
   const {t} = useTranslation('result');
   const copy = useCorrectedCopy(audit);
   return (

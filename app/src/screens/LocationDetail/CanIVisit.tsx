@@ -43,7 +43,10 @@ function Line({title, status, text, date}: VisitLine): ReactElement {
 /** The way in, toilet, lift and parking, a line for each need, and the entrance's photo. */
 export function CanIVisit({findings}: {findings: Findings}): ReactElement {
   const wording = useWording();
-  const {places, needs, photo} = useMemo(() => describeVisit(wording, findings), [wording, findings]);
+  const {places, needs, photo} = useMemo(
+    () => describeVisit(wording, findings),
+    [wording, findings],
+  );
   return (
     <>
       <View role="list">

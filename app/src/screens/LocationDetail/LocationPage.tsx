@@ -41,7 +41,13 @@ export function LocationPage({location}: {location: Location}): ReactElement {
       <View className="gap-1">
         <Heading variant="title">{location.name}</Heading>
         {/* The date belongs with the findings below, which may be of an older moment. */}
-        <LocationFacts location={record?.standing ? {...location, latestAuditAt: record.location.latestAuditAt} : location} />
+        <LocationFacts
+          location={
+            record?.standing
+              ? {...location, latestAuditAt: record.location.latestAuditAt}
+              : location
+          }
+        />
         {record && <Loaded read={read}>{() => null}</Loaded>}
       </View>
       <NotReady locationId={location.id} />
@@ -54,7 +60,11 @@ export function LocationPage({location}: {location: Location}): ReactElement {
         />
       ) : (
         <>
-          {audited ? <LatestScore location={location} /> : <EmptyState message={t('place.empty')} />}
+          {audited ? (
+            <LatestScore location={location} />
+          ) : (
+            <EmptyState message={t('place.empty')} />
+          )}
           {audited && (read.loading || read.refreshing) && <Skeleton />}
           {history}
         </>

@@ -64,7 +64,10 @@ test('it names the entrance and toilet to use, and the lift that fails', () => {
 });
 
 test('a level entrance with a narrow door and a wide one with steps are no way in', () => {
-  const answers = {'entrances.step_free@Main': 'no', 'entrances.door_width@Casualty': 'no'} as const;
+  const answers = {
+    'entrances.step_free@Main': 'no',
+    'entrances.door_width@Casualty': 'no',
+  } as const;
   expect(linesOf(categories, {spots, answers})['Way in']).toBe(
     'Entrance too narrow for a wheelchair (Casualty)',
   );

@@ -58,7 +58,8 @@ function stateAt(section: FoundSection, spot: Spot | undefined, key: string): Sp
       question.needs?.includes('mobility') && needsFixing(section.valueOf(question.key, spot?.id)),
   ).length;
   const state = {spot, shortfalls, barriers: gate.status === 'blocked' ? gate.causes : []};
-  if (gate.status === 'blocked' || gate.status === 'unchecked') return {...state, status: gate.status};
+  if (gate.status === 'blocked' || gate.status === 'unchecked')
+    return {...state, status: gate.status};
   if (value === 'na') return null;
   return {...state, status: value === 'yes' ? gate.status : BY_ANSWER[value]};
 }
@@ -107,7 +108,8 @@ function topicLine(
   if (status === 'blocked') {
     // The verdict has chosen among equally blocked spots, and counts a missing thing once.
     const counted = findings.judgement.barriers.filter(
-      ({category, question}) => category === section.category && question.needs?.includes('mobility'),
+      ({category, question}) =>
+        category === section.category && question.needs?.includes('mobility'),
     );
     const barriers = counted.length > 0 ? counted : first.barriers.slice(0, 1);
     const named = barriers.map(barrier => barrierWords(wording, findings, barrier));
@@ -121,16 +123,30 @@ function topicLine(
     .filter(Boolean);
   const spots = some(wording, names, ', ');
   let text: string = words;
-  if (spots && section.category.spots?.rule === 'any') text = t('verdict:visit.use', {words, spots});
+  if (spots && section.category.spots?.rule === 'any')
+    text = t('verdict:visit.use', {words, spots});
   else if (spots && (status !== 'good' || shortfalls > 0)) text = `${words} (${spots})`;
   if (status !== 'good' || shortfalls === 0) return {status, spot, text};
-  return {spot, status: 'limited', text: `${text} ${t('verdict:visit.shortfalls', {count: shortfalls})}`};
+  return {
+    spot,
+    status: 'limited',
+    text: `${text} ${t('verdict:visit.shortfalls', {count: shortfalls})}`,
+  };
 }
 
-function photoAt(wording: Wording, findings: Findings, {category}: FoundSection, spot?: Spot): Visit['photo'] {
+function photoAt(
+  wording: Wording,
+  findings: Findings,
+  {category}: FoundSection,
+  spot?: Spot,
+): Visit['photo'] {
   return category.questions.flatMap(question => {
     const finding = {category, spot, question};
-    return findings.answerTo(finding)?.photoIds?.map(id => ({id, finding, place: placeOf(wording, findings, finding)})) ?? [];
+    return (
+      findings
+        .answerTo(finding)
+        ?.photoIds?.map(id => ({id, finding, place: placeOf(wording, findings, finding)})) ?? []
+    );
   })[0];
 }
 

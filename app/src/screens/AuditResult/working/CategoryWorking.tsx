@@ -53,7 +53,11 @@ export function CategoryWorking({section}: {section: Section}): ReactElement {
         score === null ? t('common:score.none') : t('working.category', {earned, possible, score})
       }
     >
-      {section.spots[0] ? <Spots section={section} /> : <Answers section={section} spot={undefined} />}
+      {section.spots[0] ? (
+        <Spots section={section} />
+      ) : (
+        <Answers section={section} spot={undefined} />
+      )}
     </Disclosure>
   );
 }

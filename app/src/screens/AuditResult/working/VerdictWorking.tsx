@@ -48,7 +48,11 @@ function stepsFor(wording: Wording, findings: Findings, audience: Audience): Ste
     });
   const leftOut = findings.judgement.leftOut
     .filter(matters)
-    .map(category => ({category, status: 'unchecked' as const, text: t('verdict:working.leftOut')}));
+    .map(category => ({
+      category,
+      status: 'unchecked' as const,
+      text: t('verdict:working.leftOut'),
+    }));
   return [...checked, ...leftOut];
 }
 
@@ -61,7 +65,8 @@ function Steps({findings, audience}: {findings: Findings; audience: Audience}): 
 
 function scoreStep({t}: Wording, need: NeedJudgement): string {
   const {earned, possible, score, byScore} = need;
-  const sum = score === null ? t('common:score.none') : t('working.category', {earned, possible, score});
+  const sum =
+    score === null ? t('common:score.none') : t('working.category', {earned, possible, score});
   const why = score !== null && byScore === 'unchecked' && t('verdict:working.mostlyLeftOut');
   return [sum, t(`verdict:level.${byScore}`), why].filter(Boolean).join('\n');
 }
