@@ -15,7 +15,9 @@ interface Props {
   score: number | null;
   coverage: Coverage | null;
   /** Null where nothing has been audited. */
-  verdict: Verdict | null;
+  verdict?: Verdict | null;
+  /** @deprecated */
+  criticalBarriers?: number;
   /** The number comes from an audit that left out a category. */
   partial?: boolean;
   gaps?: Gaps;

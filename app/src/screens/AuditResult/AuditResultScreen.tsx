@@ -9,7 +9,7 @@ import {useAudit} from '@/data/useAudits';
 import {useLocation} from '@/data/useLocations';
 import {useQuestionSet} from '@/data/useQuestionSet';
 import {useRefreshReads} from '@/data/useResource';
-import {useStartAudit} from '@/features/drafts/useStartAudit';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {PdfButton} from '@/features/findings/PdfButton';
 import type {ScreenProps} from '@/navigation/routes';
 import {AuditFindings} from './AuditFindings';
@@ -18,7 +18,8 @@ import {VoidAudit} from './VoidAudit';
 
 function Actions({locationId, auditId}: {locationId: string; auditId?: string}): ReactElement {
   const {t} = useTranslation('result');
-  const start = useStartAudit(locationId);
+  const navigation = useAppNavigation();
+  const start = (): void => navigation.navigate('AuditSetup', {locationId: locationId});
   return (
     <ButtonRow>
       {!!auditId && <PdfButton locationId={locationId} auditId={auditId} />}

@@ -11,18 +11,19 @@ import {Screen} from '@/components/Screen';
 import {Skeleton} from '@/components/Skeleton';
 import {useLocationRecord} from '@/data/records/useLocationRecord';
 import {useRefreshReads} from '@/data/useResource';
-import {useStartAudit} from '@/features/drafts/useStartAudit';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {PdfButton} from '@/features/findings/PdfButton';
 import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
 import {NotReady} from '@/features/readiness/NotReady';
 import {AuditHistory} from './AuditHistory';
 import {LocationFindings} from './LocationFindings';
-import {ManageLocation} from './manage/ManageLocation';
+import {DeleteLocation} from './DeleteLocation';
 
 export function LocationPage({location}: {location: Location}): ReactElement {
   const {t} = useTranslation('result');
   const read = useLocationRecord(location.id);
-  const start = useStartAudit(location.id);
+  const navigation = useAppNavigation();
+  const start = (): void => navigation.navigate('AuditSetup', {locationId: location.id});
   const record = read.data;
   const audited = location.latestAuditId !== null;
   const history = <AuditHistory history={record?.history ?? []} />;
@@ -69,7 +70,7 @@ export function LocationPage({location}: {location: Location}): ReactElement {
           {history}
         </>
       )}
-      <ManageLocation location={location} />
+      <DeleteLocation location={location} audits={record?.history ?? []} />
     </Screen>
   );
 }

@@ -46,13 +46,11 @@ function stepsFor(wording: Wording, findings: Findings, audience: Audience): Ste
       ];
       return {category, status, text: lines.filter(Boolean).join('\n')};
     });
-  const leftOut = findings.judgement.leftOut
-    .filter(matters)
-    .map(category => ({
-      category,
-      status: 'unchecked' as const,
-      text: t('verdict:working.leftOut'),
-    }));
+  const leftOut = findings.judgement.leftOut.filter(matters).map(category => ({
+    category,
+    status: 'unchecked' as const,
+    text: t('verdict:working.leftOut'),
+  }));
   return [...checked, ...leftOut];
 }
 
