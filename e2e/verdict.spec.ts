@@ -1,6 +1,6 @@
 import {builtInQuestionSet} from '@audit/core/content';
 import type {Page} from '@playwright/test';
-import type {Walk} from '../app/test/surveyed';
+import type {Walk} from '../core/test/surveyed';
 import {expect, test as base} from './support/fixtures';
 import {submitWalk} from './support/results';
 

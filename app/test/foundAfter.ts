@@ -1,6 +1,6 @@
 import {standingOf, type Category} from '@audit/core';
 import {findingsOf} from '../src/report/facts/findings';
-import {surveyed, type Walk} from './surveyed';
+import {surveyed, type Walk} from '../../core/test/surveyed';
 
 /** What stands after these audits, which are a month apart and given oldest first. */
 export function foundAfter(categories: readonly Category[], ...walks: Walk[]) {

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {QuestionSet} from '@audit/core';
-import {surveyed, type Walk} from '../../app/test/surveyed';
+import {surveyed, type Walk} from '../../core/test/surveyed';
 import {ok, type Account} from '../../server/test/client';
 
 /** Submits a walk through a hospital on the active question set, and uploads `photo` for each id it lists. */

@@ -3,7 +3,7 @@ import {builtInQuestionSet} from '@audit/core/content';
 import {expect, test} from 'vitest';
 import {holdsForAll} from '../../../core/test/buildings';
 import {foundAfter} from '../../test/foundAfter';
-import type {Walk} from '../../test/surveyed';
+import type {Walk} from '../../../core/test/surveyed';
 import {verdictWords} from './verdictWords';
 
 const {categories} = builtInQuestionSet;

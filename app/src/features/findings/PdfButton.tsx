@@ -7,8 +7,7 @@ import {useAction} from '@/hooks/useAction';
 import type {ReportSubject} from '@/report/readReport';
 import {useWording} from './useWording';
 
-export function PdfButton(props: ReportSubject | {record: {location: {id: string}}}): ReactElement {
-  const subject = 'record' in props ? {locationId: props.record.location.id} : props;
+export function PdfButton(subject: ReportSubject): ReactElement {
   const {t, language} = useWording();
   const services = useServices();
   const account = useAccount();

@@ -1,7 +1,7 @@
 import {secondEdition} from '@audit/core/second-edition';
 import {expect, test} from 'vitest';
 import {foundAfter} from '../../../test/foundAfter';
-import type {Walk} from '../../../test/surveyed';
+import type {Walk} from '../../../../core/test/surveyed';
 import {describeChanges} from './changes';
 import {describeFix} from './fixes';
 import {wordingFor} from './wording';

@@ -17,7 +17,7 @@ import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
 import {NotReady} from '@/features/readiness/NotReady';
 import {AuditHistory} from './AuditHistory';
 import {LocationFindings} from './LocationFindings';
-import {DeleteLocation} from './DeleteLocation';
+import {ManageLocation} from './manage/ManageLocation';
 
 export function LocationPage({location}: {location: Location}): ReactElement {
   const {t} = useTranslation('result');
@@ -70,7 +70,7 @@ export function LocationPage({location}: {location: Location}): ReactElement {
           {history}
         </>
       )}
-      <DeleteLocation location={location} audits={record?.history ?? []} />
+      <ManageLocation location={location} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {secondEdition} from '@audit/core/second-edition';
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {foundAfter} from '../../../test/foundAfter';
-import type {Walk} from '../../../test/surveyed';
+import type {Walk} from '../../../../core/test/surveyed';
 import {wordingFor} from '../../report/facts/wording';
 import {describeVisit} from './visit';
 

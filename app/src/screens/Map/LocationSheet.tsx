@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
-import {Notice} from '@/components/Notice';
 import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
 import {PdfButton} from '@/features/findings/PdfButton';
-import {useLocationRecord} from '@/data/useLocationRecord';
+import {NotReady} from '@/features/readiness/NotReady';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {SwipeSheet} from './SwipeSheet';
 
@@ -20,8 +19,7 @@ export function LocationSheet({
 }): ReactElement {
   const {t} = useTranslation('places');
   const navigation = useAppNavigation();
-  const record = useLocationRecord(location);
-  const {findings} = record;
+  const audited = location.latestAuditId !== null;
   const open = (screen: 'LocationDetail' | 'AuditSetup'): void => {
     onClose();
     navigation.navigate(screen, {locationId: location.id});
@@ -30,19 +28,17 @@ export function LocationSheet({
   return (
     <SwipeSheet title={location.name} onClose={onClose}>
       <LocationFacts location={location} />
-      {findings && <LatestScore location={location} />}
-      {findings && !findings.data && !findings.loading && (
-        <Notice kind="warning" message={t('noAnswers')} />
-      )}
+      {audited && <LatestScore location={location} />}
+      <NotReady locationId={location.id} />
       <View className="gap-2">
         <ButtonRow>
           <Button
             kind="secondary"
-            icon={findings ? 'repeat' : 'plus'}
-            label={t(findings ? 'reaudit' : 'audit')}
+            icon={audited ? 'repeat' : 'plus'}
+            label={t(audited ? 'reaudit' : 'audit')}
             onPress={() => open('AuditSetup')}
           />
-          <PdfButton record={record} />
+          <PdfButton locationId={location.id} />
         </ButtonRow>
         <Button label={t('view')} onPress={() => open('LocationDetail')} />
       </View>

@@ -1,11 +1,4 @@
-import {
-  deriveFollowUps,
-  type Answer,
-  type AnswerValue,
-  type Category,
-  type Spot,
-} from '@audit/core';
-import {v5} from 'uuid';
+import {deriveFollowUps, type Answer, type AnswerValue, type Category, type Spot} from '../src';
 
 export interface Walk {
   /** Category keys. By default, all that apply to a hospital. */
@@ -18,6 +11,9 @@ export interface Walk {
   otherwise?: AnswerValue;
 }
 
+const ids = new Map<string, string>();
+const idOf = (name: string) => ids.get(name) ?? ids.set(name, crypto.randomUUID()).get(name)!;
+
 /** A hospital's answers as the app would send them, with follow-ups derived. */
 export function surveyed(all: readonly Category[], walk: Walk = {}) {
   const {only, answers: given = {}, otherwise = 'yes'} = walk;
@@ -25,7 +21,7 @@ export function surveyed(all: readonly Category[], walk: Walk = {}) {
     only ? only.includes(key) : appliesTo.includes('hospital'),
   );
   const spots: Spot[] = categories.flatMap(({key}) =>
-    (walk.spots?.[key] ?? []).map(name => ({id: v5(key + name, v5.URL), categoryKey: key, name})),
+    (walk.spots?.[key] ?? []).map(name => ({id: idOf(key + name), categoryKey: key, name})),
   );
   const answers = categories.flatMap(category => {
     const own = spots.filter(({categoryKey}) => categoryKey === category.key);
