@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Text} from '@/components/Text';
 import {getting} from '@/data/resource';
 import {useResource} from '@/data/useResource';
+import {TakeDownPhoto} from '@/features/moderation/TakeDownPhoto';
 import {detectionWords} from './detectionWords';
 import {usePhotoAnalysis} from './usePhotos';
 
@@ -15,7 +16,7 @@ interface Props {
 }
 
 /** What the analysis saw in a photo, and the way to take it down once the server holds it. */
-export function PhotoDetails({id, audit}: Props): ReactElement {
+export function PhotoDetails({id, audit, onTakenDown}: Props): ReactElement {
   const {t} = useTranslation(['result', 'common']);
   const {t: survey} = useTranslation(['survey', 'common']);
   const own = usePhotoAnalysis(id);
@@ -34,6 +35,9 @@ export function PhotoDetails({id, audit}: Props): ReactElement {
       <Text variant="hint" color="secondary">
         {wordsFor()}
       </Text>
+      {audit && data && (
+        <TakeDownPhoto photoId={id} uploaderId={audit.auditorId} onDone={onTakenDown} />
+      )}
     </>
   );
 }
