@@ -24,8 +24,8 @@ test('a many-spot hospital says which entrance to use, and its photo opens full 
 
   await app.open(`location-detail?locationId=${id}`);
   await expect(page.getByRole('listitem')).toContainText([
-    'There is a step-free way in. Use: Casualty.',
-    'There is an accessible toilet. Use: Maternity.',
+    'There is a step-free way in. Use: Casualty',
+    'There is an accessible toilet. Use: Maternity',
     'A lift is missing or out of order (Maternity)',
     'Wheelchair usersCritical barrier',
   ]);

@@ -4,7 +4,7 @@ import type {Account} from '../sync/Account';
 import {loadPhotos} from './photos';
 
 const shrinking = vi.hoisted(() => ({now: 0, most: 0}));
-vi.mock('../device/printablePhoto', () => ({
+vi.mock('./printablePhoto', () => ({
   async printablePhoto() {
     shrinking.most = Math.max(shrinking.most, ++shrinking.now);
     await Promise.resolve();

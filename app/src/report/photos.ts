@@ -1,7 +1,7 @@
 import {fromByteArray} from 'base64-js';
 import {z} from 'zod';
 import {isRefusal} from '../api/ApiError';
-import {printablePhoto} from '../device/printablePhoto';
+import {printablePhoto} from './printablePhoto';
 import type {Account} from '../sync/Account';
 import {everyFinding, type Findings} from './facts/findings';
 import {membersOf} from './facts/fixes';

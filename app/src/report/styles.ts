@@ -42,6 +42,7 @@ body {
 body:lang(ml) {font-size: 8.5pt}
 h1 {font-size: 20pt; line-height: 1.35; color: ${colors.heading}}
 h2 {font-size: 1.3em; margin: 14pt 0 4pt; color: ${colors.heading}}
+h2 + p {margin-bottom: 4pt}
 h2, h2 + p, thead {break-after: avoid; page-break-after: avoid}
 tr, li, .summary, .score, .fixes tbody, footer {break-inside: avoid; page-break-inside: avoid}
 .new-page {margin-top: 0; break-before: page; page-break-before: always}
@@ -50,7 +51,8 @@ header {border-top: 4pt solid ${colors.primary}; padding-top: 8pt}
 .quiet, .cite {color: ${colors.secondary}; font-weight: 400}
 .typed {white-space: pre-wrap}
 .whole, .cite {white-space: nowrap}
-.critical {color: ${colors.red}; font-weight: 700}
+.partial {color: ${colors.amber}}
+.critical, .no {color: ${colors.red}; font-weight: 700}
 .notice {margin-top: 8pt; padding: 5pt 9pt; border: 1pt solid ${colors.amber}; border-radius: 4pt}
 .summary {
   display: flex;
@@ -80,7 +82,7 @@ header {border-top: 4pt solid ${colors.primary}; padding-top: 8pt}
 .bar {margin-top: -6px; border-top: 6px solid var(--ink)}
 ol, ul {padding-left: 15pt}
 ol li {margin-bottom: 4pt}
-ol li::marker, .efforts {font-weight: 700}
+ol li::marker {font-weight: 700}
 table {width: 100%; border-collapse: collapse; font-size: 0.92em}
 th, td {padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top}
 tr {border-top: 0.5pt solid ${colors['grey-tint']}}
@@ -89,8 +91,8 @@ td p + p {margin-top: 2pt}
 .figure {width: 1%; font-weight: 700; color: var(--ink); white-space: nowrap}
 .fixes {table-layout: fixed}
 .number {width: 5%}
-.spot {width: 23%}
-.found {width: 25%}
+.spot {width: 22%}
+.found {width: 23%}
 .effort {width: 15%}
 .group {padding-top: 9pt; font-size: 1.15em}
 .more {border-top: 0}
@@ -100,7 +102,7 @@ td p + p {margin-top: 2pt}
 .answer {width: 26%}
 .history td {overflow-wrap: break-word}
 .history td:nth-child(3) {overflow-wrap: anywhere}
-.photos img, .absent {display: inline-block; margin: 3pt 3pt 0 0; vertical-align: top}
+.photos img, .absent {display: inline-block; margin: 3pt 3pt 3pt 0; vertical-align: top}
 .photos img {max-width: 36mm; max-height: 36mm}
 .absent {width: 36mm; padding: 4pt; border: 0.5pt dashed ${colors.outline}; color: ${colors.secondary}}
 .sources {margin-top: 4pt; font-size: 0.92em}`;

@@ -58,7 +58,14 @@ export function Changes({findings, before, loading}: Props): ReactElement | null
             {title}
           </Heading>
           <Gradually items={lines} first={5}>
-            {({key, change, ...line}) => <QuestionLine key={key} {...line} outcome={change} />}
+            {({key, place, question, change}, index) => (
+              <QuestionLine
+                key={key}
+                place={question && lines[index - 1]?.place === place ? undefined : place}
+                question={question}
+                outcome={change}
+              />
+            )}
           </Gradually>
         </Fragment>
       ))}

@@ -11,7 +11,12 @@ interface Props {
 export function QuestionLine({place, question, outcome}: Props): ReactElement {
   return (
     <Text variant="hint" color="secondary">
-      {[place, question].filter(Boolean).join('\n')}
+      {!!place && (
+        <Text variant="label" color="primary">
+          {question ? `${place}\n` : place}
+        </Text>
+      )}
+      {question}
       {!!outcome && '\n'}
       {!!outcome && <Text variant="label">{outcome}</Text>}
     </Text>

@@ -14,7 +14,7 @@ function answerRow(writing: Writing, finding: Finding, fixNumber: number | undef
     : [fact(t('suggestion'), evidence?.suggestion), pictures(writing, evidence?.photoIds ?? [])];
   return markup`<tr>
   <td>${localize(finding.question.text)}${recorded(wording, evidence)}${rest}</td>
-  <td class="whole answer"><b>${answerWord(wording, findings, finding)}</b>
+  <td class="whole answer"><b class="${findings.answerTo(finding)?.value}">${answerWord(wording, findings, finding)}</b>
     ${fixNumber && markup`<span class="quiet">${t('report:fixes.see', {number: fixNumber})}</span>`}</td>
 </tr>`;
 }

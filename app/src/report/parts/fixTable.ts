@@ -3,16 +3,24 @@ import {describeFix, groupHeading, type FixFacts} from '../facts/fixes';
 import {markup, type Markup} from '../html';
 import {fact, pictures, recorded, type Writing} from './evidence';
 
-function buildToList(writing: Writing, {buildTo}: FixFacts): Markup | false {
-  const {wording, sources} = writing;
+/** Thirty missing toilets are built to one list, which the first of them prints. */
+function buildToList(writing: Writing, fix: Fix, {buildTo}: FixFacts): Markup | false {
+  const {wording, findings, sources} = writing;
+  if (buildTo.length === 0) return false;
+  const {t} = wording;
+  const first = findings.fixes.findIndex(
+    ({question, followUps}) => question === fix.question && followUps.length > 0,
+  );
+  if (findings.fixes[first] !== fix && buildTo.every(({evidence}) => !evidence))
+    return fact(t('fixes.buildTo'), t('report:fixes.see', {number: first + 1}));
   const items = buildTo.map(
     ({finding, question, required, evidence}) => markup`<li>
   <span class="quiet">${question}</span> ${required}${sources.cite(finding.question)}
-  ${recorded(wording, evidence)}${fact(wording.t('suggestion'), evidence?.suggestion)}
+  ${recorded(wording, evidence)}${fact(t('suggestion'), evidence?.suggestion)}
   ${pictures(writing, evidence?.photoIds ?? [])}
 </li>`,
   );
-  return items.length > 0 && markup`<p><b>${wording.t('fixes.buildTo')}</b></p><ul>${items}</ul>`;
+  return markup`<p><b>${t('fixes.buildTo')}</b></p><ul>${items}</ul>`;
 }
 
 function fixRows(writing: Writing, fix: Fix, index: number): Markup {
@@ -24,7 +32,7 @@ function fixRows(writing: Writing, fix: Fix, index: number): Markup {
   const heading = groupHeading(wording, findings.fixes, index);
   const tone = fix.urgency === 'barrier' ? 'critical' : '';
   const cited = sources.cite(fix.question);
-  const more = [pictures(writing, photoIds.slice(1)), buildToList(writing, facts)];
+  const more = [pictures(writing, photoIds.slice(1)), buildToList(writing, fix, facts)];
   return markup`<tbody>
 ${heading && markup`<tr><th colspan="5" class="group ${tone}">${heading}</th></tr>`}
 <tr>

@@ -17,7 +17,10 @@ export class Sources {
         this.numbers.set(name, number);
         return number;
       });
-    return cited.length > 0 && markup` <span class="cite">[${cited.join(', ')}]</span>`;
+    return (
+      cited.length > 0 &&
+      markup` <span class="cite">[${cited.sort((a, b) => a - b).join(', ')}]</span>`
+    );
   }
 
   list({t}: Wording): Markup | false {

@@ -1,4 +1,4 @@
-import {bandOf, EFFORTS, type Coverage, type Verdict} from '@audit/core';
+import {bandOf, EFFORTS, type Coverage, type Fix, type Verdict} from '@audit/core';
 import type {Gaps} from '../../i18n/verdictWords';
 import type {Findings} from '../facts/findings';
 import {describeFix} from '../facts/fixes';
@@ -6,7 +6,7 @@ import type {Wording} from '../facts/wording';
 import {markup, type Markup} from '../html';
 
 const FIRST_FIXES = 5;
-const LISTED_NUMBERS = 20;
+const FREE_FIXES = 4;
 
 interface Summary {
   score: number | null;
@@ -55,27 +55,30 @@ ${findings.mixed && markup`<p class="quiet">${t('place.mixed')}</p>`}
 <div class="scores">${rows}</div>`;
 }
 
-/** How many fixes take each effort. Those that cost nothing are named by number. */
-function byEffort({t}: Wording, {fixes}: Findings): string {
-  return EFFORTS.flatMap(effort => {
-    const all = fixes.flatMap((fix, index) => (fix.effort === effort ? index + 1 : []));
-    if (all.length === 0) return [];
-    const counted = t('fixes.counted', {what: t(`effort.${effort}`), total: all.length});
-    const numbers =
-      all.slice(0, LISTED_NUMBERS).join(', ') + (all.length > LISTED_NUMBERS ? '…' : '');
-    return effort === 'free' ? `${counted}: ${t('report:fixes.numbers', {numbers})}` : counted;
-  }).join(' · ');
+function fixItems(wording: Wording, findings: Findings, fixes: readonly Fix[]): Markup {
+  const items = fixes.map(fix => {
+    const {remedy, place, effort} = describeFix(wording, findings, fix);
+    return markup`<li value="${findings.fixes.indexOf(fix) + 1}">
+<b class="${fix.urgency === 'barrier' && 'critical'}">${place}:</b> ${remedy}
+<span class="quiet whole">${effort}</span></li>`;
+  });
+  return markup`<ol>${items}</ol>`;
 }
 
+/** The most urgent fixes, then more that a manager can order this week. Each keeps its number. */
 export function firstFixes(wording: Wording, findings: Findings): Markup {
   const {t} = wording;
-  const items = findings.fixes.slice(0, FIRST_FIXES).map(fix => {
-    const {remedy, place, effort} = describeFix(wording, findings, fix);
-    const tone = fix.urgency === 'barrier' ? 'critical' : '';
-    return markup`<li><b class="${tone}">${place}:</b> ${remedy} <span class="quiet">${effort}</span></li>`;
+  const {fixes} = findings;
+  const free = fixes
+    .slice(FIRST_FIXES)
+    .filter(({effort}) => effort === 'free')
+    .slice(0, FREE_FIXES);
+  const counts = EFFORTS.flatMap(effort => {
+    const total = fixes.filter(fix => fix.effort === effort).length;
+    return total > 0 ? t('fixes.counted', {what: t(`effort.${effort}`), total}) : [];
   });
   return markup`<h2>${t('fixes.title')}</h2>
-${items.length === 0 && markup`<p>${t('fixes.none')}</p>`}
-<ol>${items}</ol>
-<p class="efforts">${byEffort(wording, findings)}</p>`;
+<p class="quiet">${fixes.length > 0 ? counts.join(' · ') : t('fixes.none')}</p>
+${fixItems(wording, findings, fixes.slice(0, FIRST_FIXES))}
+${free.length > 0 && [markup`<h2>${t('report:fixes.free')}</h2>`, fixItems(wording, findings, free)]}`;
 }

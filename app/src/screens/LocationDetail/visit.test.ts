@@ -42,7 +42,7 @@ describe.each([
 
   test('a bay that is too narrow is not plain "reserved parking"', () => {
     expect(linesOf(categories, {answers: {'parking.bay_width': 'no'}}).Parking).toBe(
-      'There is reserved parking. 1 detail there falls short for wheelchair users.',
+      'There is reserved parking.\n1 detail there falls short for wheelchair users.',
     );
   });
 });
@@ -57,10 +57,15 @@ test('it names the entrance and toilet to use, and the lift that fails', () => {
     'lifts.provided@B': 'no',
   } as const;
   expect(linesOf(categories, {spots, answers})).toMatchObject({
-    'Way in': 'There is a step-free way in. Use: Casualty.',
-    Toilet: 'There is an accessible toilet. Use: Ward.',
+    'Way in': 'There is a step-free way in.\nUse: Casualty',
+    Toilet: 'There is an accessible toilet.\nUse: Ward',
     Lift: 'A lift is missing or out of order (B)',
   });
+});
+
+test('a door that was measured narrow and answered Yes is not passed over', () => {
+  const answers = {'entrances.door_width': {measurement: 700}};
+  expect(linesOf(categories, {answers})['Way in']).toContain('1 detail there falls short');
 });
 
 test('a level entrance with a narrow door and a wide one with steps are no way in', () => {
@@ -80,7 +85,7 @@ test('a step-free way in is promised only where the rules find one', () => {
   const property = fc.property(answers, drawn => {
     const findings = foundAfter(categories, {only: ['entrances'], spots, answers: drawn});
     const [{text}] = describeVisit(wording, findings).places;
-    const named = /^There is a step-free way in. Use: (.*?)\./.exec(text)?.[1].split(', ') ?? [];
+    const named = /^There is a step-free way in.\nUse: (.*)/.exec(text)?.[1].split(', ') ?? [];
     expect(stepFreeEntrances(findings.sections).map(spot => spot?.name)).toEqual(
       expect.arrayContaining(named),
     );

@@ -2,6 +2,7 @@ import {
   gateAt,
   NEEDS,
   needsFixing,
+  proposeAnswer,
   VERDICT_STATUSES,
   type Category,
   type Finding,
@@ -49,13 +50,27 @@ interface SpotState {
 
 const BY_ANSWER = {yes: 'good', partial: 'limited', no: 'poor'} as const;
 
+/** A visitor meets the measurement, even where the auditor overruled it. */
+function fallsShort(findings: Findings, finding: Finding): boolean {
+  const {needs, measure} = finding.question;
+  const {value, measurement} = findings.answerTo(finding) ?? {};
+  if (!needs?.includes('mobility') || value === 'na') return false;
+  const measured = measure && measurement !== undefined && proposeAnswer(measure, measurement);
+  return needsFixing(value) || needsFixing(measured || null);
+}
+
 /** Null where the thing does not apply. */
-function stateAt(section: FoundSection, spot: Spot | undefined, key: string): SpotState | null {
+function stateAt(
+  findings: Findings,
+  section: FoundSection,
+  spot: Spot | undefined,
+  key: string,
+): SpotState | null {
+  const {category} = section;
   const gate = gateAt(section, spot, 'mobility');
   const value = section.valueOf(key, spot?.id) ?? 'na';
-  const shortfalls = section.category.questions.filter(
-    question =>
-      question.needs?.includes('mobility') && needsFixing(section.valueOf(question.key, spot?.id)),
+  const shortfalls = category.questions.filter(question =>
+    fallsShort(findings, {category, spot, question}),
   ).length;
   const state = {spot, shortfalls, barriers: gate.status === 'blocked' ? gate.causes : []};
   if (gate.status === 'blocked' || gate.status === 'unchecked')
@@ -65,10 +80,10 @@ function stateAt(section: FoundSection, spot: Spot | undefined, key: string): Sp
 }
 
 /** The spots that speak for the category, first the one that does so most: its best under `any`, else its worst. */
-function telling(section: FoundSection, key: string): SpotState[] {
+function telling(findings: Findings, section: FoundSection, key: string): SpotState[] {
   const rank = ({status}: SpotState): number => VERDICT_STATUSES.indexOf(status);
   const states = section.spots
-    .flatMap(spot => stateAt(section, spot, key) ?? [])
+    .flatMap(spot => stateAt(findings, section, spot, key) ?? [])
     .sort((a, b) => rank(b) - rank(a) || a.shortfalls - b.shortfalls);
   if (section.category.spots?.rule !== 'any') states.reverse();
   const [first] = states;
@@ -99,7 +114,7 @@ function topicLine(
   [topic, key]: readonly [Topic, string],
 ): TopicLine {
   const {t, format} = wording;
-  const states = telling(section, key);
+  const states = telling(findings, section, key);
   const [first] = states;
   if (!first) return {status: 'unchecked', text: t('verdict:visit.notApplicable')};
   const {spot, status, shortfalls} = first;
@@ -117,21 +132,20 @@ function topicLine(
   }
 
   const words = t(`verdict:visit.${topic}.${status === 'good' ? 'yes' : 'partial'}`);
+  const caveat = status === 'good' && shortfalls > 0;
   // A count of shortfalls is about one spot, so it follows that spot's name alone.
-  const names = (shortfalls > 0 && status === 'good' ? [first] : states)
-    .map(state => format.spot(section, state.spot?.id))
-    .filter(Boolean);
-  const spots = some(wording, names, ', ');
-  let text: string = words;
-  if (spots && section.category.spots?.rule === 'any')
-    text = t('verdict:visit.use', {words, spots});
-  else if (spots && (status !== 'good' || shortfalls > 0)) text = `${words} (${spots})`;
-  if (status !== 'good' || shortfalls === 0) return {status, spot, text};
-  return {
-    spot,
-    status: 'limited',
-    text: `${text} ${t('verdict:visit.shortfalls', {count: shortfalls})}`,
-  };
+  const names = (caveat ? [first] : states).map(state => format.spot(section, state.spot?.id));
+  const spots = some(wording, names.filter(Boolean), ', ');
+  const where =
+    section.category.spots?.rule === 'any'
+      ? t('verdict:visit.use', {spots})
+      : (caveat || status !== 'good') && `(${spots})`;
+  const lines = [
+    words,
+    spots && where,
+    caveat && t('verdict:visit.shortfalls', {count: shortfalls}),
+  ];
+  return {spot, status: caveat ? 'limited' : status, text: lines.filter(Boolean).join('\n')};
 }
 
 function photoAt(

@@ -1,6 +1,6 @@
 import {Image} from 'react-native-compressor';
-import {PRINTED_PHOTO} from './reportFonts';
-import type {UploadPart} from './types';
+import {PRINTED_PHOTO} from '../device/reportFonts';
+import type {UploadPart} from '../device/types';
 
 /** A stored photo as a small JPEG, in base64. */
 export async function printablePhoto(file: UploadPart): Promise<string> {
