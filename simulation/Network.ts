@@ -1,4 +1,4 @@
-import {SERVER_TIME_HEADER} from '@audit/core';
+import {ERRORS, SERVER_TIME_HEADER} from '@audit/core';
 import type {AxiosAdapter, InternalAxiosRequestConfig} from 'axios';
 import type {Call, Transport} from '../server/test/client';
 import type {VirtualTime} from './VirtualTime';
@@ -16,13 +16,16 @@ export const FAULTS = [
   'redirect',
   'wrong_receipt',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+/** The last three do not pass by themselves, so schedules leave them out. */
+export type Fault = (typeof FAULTS)[number] | 'proxy_413' | 'daily_limit' | 'disk_full';
 
 export interface Sent {
   /** Such as `POST /audits`. */
   route: string;
   /** The id in the body, if it has one. */
   id?: string;
+  /** The length of a JSON body. */
+  bytes?: number;
   at: number;
   fault?: Fault;
 }
@@ -44,6 +47,7 @@ const INTERCEPTED: Partial<Record<Fault, Reply>> = {
   rate_limit: {status: 429, headers: {'retry-after': String(RETRY_AFTER_MS / 1000)}, data: ''},
   portal: {status: 200, headers: {'content-type': 'text/html'}, data: PORTAL_PAGE},
   portal_401: {status: 401, headers: {}, data: '{"code":"login","message":"Accept the terms"}'},
+  proxy_413: {status: 413, headers: {}, data: '<h1>Request Entity Too Large</h1>'},
   redirect: {status: 302, headers: {location: '/login'}, data: ''},
 };
 
@@ -114,10 +118,13 @@ export class Network {
         if (!process.alive) return;
         const route = `${config.method?.toUpperCase()} ${config.url}`;
         const request: Sent = {route, id: idOf(config.data), at: this.time.awake};
+        if (typeof config.data === 'string') request.bytes = config.data.length;
         request.fault = this.online ? this.faultFor(request) : 'drop';
         this.sent.push(request);
 
         const fail = (): unknown => process.alive && reject(new Error('Network Error'));
+        // What was sent before an abort may still arrive.
+        config.signal?.addEventListener?.('abort', fail);
         if (request.fault === 'hang') return void this.time.after(config.timeout ?? 0, fail);
         const cuts = this.cuts;
         this.time.after(this.latency(), async () => {
@@ -136,6 +143,11 @@ export class Network {
     if (fault && INTERCEPTED[fault]) return INTERCEPTED[fault];
     const ours = {[SERVER_TIME_HEADER]: new Date(this.time.now()).toISOString()};
     if (fault === 'wrong_receipt') return {status: 200, headers: ours, data: '{"ok":true}'};
+
+    if (fault === 'daily_limit' || fault === 'disk_full') {
+      const {status, message} = ERRORS[fault];
+      return {status, headers: ours, data: JSON.stringify({code: fault, message})};
+    }
 
     const call = await toCall(config);
     const {status, headers, bytes} = await this.server(call);

@@ -5,9 +5,11 @@ import {
   type QuestionSet,
   type SignIn,
 } from '@audit/core';
-import {ok, type Account as Outsider} from '../server/test/client';
+import {thumbnailPath} from '../server/src/photos/store';
+import {account, ok, type Account as Outsider} from '../server/test/client';
 import {PASSWORD} from '../server/test/samples';
 import {START, startTestServer, type TestServer} from '../server/test/testServer';
+import {Backup} from './Backup';
 import {Phone} from './Phone';
 import {Random} from './Random';
 import {HOUR, VirtualTime} from './VirtualTime';
@@ -71,6 +73,30 @@ export class World {
   /** An account, with a client of its own that looks at the server from outside any phone. */
   addUser(): Promise<Outsider> {
     return this.server.signUp();
+  }
+
+  /** A fresh client for an account whose session may have ended. */
+  async signIn(user: {email: string}): Promise<Outsider> {
+    const {transport, stranger} = this.server;
+    return account(transport, await ok(stranger.post('/auth/signin', credentialsOf(user))));
+  }
+
+  backUp(options?: {withContent: boolean}): Promise<Backup> {
+    return Backup.take(this.server.context, options);
+  }
+
+  /** The server is down meanwhile, so the requests under way never arrive. */
+  async restore(backup: Backup, kind: 'folder' | 'dump'): Promise<void> {
+    for (const {network} of this.phones) network.cut();
+    await backup.restore(kind);
+  }
+
+  /** The server loses one of a photo's two files. */
+  async loseFile(photoId: string): Promise<void> {
+    const {db, photoStore} = this.server.context;
+    const photo = db.selectFrom('photos').select('storagePath').where('id', '=', photoId);
+    for (const {storagePath} of await photo.execute())
+      await photoStore.remove(this.random.pick([storagePath, thumbnailPath(storagePath)]));
   }
 
   async publishSmallSet(): Promise<QuestionSet> {

@@ -65,6 +65,11 @@ export async function pointsOf(user: Outsider): Promise<number> {
   return (await user.me()).points;
 }
 
+export async function photoStatuses(user: Outsider, photoIds: string[]): Promise<number[]> {
+  await user.refresh();
+  return Promise.all(photoIds.map(async id => (await user.get(`/photos/${id}`)).status));
+}
+
 /** The real server, and a phone on which one account has signed in. */
 export async function inTheField({online = true} = {}) {
   const world = await World.start();
