@@ -36,7 +36,7 @@ export class Auditor {
 
   /** At a new location, one made earlier on this phone, or one that is on the server. */
   async startSurvey(set: QuestionSet): Promise<void> {
-    const {random, server} = this.world;
+    const {random, server, time} = this.world;
     const {account, process} = this.app;
     const earlier = this.ledger.locations.length > 0 && random.chance(0.6);
     const known = earlier ? random.pick(this.ledger.locations) : undefined;
@@ -52,7 +52,8 @@ export class Auditor {
     await this.mayFail(() => {
       const location = visible ? known.location : account.createLocation(PLACE);
       if (!process.alive) return;
-      if (!visible) this.ledger.locations.push({location, ownerId: this.userId, phone: this.phone});
+      const made = {location, ownerId: this.userId, phone: this.phone, at: time.now()};
+      if (!visible) this.ledger.locations.push(made);
       const categories = set.categories.slice(0, set.version === 1 ? 1 : random.between(1, 2));
       const keys = categories.map(({key}) => key);
       const id = account.drafts.start(location, set, keys);
@@ -111,7 +112,9 @@ export class Auditor {
   voidAudit(survey: Survey): void {
     if (survey.voided === 'no') survey.voided = 'perhaps';
     this.app.account.voidAudit(survey.id).then(
-      () => (survey.voided = 'yes'),
+      () => {
+        if (survey.voided === 'perhaps' && this.app.process.alive) survey.voided = 'yes';
+      },
       () => undefined,
     );
   }

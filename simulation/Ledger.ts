@@ -26,13 +26,34 @@ export interface Survey {
   submitted?: {entries: Map<string, Entry>; at: number};
   /** The phone's clock moved in a way that the app could not know of. */
   clockLost: boolean;
-  voided: 'no' | 'perhaps' | 'yes';
+  /** `buried`: voided, and then lost by a restore. `unknown`: a restore may have taken the void back. */
+  voided: 'no' | 'perhaps' | 'yes' | 'buried' | 'unknown';
+  /** Since Submit, the server may have lost some of it; and did so over 30 days later. */
+  shaken?: boolean;
+  aged?: boolean;
+  /** Since Submit, the phone has run out of room, and may have given up its copy. */
+  squeezed?: boolean;
+  /** The other phones that opened it from a file. */
+  carried?: Phone[];
+}
+
+interface MadeLocation {
+  location: NewLocation;
+  ownerId: string;
+  phone: Phone;
+  at: number;
+  restored?: boolean;
+  aged?: boolean;
 }
 
 /** What the auditors did and were told. It shares no code with the app or the server. */
 export class Ledger {
-  readonly locations: {location: NewLocation; ownerId: string; phone: Phone}[] = [];
+  readonly locations: MadeLocation[] = [];
   readonly surveys: Survey[] = [];
+  /** Accounts that opened a file on a phone. */
+  readonly visits: {ownerId: string; phone: Phone}[] = [];
+  /** Photos whose file the auditor's own phone lost. */
+  readonly lostPhotoIds = new Set<string>();
 }
 
 export class Violation extends Error {}
@@ -88,6 +109,8 @@ export function photosOf({submitted}: Survey): {id: string; questionKey: string}
   );
 }
 
-export function expectedPoints(survey: Survey): number {
-  return 10 + 2 * Math.min(10, photosOf(survey).length);
+/** The server lost some of it after the phone had rightly given up its copy. */
+export function isExcused({id, ownerId, phone, shaken, aged, squeezed}: Survey): boolean {
+  const kept = phone.device.records.has(`account/${ownerId}/audit/${id}`);
+  return !!shaken && !kept && !!(aged || squeezed);
 }

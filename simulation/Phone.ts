@@ -40,6 +40,8 @@ export class Phone {
   apps: App[] = [];
   /** How far the phone's clock is from the truth. */
   clockError = 0;
+  /** It sleeps with the app still in the foreground. */
+  isLaptop = false;
   photosPerPick = 1;
   photoFor: (photoId: string) => Blob = id => new Blob([new Uint8Array(photoBytes(id))]);
 
@@ -77,6 +79,7 @@ export class Phone {
       time: {
         wall: () => time.now() + this.clockError,
         monotonic: () => time.awake,
+        sleepsUnseen: this.isLaptop,
         after: (ms, task) => time.after(ms, () => process.alive && task()),
       },
       random: this.random,

@@ -1,10 +1,12 @@
 import type {QuestionSet} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
-import {needsAnalysis, photoIdsOf} from '../app/src/sync/photoProgress';
-import {account, ok, type Account as Outsider} from '../server/test/client';
+import type {Account as Outsider} from '../server/test/client';
 import {Auditor} from './Auditor';
 import {checkServer, MAX_LATENCY_MS} from './checkServer';
-import {demand, demandEqual, Ledger} from './Ledger';
+import {checkShown, refreshTotals} from './checkShown';
+import {drain} from './drain';
+import {Ledger} from './Ledger';
+import {Mishaps} from './Mishaps';
 import {DUPLICATE_DELAY_MS, FAULTS} from './Network';
 import type {App, Phone} from './Phone';
 import {DAY, HOUR, MINUTE, SECOND} from './VirtualTime';
@@ -12,8 +14,8 @@ import {credentialsOf, type World} from './World';
 
 export type Tally = Record<string, number>;
 
-const STEPS = 30;
-const SLEEPS = [20 * MINUTE, 20 * MINUTE, 2 * DAY, 40 * DAY, 100 * DAY];
+const STEPS = 36;
+const SLEEPS = [15 * SECOND, 20 * MINUTE, 20 * MINUTE, 2 * DAY, 40 * DAY, 100 * DAY];
 
 /** One random history of several phones and accounts, with faults; then calm; then the check. */
 export class Schedule {
@@ -21,13 +23,18 @@ export class Schedule {
   private readonly users: Outsider[] = [];
   /** Phones that failed to store a clock jump. No time of theirs can be relied on. */
   private readonly driftLost = new Set<Phone>();
+  /** Phones whose clock has jumped. A file's times are right only between steady ones. */
+  private readonly unsteady = new Set<Phone>();
+  private readonly mishaps: Mishaps;
   private readonly signingIn = new WeakSet<App>();
 
   constructor(
     private readonly world: World,
     private readonly smallSet: QuestionSet,
     private readonly tally: Tally,
-  ) {}
+  ) {
+    this.mishaps = new Mishaps(world, this.ledger, name => this.count(name));
+  }
 
   async run(): Promise<void> {
     const {world, users, ledger} = this;
@@ -35,11 +42,14 @@ export class Schedule {
     const startedAt = time.now();
     for (let count = 2; count > 0; count--) users.push(await world.addUser());
     for (let count = random.pick([1, 2, 2, 3]); count > 0; count--) await this.addPhone();
+    await this.mishaps.backUp();
 
     for (let step = 0; step < STEPS; step++) {
-      await this.step(random.pick(world.phones));
+      await (random.chance(0.1) ? this.mishap() : this.step(random.pick(world.phones)));
       await time.run(random.pick([0, 0, 50, 300, 2 * SECOND, 20 * SECOND]));
     }
+
+    if (random.chance(0.2)) await this.mishaps.restore();
 
     world.server.analyser.mode = 'ready';
     for (const phone of world.phones) {
@@ -48,9 +58,15 @@ export class Schedule {
       phone.device.beforeWrite = () => undefined;
     }
     await time.run(DUPLICATE_DELAY_MS + MINUTE);
-    for (const phone of world.phones) await this.drain(phone);
-    for (const survey of ledger.surveys) survey.clockLost ||= this.driftLost.has(survey.phone);
-    await checkServer(world, ledger, await this.signInAgain(), startedAt);
+    for (const phone of world.phones) await drain(world, ledger, users, phone);
+    for (const survey of ledger.surveys) {
+      const carriers = survey.carried ? [survey.phone, ...survey.carried] : [];
+      survey.clockLost ||=
+        this.driftLost.has(survey.phone) || carriers.some(phone => this.unsteady.has(phone));
+    }
+    const outsiders = [];
+    for (const user of users) outsiders.push(await world.signIn(user));
+    await checkServer(world, ledger, outsiders, startedAt);
 
     this.count('audits', ledger.surveys.filter(({state}) => state === 'submitted').length);
     for (const {network} of world.phones)
@@ -64,6 +80,7 @@ export class Schedule {
   private async addPhone(): Promise<void> {
     const {random} = this.world;
     const phone = this.world.addPhone();
+    phone.isLaptop = random.chance(0.25);
     phone.clockError = this.someClockError();
     phone.network.latency = () => random.between(10, random.chance(0.1) ? MAX_LATENCY_MS : 200);
     await this.world.finish(phone.launch().engine.signIn(credentialsOf(random.pick(this.users))));
@@ -72,10 +89,16 @@ export class Schedule {
     const writeFaults = random.pick([0, 0.03, 0.1]);
     phone.network.online = random.chance(0.7);
     phone.network.faultFor = () => (random.chance(linkFaults) ? random.pick(FAULTS) : undefined);
+    // The app makes room and tries again, so a disk that is full stays so for a few writes.
+    let fullFor = 0;
     phone.device.beforeWrite = key => {
-      if (!random.chance(writeFaults)) return undefined;
-      if (key.includes('drift')) this.driftLost.add(phone);
-      const fault = random.pick(['fail', 'kill'] as const);
+      if (fullFor === 0 && !random.chance(writeFaults)) return undefined;
+      if (key.includes('drift')) this.loseClock(phone);
+      const fault = fullFor > 0 ? 'fail' : random.pick(['fail', 'kill'] as const);
+      if (fullFor > 0)
+        for (const survey of this.ledger.surveys)
+          survey.squeezed ||= survey.phone === phone && !!survey.submitted;
+      if (fault === 'fail') fullFor = fullFor > 0 ? fullFor - 1 : random.pick([0, 1, 1, 3]);
       this.count(fault === 'kill' ? 'kills between writes' : 'failed writes');
       return fault;
     };
@@ -86,6 +109,28 @@ export class Schedule {
     return random.pick([0, 0, -3 * HOUR, 365 * DAY, DAY - time.now()]);
   }
 
+  private loseClock(phone: Phone): void {
+    this.driftLost.add(phone);
+    this.unsteady.add(phone);
+  }
+
+  private async mishap(): Promise<void> {
+    const {mishaps, world} = this;
+    const roll = world.random.next();
+    if (roll < 0.35) return mishaps.backUp();
+    if (roll < 0.65) return mishaps.restore();
+    if (roll < 0.9) return mishaps.loseServerFile();
+    mishaps.loseDeviceFile(world.random.pick(world.phones));
+  }
+
+  private sleep(): Promise<void> {
+    const ms = this.world.random.pick(SLEEPS);
+    this.count('sleeps');
+    // A laptop takes a gap of over 30 days for a jump.
+    for (const phone of this.world.phones) if (phone.isLaptop && ms > 30 * DAY) this.loseClock(phone);
+    return this.world.sleep(ms);
+  }
+
   private async step(phone: Phone): Promise<void> {
     const {world} = this;
     const {random} = world;
@@ -93,7 +138,7 @@ export class Schedule {
     if (roll < 0.03) return phone.kill();
     if (roll < 0.07) return this.moveClock(phone);
     if (roll < 0.12) return phone.setOnline(!phone.network.online);
-    if (roll < 0.16) return world.sleep(random.pick(SLEEPS));
+    if (roll < 0.16) return this.sleep();
     if (roll < 0.17) return void (world.server.analyser.mode = 'loading');
     if (roll < 0.19 && phone.running.length < 2) phone.launch();
 
@@ -107,10 +152,14 @@ export class Schedule {
       this.count('sign-outs');
       return app.engine.signOut();
     }
-    if (roll < 0.25) return session.account.sendNow();
+    if (roll < 0.25) return session.account.startAfresh();
+    if (random.chance(0.15)) void refreshTotals(session.account);
+    if (random.chance(0.12)) await this.mishaps.carry(phone, app);
+    if (!app.process.alive || app.engine.session?.account !== session.account) return;
 
     const auditor = new Auditor(world, this.ledger, phone, app);
     auditor.checkPrivacy();
+    await checkShown(world, this.ledger, session.account, auditor.own());
     const submitted = auditor.own().filter(({state}) => state === 'submitted');
     if (roll < 0.28 && submitted.length > 0) return auditor.voidAudit(random.pick(submitted));
     const drafts = auditor.drafts();
@@ -131,71 +180,11 @@ export class Schedule {
     if (Math.abs(clockError - phone.clockError) < MINUTE) return;
     this.count('clock jumps');
     phone.clockError = clockError;
+    this.unsteady.add(phone);
+    // A laptop cannot tell every jump from a sleep.
+    if (phone.isLaptop) this.loseClock(phone);
     for (const app of phone.running) app.engine.reconnected();
     if (phone.running.length > 0) return;
     for (const survey of this.ledger.surveys) survey.clockLost ||= survey.phone === phone;
-  }
-
-  /** Each account that worked on the phone returns to it. Whoever is signed in gets no push: timers must do. */
-  private async drain(phone: Phone): Promise<void> {
-    const {world, ledger} = this;
-    let app = phone.running[0] ?? phone.launch();
-    const work = [...ledger.surveys, ...ledger.locations].filter(item => item.phone === phone);
-    const present = (user: Outsider): number => Number(user.id === app.engine.session?.user.id);
-    const owners = this.users.filter(({id}) => work.some(({ownerId}) => ownerId === id));
-
-    for (const user of owners.sort((a, b) => present(b) - present(a))) {
-      if (!present(user) && app.engine.session) await app.engine.signOut();
-      if (!app.engine.session || !(await this.sendsAll(app))) {
-        demand(app.engine.session?.needsSignIn !== false, 'The outbox never drained');
-        await world.finish(app.engine.signIn(credentialsOf(user)));
-        demand(await this.sendsAll(app), 'The outbox never drained');
-      }
-
-      app = phone.restart();
-      if (!present(user)) {
-        // A sign-in on a full disk lasts only until the app closes.
-        await app.engine.signOut();
-        await world.finish(app.engine.signIn(credentialsOf(user)));
-      }
-      await world.time.run(MINUTE + SECOND);
-      await this.checkFiles(phone, app);
-    }
-  }
-
-  private async sendsAll(app: App): Promise<boolean> {
-    const {store, outboxState, api} = app.account;
-    const done = (): boolean =>
-      outboxState.get().unsentCount === 0 &&
-      store.audits
-        .all()
-        .filter(({stage}) => stage === 'sent')
-        .every(audit => photoIdsOf(audit).every(id => !needsAnalysis(audit, id, store.photo(id))));
-    await this.world.time.run(2 * HOUR, () => done() || api.needsSignIn);
-    return done();
-  }
-
-  /** Drafts keep all their photos, and nothing else stays behind. */
-  private async checkFiles(phone: Phone, app: App): Promise<void> {
-    const {store} = app.account;
-    const auditor = new Auditor(this.world, this.ledger, phone, app);
-    for (const survey of auditor.drafts()) await auditor.open(survey);
-    const drafts = store.audits.all().filter(({stage}) => stage === 'draft');
-    demandEqual(
-      (await app.process.files.list(store.photoFolder)).sort(),
-      drafts
-        .flatMap(photoIdsOf)
-        .map(id => store.photoPath(id))
-        .sort(),
-      "A phone's photo files",
-    );
-  }
-
-  private async signInAgain(): Promise<Outsider[]> {
-    const {transport, stranger} = this.world.server;
-    const fresh: Outsider[] = [];
-    for (const user of this.users)
-      fresh.push(account(transport, await ok(stranger.post('/auth/signin', credentialsOf(user)))));
-    return fresh;
   }
 }

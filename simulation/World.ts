@@ -111,11 +111,13 @@ export class World {
   /** Every phone sleeps: its timers and its monotonic clock stop, and its connections die. */
   async sleep(ms: number): Promise<void> {
     const apps = this.phones.flatMap(phone => phone.running);
-    for (const {engine} of apps) engine.setForeground(false);
+    for (const {engine, platform} of apps) if (!platform.time.sleepsUnseen) engine.setForeground(false);
     for (const {network} of this.phones) network.cut();
     this.time.sleep(ms);
     await this.server.sweep();
-    for (const {engine} of apps) engine.setForeground(true);
+    for (const {engine, platform} of apps)
+      if (platform.time.sleepsUnseen) engine.reconnected();
+      else engine.setForeground(true);
   }
 
   /** Lets time pass until the promise settles. */

@@ -1,12 +1,13 @@
 import type {Audit, LocationDetail} from '@audit/core';
 import {digest} from '../server/src/digest';
+import {holdsFiles} from '../server/src/photos/store';
 import {ok, type Account as Outsider} from '../server/test/client';
 import {
   demand,
   demandEqual,
   entryOf,
-  expectedPoints,
   expectedScore,
+  isExcused,
   photosOf,
   type Ledger,
   type Survey,
@@ -17,23 +18,34 @@ import type {World} from './World';
 
 export const MAX_LATENCY_MS = 2 * SECOND;
 
-async function checkPhotos({server}: World, survey: Survey): Promise<void> {
-  const rows = await server.context.db
+/** Gives the number of photos that earn points. */
+async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Promise<number> {
+  const {db, photoStore} = server.context;
+  const rows = await db
     .selectFrom('photos')
-    .select(['id', 'questionKey', 'uploaderId', 'contentHash', 'analysisStatus'])
+    .selectAll()
     .where(where => where.and({auditId: survey.id, listed: 1}))
-    .orderBy('id')
     .execute();
-  const expected = photosOf(survey)
-    .sort((a, b) => a.id.localeCompare(b.id))
-    .map(({id, questionKey}) => ({
-      id,
-      questionKey,
-      uploaderId: survey.ownerId,
-      contentHash: digest(survey.id, questionKey, photoBytes(id)),
-      analysisStatus: 'done',
-    }));
-  demandEqual(rows, expected, "An audit's photos");
+  const taken = photosOf(survey);
+  for (const {id, questionKey, uploaderId, contentHash} of rows) {
+    const photo = taken.find(one => one.id === id);
+    demandEqual(
+      [questionKey, uploaderId, contentHash],
+      photo && [photo.questionKey, survey.ownerId, digest(survey.id, photo.questionKey, photoBytes(id))],
+      "One of an audit's photos",
+    );
+  }
+
+  // Nothing more is sent for a void audit, once its device has lost it or is short of room.
+  const letOff = survey.voided !== 'no' && (survey.shaken || survey.squeezed);
+  for (const {id} of letOff || isExcused(survey) ? [] : taken) {
+    if (ledger.lostPhotoIds.has(id)) continue;
+    const row = rows.find(one => one.id === id);
+    demand(row && (await holdsFiles(photoStore, row.storagePath)), "One of an audit's photos is lost");
+    // The device that would ask for its analysis may have given up its copy.
+    if (!survey.squeezed) demandEqual(row.analysisStatus, 'done', "A photo's analysis");
+  }
+  return rows.filter(({analysisStatus}) => analysisStatus === 'done').length;
 }
 
 function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
@@ -46,7 +58,7 @@ function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
     "An audit's answers",
   );
   demandEqual(audit.overallScore, expectedScore(survey), "An audit's score");
-  if (survey.voided !== 'perhaps')
+  if (survey.voided === 'no' || survey.voided === 'yes')
     demandEqual(audit.status, survey.voided === 'yes' ? 'void' : 'submitted', "An audit's status");
 
   const time = Date.parse(audit.submittedAt);
@@ -54,9 +66,10 @@ function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
     time >= startedAt && time <= Date.parse(audit.receivedAt),
     'An audit has an impossible time',
   );
+  // A file's time passes through the clocks of both devices, each known to within a reply's time.
   if (!survey.clockLost)
     demand(
-      Math.abs(time - submitted.at) <= MAX_LATENCY_MS,
+      Math.abs(time - submitted.at) <= (survey.carried ? 4 : 1) * MAX_LATENCY_MS,
       `An audit's time is out by ${time - submitted.at} ms`,
     );
 }
@@ -88,10 +101,13 @@ export async function checkServer(
 ): Promise<void> {
   const standing: Audit[] = [];
   for (const user of users) {
-    const surveys = ledger.surveys.filter(
-      ({ownerId, state}) => ownerId === user.id && state === 'submitted',
-    );
     const {items} = await ok<{items: Audit[]}>(user.get('/me/audits?limit=200'));
+    const surveys = ledger.surveys.filter(survey => {
+      const {id, ownerId, state, voided} = survey;
+      if (ownerId !== user.id || state !== 'submitted' || voided === 'buried') return false;
+      const mayBeGone = isExcused(survey) || voided === 'unknown';
+      return !mayBeGone || items.some(item => item.id === id);
+    });
     demandEqual(
       items.map(({id}) => id).sort(),
       surveys.map(({id}) => id).sort(),
@@ -102,20 +118,22 @@ export async function checkServer(
     for (const survey of surveys) {
       const audit = await ok<Audit>(user.get(`/audits/${survey.id}`));
       checkAudit(survey, audit, startedAt);
-      await checkPhotos(world, survey);
+      const analysed = await checkPhotos(world, ledger, survey);
       if (audit.status === 'void') continue;
       standing.push(audit);
-      earned.points += expectedPoints(survey);
+      earned.points += 10 + 2 * Math.min(10, analysed);
       earned.auditCount += 1;
     }
     const {points, auditCount} = await user.me();
     demandEqual({points, auditCount}, earned, "An account's points");
   }
 
-  for (const {location, ownerId} of ledger.locations) {
+  for (const {location, ownerId, restored, aged} of ledger.locations) {
     const reply = await users[0]?.get(`/locations/${location.id}`);
+    if (aged && reply?.status === 404) continue;
     demand(reply?.status === 200, 'A location never arrived');
-    demandEqual(reply.body.createdBy, ownerId, "A location's owner");
+    // After a restore, whoever first needs a location brings it back.
+    if (!restored) demandEqual(reply.body.createdBy, ownerId, "A location's owner");
     checkLocation(
       reply.body,
       standing.filter(({locationId}) => locationId === location.id),

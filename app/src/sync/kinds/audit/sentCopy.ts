@@ -29,7 +29,10 @@ export async function release(
 export function oldestSentCopy({store}: Workspace): SentAudit | undefined {
   if (store.audits.peek(store.audits.writing ?? '')?.stage === 'sent') return undefined;
   const sent = store.audits.all().filter(audit => audit.stage === 'sent');
-  return sent.sort((a, b) => byStamp(a.queued, b.queued))[0];
+  // Another tab may have just put one back in the queue.
+  return sent
+    .sort((a, b) => byStamp(a.queued, b.queued))
+    .find(({id}) => store.audits.read(id)?.stage === 'sent');
 }
 
 /**
