@@ -8,6 +8,7 @@ import {
 import {thumbnailPath} from '../server/src/photos/store';
 import {account, ok, type Account as Outsider} from '../server/test/client';
 import {PASSWORD} from '../server/test/samples';
+import type {Storage} from '../server/test/storage';
 import {START, startTestServer, type TestServer} from '../server/test/testServer';
 import {Backup} from './Backup';
 import {Phone} from './Phone';
@@ -51,9 +52,9 @@ export class World {
     readonly server: TestServer,
   ) {}
 
-  static async start(): Promise<World> {
+  static async start(storage: Storage | 'memory' = 'memory'): Promise<World> {
     const time = new VirtualTime(START);
-    return new World(time, await startTestServer({storage: 'memory', now: time.now}));
+    return new World(time, await startTestServer({storage, now: time.now}));
   }
 
   /** Forgets the phones, but keeps the server: starting one costs more than a schedule. */

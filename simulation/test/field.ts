@@ -4,6 +4,7 @@ import {onTestFinished} from 'vitest';
 import type {DraftEditor} from '../../app/src/sync/drafts/DraftEditor';
 import type {OutboxItem} from '../../app/src/sync/status';
 import {ok, type Account as Outsider} from '../../server/test/client';
+import type {Storage} from '../../server/test/storage';
 import type {App} from '../Phone';
 import {MINUTE} from '../VirtualTime';
 import {credentialsOf, PLACE, World} from '../World';
@@ -71,8 +72,8 @@ export async function photoStatuses(user: Outsider, photoIds: string[]): Promise
 }
 
 /** The real server, and a phone on which one account has signed in. */
-export async function inTheField({online = true} = {}) {
-  const world = await World.start();
+export async function inTheField({online = true, storage}: {online?: boolean; storage?: Storage} = {}) {
+  const world = await World.start(storage);
   onTestFinished(() => world.server.close());
   const user = await world.addUser();
   const phone = world.addPhone();
