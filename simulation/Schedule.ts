@@ -127,7 +127,8 @@ export class Schedule {
     const ms = this.world.random.pick(SLEEPS);
     this.count('sleeps');
     // A laptop takes a gap of over 30 days for a jump.
-    for (const phone of this.world.phones) if (phone.isLaptop && ms > 30 * DAY) this.loseClock(phone);
+    for (const phone of this.world.phones)
+      if (phone.isLaptop && ms > 30 * DAY) this.loseClock(phone);
     return this.world.sleep(ms);
   }
 

@@ -112,7 +112,8 @@ export class World {
   /** Every phone sleeps: its timers and its monotonic clock stop, and its connections die. */
   async sleep(ms: number): Promise<void> {
     const apps = this.phones.flatMap(phone => phone.running);
-    for (const {engine, platform} of apps) if (!platform.time.sleepsUnseen) engine.setForeground(false);
+    for (const {engine, platform} of apps)
+      if (!platform.time.sleepsUnseen) engine.setForeground(false);
     for (const {network} of this.phones) network.cut();
     this.time.sleep(ms);
     await this.server.sweep();

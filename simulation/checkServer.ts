@@ -31,7 +31,11 @@ async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Pro
     const photo = taken.find(one => one.id === id);
     demandEqual(
       [questionKey, uploaderId, contentHash],
-      photo && [photo.questionKey, survey.ownerId, digest(survey.id, photo.questionKey, photoBytes(id))],
+      photo && [
+        photo.questionKey,
+        survey.ownerId,
+        digest(survey.id, photo.questionKey, photoBytes(id)),
+      ],
       "One of an audit's photos",
     );
   }
@@ -41,7 +45,10 @@ async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Pro
   for (const {id} of letOff || isExcused(survey) ? [] : taken) {
     if (ledger.lostPhotoIds.has(id)) continue;
     const row = rows.find(one => one.id === id);
-    demand(row && (await holdsFiles(photoStore, row.storagePath)), "One of an audit's photos is lost");
+    demand(
+      row && (await holdsFiles(photoStore, row.storagePath)),
+      "One of an audit's photos is lost",
+    );
     // The device that would ask for its analysis may have given up its copy.
     if (!survey.squeezed) demandEqual(row.analysisStatus, 'done', "A photo's analysis");
   }

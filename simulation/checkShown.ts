@@ -31,9 +31,14 @@ async function checkStatus({server}: World, ledger: Ledger, account: Account, su
 
   const listed = db.selectFrom('photos').select('id').where('listed', '=', 1);
   const held = (await listed.where('auditId', '=', survey.id).execute()).map(({id}) => id);
-  demand((item?.photos.sent ?? 0) <= held.length, 'More photos are shown as sent than have arrived');
+  demand(
+    (item?.photos.sent ?? 0) <= held.length,
+    'More photos are shown as sent than have arrived',
+  );
   if (item && item.state !== 'sent') return;
-  const owed = photosOf(survey).filter(({id}) => !held.includes(id) && !ledger.lostPhotoIds.has(id));
+  const owed = photosOf(survey).filter(
+    ({id}) => !held.includes(id) && !ledger.lostPhotoIds.has(id),
+  );
   demandEqual(owed, [], 'The photos still owed of an audit that is shown as sent');
 }
 
@@ -54,7 +59,9 @@ export async function checkShown(
   const shown = shownTotals(account);
   if (!shown) return;
   const counted = shown.auditCount + shown.pending;
-  const all = ledger.surveys.filter(({ownerId, submitted}) => ownerId === account.userId && submitted);
+  const all = ledger.surveys.filter(
+    ({ownerId, submitted}) => ownerId === account.userId && submitted,
+  );
   const kept = standing.filter(({id}) => account.store.audits.peek(id));
   demand(counted <= all.length, 'The totals count an audit twice');
   demand(counted >= kept.length, 'The totals leave an audit out');

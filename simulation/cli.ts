@@ -20,7 +20,9 @@ const {values} = parseArgs({
 });
 const options = optionsSchema.strict().safeParse(values);
 if (!options.success) {
-  console.error('Usage: npm run simulate -- [--seed N] [--runs K] | --seeds FIRST-LAST, with whole numbers');
+  console.error(
+    'Usage: npm run simulate -- [--seed N] [--runs K] | --seeds FIRST-LAST, with whole numbers',
+  );
   process.exit(2);
 }
 

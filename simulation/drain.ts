@@ -46,7 +46,9 @@ export async function drain(world: World, ledger: Ledger, users: Outsider[], pho
   let app = phone.running[0] ?? phone.launch();
   const work = [...ledger.surveys, ...ledger.locations, ...ledger.visits];
   const present = (user: Outsider): number => Number(user.id === app.engine.session?.user.id);
-  const owners = users.filter(({id}) => work.some(one => one.phone === phone && one.ownerId === id));
+  const owners = users.filter(({id}) =>
+    work.some(one => one.phone === phone && one.ownerId === id),
+  );
 
   async function finishSending(user: Outsider, settleMs = 0): Promise<void> {
     if (!present(user) && app.engine.session) await app.engine.signOut();

@@ -25,6 +25,8 @@ test.runIf(TEST_DATABASE_URL)('a device refills a server restored from pg_dump',
   expect(await auditsOf(user)).toMatchObject([{id: first.id}]);
   phone.restart();
   await wait();
-  expect(await auditsOf(user)).toEqual(before.map(audit => ({...audit, receivedAt: expect.any(String)})));
+  expect(await auditsOf(user)).toEqual(
+    before.map(audit => ({...audit, receivedAt: expect.any(String)})),
+  );
   expect(await photoStatuses(user, second.photoIds)).toEqual([200, 200]);
 });

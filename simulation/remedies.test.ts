@@ -1,6 +1,14 @@
 import {expect, test} from 'vitest';
 import {ok} from '../server/test/client';
-import {auditsOf, fillDraft, inTheField, itemOf, keysOf, photoStatuses, submitAudit} from './test/field';
+import {
+  auditsOf,
+  fillDraft,
+  inTheField,
+  itemOf,
+  keysOf,
+  photoStatuses,
+  submitAudit,
+} from './test/field';
 import {HOUR, MINUTE, SECOND} from './VirtualTime';
 import {PLACE} from './World';
 

@@ -127,7 +127,9 @@ test('what the device knows was voided, deleted or taken down is not revived', a
   const next = phone.restart();
   await wait();
   expect(await auditsOf(user)).toMatchObject([{id: kept.id, points: 12}]);
-  expect(await photoStatuses(user, [...voided.photoIds, ...kept.photoIds])).toEqual([404, 404, 200]);
+  expect(await photoStatuses(user, [...voided.photoIds, ...kept.photoIds])).toEqual([
+    404, 404, 200,
+  ]);
   expect((await user.get(`/locations/${atDeleted.location.id}`)).status).toBe(404);
   expect(itemOf(next, atDeleted.id)?.refusal?.code).toBe('location_deleted');
 });
@@ -148,7 +150,9 @@ test('copies go after 30 days, but only once the server has confirmed them', asy
   await world.sleep(2 * DAY);
   await wait();
   expect(device.files.size).toBe(0);
-  expect([...device.records.keys()].filter(key => /\/(audit|photo|location)\//.test(key))).toEqual([]);
+  expect([...device.records.keys()].filter(key => /\/(audit|photo|location)\//.test(key))).toEqual(
+    [],
+  );
 });
 
 test('short of room, the oldest sent copy goes first, and unsent work never does', async () => {

@@ -1,7 +1,9 @@
 import {afterEach, expect, test, vi} from 'vitest';
 import {Clock} from '../app/src/sync/Clock';
 import {Collection} from '../app/src/sync/Collection';
-import {Sender, type Workspace} from '../app/src/sync/Sender';
+import {auditKind} from '../app/src/sync/kinds/audit';
+import {checkKind} from '../app/src/sync/kinds/check';
+import type {Workspace} from '../app/src/sync/Workspace';
 import {Violation} from './Ledger';
 import {newId} from './Random';
 import {simulate} from './simulate';
@@ -17,6 +19,9 @@ test('random schedules of faults lose nothing and double nothing', async () => {
     'failed writes',
     'kills between writes',
     'clock jumps',
+    'audits lost by a restore',
+    'files lost by the server',
+    'carried files',
   ])
     expect(tally[name], name).toBeGreaterThan(0);
 });
@@ -31,30 +36,33 @@ test('a seed gives the same schedule alone as in a series', async () => {
     expect((first.tally[name] ?? 0) + (second.tally[name] ?? 0), name).toBe(count);
 });
 
-const {sendAudit} = Sender.prototype;
 const {put} = Collection.prototype;
+const {open} = auditKind;
 
-/** Runs the real send, then lets `meddle` change the stored audit. */
+/** Runs each of an audit's real jobs, then lets `meddle` change the stored audit. */
 function afterSending(meddle: (workspace: Workspace, id: string, failed: boolean) => void) {
-  vi.spyOn(Sender.prototype, 'sendAudit').mockImplementation(async function (
-    this: Sender,
-    id,
-    failures,
-  ) {
-    try {
-      await sendAudit.call(this, id, failures);
-    } catch (error) {
-      meddle(this['workspace'], id, true);
-      throw error;
-    }
-    meddle(this['workspace'], id, false);
+  vi.spyOn(auditKind, 'open').mockImplementation((post, wake) => {
+    const courier = open(post, wake);
+    const records = () =>
+      [...courier.jobs.records()].map(({id, run}) => ({
+        id,
+        run: attempt =>
+          run(attempt).then(
+            () => meddle(post, id, false),
+            error => {
+              meddle(post, id, true);
+              throw error;
+            },
+          ),
+      }));
+    return {...courier, jobs: {records}};
   });
 }
 
 const BREAKAGES: [string, RegExp, () => void][] = [
   [
     'gives a retried audit a new id',
-    /account's audits|audit's photos/,
+    /account's audits|audit's photos|shown as|count an audit twice/,
     () =>
       afterSending(({store}, id, failed) => {
         const audit = store.audits.read(id);
@@ -70,18 +78,18 @@ const BREAKAGES: [string, RegExp, () => void][] = [
   ],
   [
     'takes an early upload for a confirmed one',
-    /audit's photos/,
+    /audit's photos|shown as sent/,
     () =>
       afterSending(({store}, id) => {
         const audit = store.audits.read(id);
         for (const photoId of (audit?.stage === 'queued' && audit.receipt?.missingPhotoIds) || [])
           if (store.photo(photoId).upload === 'early')
-            store.changePhoto(photoId, {upload: 'listed'});
+            store.changePhoto(photoId, {upload: 'listed', round: audit.receipt.round});
       }),
   ],
   [
     'removes a record before writing it again',
-    /draft is gone|account's audits|location never arrived/,
+    /draft is gone|account's audits|location never arrived|shown as/,
     () =>
       vi.spyOn(Collection.prototype, 'put').mockImplementation(function (
         this: Collection<unknown>,
@@ -90,6 +98,22 @@ const BREAKAGES: [string, RegExp, () => void][] = [
       ) {
         this['records'].remove(this['prefix'] + id);
         put.call(this, id, value);
+      }),
+  ],
+  [
+    'never asks what a restored server holds',
+    /account's audits|audit's photos|location never arrived|totals shown/,
+    () => vi.spyOn(checkKind, 'open').mockReturnValue({jobs: {}}),
+  ],
+  [
+    'sends a lost audit again, but not its photos',
+    /audit's photos|shown as sent/,
+    () =>
+      afterSending(({store}, id) => {
+        const audit = store.audits.read(id);
+        if (audit?.stage === 'queued' && audit.correctedTime && audit.receipt)
+          for (const photoId of audit.receipt.missingPhotoIds)
+            store.changePhoto(photoId, {upload: 'dropped'});
       }),
   ],
   [

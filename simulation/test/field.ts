@@ -72,7 +72,10 @@ export async function photoStatuses(user: Outsider, photoIds: string[]): Promise
 }
 
 /** The real server, and a phone on which one account has signed in. */
-export async function inTheField({online = true, storage}: {online?: boolean; storage?: Storage} = {}) {
+export async function inTheField({
+  online = true,
+  storage,
+}: {online?: boolean; storage?: Storage} = {}) {
   const world = await World.start(storage);
   onTestFinished(() => world.server.close());
   const user = await world.addUser();

@@ -200,13 +200,6 @@ export class Account implements Post {
     this.store.close();
   }
 
-  /** Removes all of the account's work from the device. */
-  async wipe(): Promise<void> {
-    const {records, files} = this.platform;
-    for (const key of records.keys()) if (key.startsWith(this.store.prefix)) records.remove(key);
-    for (const path of await files.list(this.store.photoFolder)) await files.remove(path);
-  }
-
   /** Only files that were here at launch, and are still unused a minute later, count as orphans. */
   private scheduleSweep(): void {
     const atLaunch = this.platform.files.list(this.store.photoFolder).catch(() => []);

@@ -73,7 +73,8 @@ const CHANGES: [string, (site: Site) => Promise<unknown>][] = [
   ['a lost photo', ({server}) => server.context.db.deleteFrom('photos').execute()],
   [
     'a lost analysis',
-    ({server}) => server.context.db.updateTable('photos').set({analysisStatus: 'pending'}).execute(),
+    ({server}) =>
+      server.context.db.updateTable('photos').set({analysisStatus: 'pending'}).execute(),
   ],
   ['a void', ({asha, id}) => ok(asha.post(`/audits/${id}/void`))],
   ['a photo taken down', ({asha, photoIds}) => ok(asha.delete(`/photos/${photoIds[0]}`))],

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOutbox} from './useOutbox';
 import {useSession} from '@/features/account/useSession';
+import {StorageWarning} from '@/features/transfer/StorageWarning';
 import {useNow} from '@/hooks/useNow';
 import {useFormat} from '@/i18n/useFormat';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -12,8 +13,7 @@ import {Text} from '@/components/Text';
 import {TONES} from '@/components/tones';
 import {Touchable} from '@/components/Touchable';
 
-/** The count and age of unsent work, leading to the outbox. Unless `always`, it is absent when all is sent. */
-export function UnsentWork({always}: {always?: boolean}): ReactElement | null {
+function Summary({always}: {always?: boolean}): ReactElement | null {
   const {t} = useTranslation('sync');
   const navigation = useAppNavigation();
   const {ago} = useFormat();
@@ -55,5 +55,15 @@ export function UnsentWork({always}: {always?: boolean}): ReactElement | null {
       </View>
       <Icon name="forward" color="secondary" size={20} />
     </Touchable>
+  );
+}
+
+/** The count and age of unsent work, leading to the outbox. Unless `always`, it is absent when all is sent. */
+export function UnsentWork({always}: {always?: boolean}): ReactElement {
+  return (
+    <>
+      <Summary always={always} />
+      <StorageWarning />
+    </>
   );
 }

@@ -9,6 +9,8 @@ import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
 import {useOutbox, useOutboxActions} from '@/features/outbox/useOutbox';
 import {useSession} from '@/features/account/useSession';
+import {StorageWarning} from '@/features/transfer/StorageWarning';
+import {WorkFileActions} from '@/features/transfer/WorkFileActions';
 import {useNow} from '@/hooks/useNow';
 import {ItemCard} from './ItemCard';
 import {UnreadableCard} from './UnreadableCard';
@@ -39,6 +41,7 @@ export function OutboxScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} footer={footer}>
+      <StorageWarning />
       {unreadable.map(record => (
         <UnreadableCard key={record.key} record={record} />
       ))}
@@ -74,6 +77,7 @@ export function OutboxScreen(): ReactElement {
           ))}
         </Section>
       )}
+      <WorkFileActions />
     </Screen>
   );
 }
