@@ -155,7 +155,7 @@ export class Schedule {
     }
     if (roll < 0.25) return session.account.startAfresh();
     if (random.chance(0.15)) void refreshTotals(session.account);
-    if (random.chance(0.12)) await this.mishaps.carry(phone, app);
+    if (random.chance(0.25)) await this.mishaps.carry(phone, app);
     if (!app.process.alive || app.engine.session?.account !== session.account) return;
 
     const auditor = new Auditor(world, this.ledger, phone, app);

@@ -63,6 +63,8 @@ export async function checkShown(
     ({ownerId, submitted}) => ownerId === account.userId && submitted,
   );
   const kept = standing.filter(({id}) => account.store.audits.peek(id));
-  demand(counted <= all.length, 'The totals count an audit twice');
+  // Until the next reply, a device cannot know whether an audit from a file was counted already.
+  const opened = all.filter(survey => survey.carried && !own.includes(survey));
+  demand(counted <= all.length + opened.length, 'The totals count an audit twice');
   demand(counted >= kept.length, 'The totals leave an audit out');
 }

@@ -68,6 +68,11 @@ export async function drain(world: World, ledger: Ledger, users: Outsider[], pho
     await checkFiles(world, ledger, phone, app);
 
     await world.finish(refreshTotals(app.account));
+    if (app.account.api.needsSignIn) {
+      // With nothing to send or check, this was the first call since the session ended.
+      await finishSending(user);
+      await world.finish(refreshTotals(app.account));
+    }
     const {auditCount, points} = await (await world.signIn(user)).me();
     demandEqual(shownTotals(app.account), {auditCount, points, pending: 0}, 'The totals shown');
   }
