@@ -28,6 +28,7 @@ export interface Sent {
   bytes?: number;
   at: number;
   fault?: Fault;
+  status?: number;
 }
 
 interface Reply {
@@ -129,6 +130,7 @@ export class Network {
         const cuts = this.cuts;
         this.time.after(this.latency(), async () => {
           const reply = cuts === this.cuts && (await this.deliver(config, request.fault));
+          if (reply) request.status = reply.status;
           this.time.after(this.latency(), () => {
             if (!reply) fail();
             else if (process.alive)

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useOutbox} from './useOutbox';
+import {useStatusWords} from './useStatusWords';
 import {useSession} from '@/features/account/useSession';
 import {StorageWarning} from '@/features/transfer/StorageWarning';
 import {useNow} from '@/hooks/useNow';
@@ -19,11 +20,14 @@ function Summary({always}: {always?: boolean}): ReactElement | null {
   const {ago} = useFormat();
   const now = useNow();
   const {needsSignIn} = useSession();
-  const {unsentCount, attentionCount, oldestUnsentAt, unreadable} = useOutbox();
+  const {items, unsentCount, attentionCount, oldestUnsentAt, unreadable} = useOutbox();
+  const words = useStatusWords();
+  const oldest = items.find(({kind, state}) => kind === 'audit' && state !== 'sent');
 
   const lines = [
     unsentCount > 0 && t('unsent', {count: unsentCount}),
     oldestUnsentAt !== null && t('oldest', {age: ago(now - oldestUnsentAt)}),
+    !!oldest && `${oldest.name}: ${words.of(oldest).brief}`,
     attentionCount > 0 && t('attention', {count: attentionCount}),
     unreadable.length > 0 && t('unreadable.count', {count: unreadable.length}),
     needsSignIn && t('signIn.title'),
