@@ -22,7 +22,9 @@ test('while uploads fail, no screen says "Sent"; a proxy\'s 413 names the size; 
   await app.survey.answerCategory('Yes');
   await app.survey.reviewAndSubmit();
   const result = page.url();
-  await expect(app.text(/The answers have arrived. Photos sent: 0 of 3[^]*Keep the app open/)).toBeVisible();
+  await expect(
+    app.text(/The answers have arrived. Photos sent: 0 of 3[^]*Keep the app open/),
+  ).toBeVisible();
   await expect(app.text(/^Sent\b/)).toHaveCount(0);
   await expectAccessible(page);
   for (const screen of ['', 'profile', 'outbox']) {
@@ -37,7 +39,9 @@ test('while uploads fail, no screen says "Sent"; a proxy\'s 413 names the size; 
   await expect(app.heading('Recently sent')).toBeVisible();
   await page.goto(result);
   await expect(app.text('Sent · 10 points')).toBeVisible();
-  await expect(page.getByLabel(/Photo not available/).or(app.text(/Photo not available/))).toHaveCount(0);
+  await expect(
+    page.getByLabel(/Photo not available/).or(app.text(/Photo not available/)),
+  ).toHaveCount(0);
 });
 
 test('the result gives the real reason for a wait, and Profile counts a lost reply once', async ({

@@ -6,7 +6,15 @@ import {sqliteFile} from '../server/src/db/sqlite';
 import {folderForTest} from '../server/test/setup';
 import {storedDevice} from './test/storedDevice';
 import {photoBytes} from './Phone';
-import {auditsOf, inTheField, itemOf, keysOf, openDraft, photoStatuses, SIGNATURE} from './test/field';
+import {
+  auditsOf,
+  inTheField,
+  itemOf,
+  keysOf,
+  openDraft,
+  photoStatuses,
+  SIGNATURE,
+} from './test/field';
 import {credentialsOf} from './World';
 
 const QUEUED = '00000000-0000-4000-8000-00000000000a';
