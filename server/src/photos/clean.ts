@@ -1,19 +1,36 @@
 import {once} from 'node:events';
-import {LIMITS} from '@audit/core';
-import pLimit from 'p-limit';
+import pLimit, {type LimitFunction} from 'p-limit';
 import {Refusal} from '../http/errors';
 import {SpooledFile} from '../http/spool';
 import {forkWorker} from '../startWorker';
 import {openImage, type CleanPhoto} from './decode';
 import type {DecodeJob, DecodeResult} from './decode.worker';
 
-// Two leave two of Node's four threads for files and passwords.
-const here = pLimit(2);
-const apart = pLimit(1);
+/** Uploads wait in memory, even after their sender has hung up, so a queue has an end. */
+interface Queue {
+  limit: LimitFunction;
+  bytes: number;
+}
 
-/** Uploads wait for a decoder in memory, even after their sender has hung up. */
 const MOST_WAITING_BYTES = 64 * 2 ** 20;
-let waitingBytes = 0;
+
+// Two leave two of Node's four threads for files and passwords.
+const here: Queue = {limit: pLimit(2), bytes: 0};
+const apart: Queue = {limit: pLimit(1), bytes: 0};
+
+/** However small its file, a heavy image counts as this much, which keeps its queue short. */
+const HEAVY_BYTES = 2 * 2 ** 20;
+
+async function inQueue<Result>(
+  queue: Queue,
+  bytes: number,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  if (queue.bytes + bytes > MOST_WAITING_BYTES)
+    throw new Refusal('unavailable', {retryAfterSeconds: 5});
+  queue.bytes += bytes;
+  return queue.limit(task).finally(() => (queue.bytes -= bytes));
+}
 
 const DECODER_TIMEOUT_MS = 60_000;
 
@@ -34,20 +51,13 @@ async function decodeApart(job: DecodeJob): Promise<CleanPhoto> {
 }
 
 /**
- * Photos of the size that the app sends are decoded at once. Larger ones take turns in a process of
- * their own, and so never delay those. It may alter `upload`.
+ * Photos like the app's own are decoded at once. Heavier ones take turns in a process of their own,
+ * and so never delay those. It may alter `upload`.
  */
 export async function cleanPhoto(upload: Buffer | SpooledFile): Promise<CleanPhoto> {
-  if (upload instanceof SpooledFile) return apart(decodeApart, upload.path);
-  if (waitingBytes + upload.length > MOST_WAITING_BYTES)
-    throw new Refusal('unavailable', {retryAfterSeconds: 5});
-  waitingBytes += upload.length;
-  try {
-    const image = await here(openImage, upload);
-    return await (image.longEdge > LIMITS.photoEdge
-      ? apart(decodeApart, image.file)
-      : here(() => image.decode()));
-  } finally {
-    waitingBytes -= upload.length;
-  }
+  const heavy = (job: DecodeJob): Promise<CleanPhoto> =>
+    inQueue(apart, HEAVY_BYTES, () => decodeApart(job));
+  if (upload instanceof SpooledFile) return heavy(upload.path);
+  const image = await inQueue(here, upload.length, () => openImage(upload));
+  return image.light ? inQueue(here, upload.length, () => image.decode()) : heavy(image.file);
 }

@@ -5,6 +5,7 @@ import {checkImageSize} from './imageLimits';
 import {withoutPngText} from './pngText';
 
 const THUMBNAIL_EDGE = 320;
+const LIGHT_EDGE = 640;
 
 // Uploads are untrusted, so no other decoder (SVG, TIFF, PDF) may even read their header.
 sharp.block({operation: ['VipsForeignLoad']});
@@ -32,7 +33,8 @@ function shrink(image: Sharp, edge: number): Promise<Buffer> {
 interface OpenImage {
   /** The upload without the parts that are never read. */
   file: Buffer;
-  longEdge: number;
+  /** Takes next to no memory to decode, like the app's own photos. */
+  light: boolean;
   /** Upright, no longer than the limit on its long edge, and without metadata. */
   decode(): Promise<CleanPhoto>;
 }
@@ -44,9 +46,10 @@ export async function openImage(upload: Buffer): Promise<OpenImage> {
   const image = sharp(file, {limitInputPixels: false, autoOrient: true, failOn: 'error'});
   const header = await image.metadata().catch(unreadable);
   checkImageSize(header);
+  const plainJpeg = header.format === 'jpeg' && !header.isProgressive;
   return {
     file,
-    longEdge: Math.max(header.width, header.height),
+    light: Math.max(header.width, header.height) <= (plainJpeg ? LIMITS.photoEdge : LIGHT_EDGE),
     async decode() {
       const full = await shrink(image.flatten({background: 'white'}), LIMITS.photoEdge).catch(
         unreadable,
