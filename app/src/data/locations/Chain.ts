@@ -68,7 +68,9 @@ export class Chain {
 
   /** Ends a refresh. If the chain is long, or was evicted to make room, it is written afresh from `all`. */
   async seal(check: Moment, token: string, size: number, all: () => Changes): Promise<boolean> {
-    if (this.sealed && !(await this.cache.get('check'))) this.whole = false;
+    // The cache makes way as a whole, so one value shows whether it has. The seal is the smallest.
+    const witness = this.sealed ? 'check' : this.keys[0];
+    if (witness && !(await this.cache.get(witness))) this.whole = false;
     if (!this.whole || this.keys.length > MOST_PAGES + size / PAGE_SIZE) await this.rewrite(all());
     this.sealed = this.whole && (await this.write('check', {...check, token}));
     return this.sealed;
