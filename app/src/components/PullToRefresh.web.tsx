@@ -17,21 +17,23 @@ export function PullToRefresh({onRefresh, style, children}: PullProps): ReactEle
     const atTop = scroller?.contains(target as Node) && scroller.scrollTop === 0;
     startY.current = atTop && state === 'idle' ? touches[0]?.clientY : undefined;
   };
-  const move = ({touches}: TouchEvent): void => {
-    if (startY.current === undefined) return;
-    setState((touches[0]?.clientY ?? 0) - startY.current > PULL ? 'pulled' : 'idle');
+  const isPulled = ({changedTouches}: TouchEvent): boolean =>
+    (changedTouches[0]?.clientY ?? 0) - (startY.current ?? Infinity) > PULL;
+  const move = (event: TouchEvent): void => {
+    if (startY.current !== undefined) setState(isPulled(event) ? 'pulled' : 'idle');
   };
-  const end = (): void => {
+  const end = (event: TouchEvent): void => {
+    if (startY.current === undefined) return;
+    const pulled = event.type === 'touchend' && isPulled(event);
     startY.current = undefined;
-    if (state !== 'pulled') return;
-    setState('refreshing');
-    void onRefresh().finally(() => setState('idle'));
+    setState(pulled ? 'refreshing' : 'idle');
+    if (pulled) void onRefresh().finally(() => setState('idle'));
   };
 
   return (
     <View style={style} className="shrink grow">
       <div
-        className="flex min-h-0 flex-1 flex-col"
+        className="flex min-h-0 flex-1 flex-col *:overscroll-contain"
         onTouchStart={start}
         onTouchMove={move}
         onTouchEnd={end}

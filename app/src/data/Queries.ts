@@ -13,6 +13,11 @@ interface Options<Value> {
   gcTime?: number;
 }
 
+/** A hook says in `meta.inView` whether its screen is in front. One that does not say counts as in view. */
+function isInView({observers}: Query): boolean {
+  return observers.some(({options}) => (options.meta?.inView as () => boolean)?.() ?? true);
+}
+
 export function createClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -28,6 +33,8 @@ export class Queries {
   readonly client = createClient();
   private readonly account: Account;
   private readonly cache: Cache;
+  /** Copies that came from the cache or went to it, which need no second write. */
+  private readonly written = new WeakSet<object>();
   private readonly persister: ReturnType<typeof experimental_createQueryPersister<unknown>>;
 
   constructor(account: Account, cache: Cache) {
@@ -42,8 +49,9 @@ export class Queries {
     });
     this.client.getQueryCache().subscribe(event => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
+      const query = event.query as Query;
       // A full cache costs only offline reading.
-      this.store(event.query as Query).catch(() => undefined);
+      if (!this.written.has(query.state.data as object)) this.store(query).catch(() => undefined);
     });
   }
 
@@ -66,6 +74,7 @@ export class Queries {
     const inMemory = (): Value | undefined => this.client.getQueryData<Value>(key);
     if (inMemory() || !schema) return inMemory();
     const {data} = schema.safeParse(await this.persister.retrieveQuery(hashKey(key)));
+    if (data) this.written.add(data);
     if (data && !inMemory()) this.find(key)?.setState({data, status: 'success', dataUpdatedAt: 1});
     return inMemory() ?? data;
   }
@@ -120,19 +129,19 @@ export class Queries {
     return all.filter((entry): entry is [QueryKey, Copy<Data>] => entry[1] !== undefined);
   }
 
-  /** Fetches again what is on screen, of the queries whose keys start with `key`. Never rejects. */
-  async refresh(key?: QueryKey): Promise<void> {
-    const filter = {queryKey: key ?? []};
-    // TanStack would take a first fetch for the refresh, though it began before the change.
-    const first = this.client.getQueryCache().findAll({...filter, fetchStatus: 'fetching'});
-    const waits = first.flatMap(query => (query.state.data ? [] : query));
-    await Promise.all([
-      this.client.invalidateQueries(filter),
-      ...waits.map(async ({promise, queryKey}) => {
-        await promise?.catch(() => undefined);
-        await this.client.invalidateQueries({queryKey, exact: true});
-      }),
-    ]);
+  /**
+   * Marks the queries whose keys start with `key` as stale, and fetches those in view. The others
+   * wait for the next visit to their screen. Never rejects.
+   */
+  async refresh(key: QueryKey = []): Promise<void> {
+    const refreshOne = async (query: Query): Promise<void> => {
+      if (query.state.data && query.isStatic()) return;
+      // TanStack would take a first fetch for the refresh, though it began before the change.
+      if (query.isActive() && !query.state.data) await query.promise?.catch(() => undefined);
+      query.invalidate();
+      if (query.isActive() && isInView(query)) await query.fetch(undefined, {cancelRefetch: true});
+    };
+    await Promise.allSettled(this.client.getQueryCache().findAll({queryKey: key}).map(refreshOne));
   }
 
   async drop(key: QueryKey): Promise<void> {
@@ -146,6 +155,9 @@ export class Queries {
 
   private async store(query: Query): Promise<void> {
     const {stores} = (query.meta ?? {}) as Partial<Options<unknown>['meta']>;
-    if (query.state.data && stores?.(query.state.data)) await this.persister.persistQuery(query);
+    const {data} = query.state;
+    if (!data || !stores?.(data)) return;
+    await this.persister.persistQuery(query);
+    this.written.add(data);
   }
 }

@@ -13,6 +13,7 @@ import {activeSet} from './questionSets';
 import {Keeper} from './records/Keeper';
 import {LocationRecords, RECORDS} from './records/LocationRecords';
 import {momentOf} from './resource';
+import {breathe, Routine} from './Routine';
 import {totals} from './totals';
 
 /** What `readsOf` needs of the app's services. */
@@ -23,6 +24,7 @@ export interface ReadServices {
 
 /** What a receipt, a void or an analysed photo can change, besides the locations. */
 const AFTER_SENDING = [totals.key, [MY_AUDITS], AUDITS, challenges.key];
+const PREPARE_EVERY_MS = 3_600_000;
 
 /** Everything that one account reads from the server. It needs no React. */
 export class Reads {
@@ -32,9 +34,13 @@ export class Reads {
   readonly list: LocationList;
   readonly records: LocationRecords;
   readonly keeper: Keeper;
+  private readonly engine: Engine;
   private readonly cache: Cache;
+  private readonly refining: Routine;
+  private preparedAt = -Infinity;
 
   constructor({engine, cache: whole}: ReadServices, account: Account) {
+    this.engine = engine;
     const {userId, api} = (this.account = account);
     // A reply that outlives its session is not stored.
     const isOpen = (): boolean => engine.session?.account === account;
@@ -45,14 +51,18 @@ export class Reads {
     const records = (this.records = new LocationRecords({userId, queries, index, list}));
     this.keeper = new Keeper({account, cache, queries, index, records});
     index.learned.subscribe(change => this.follow(change));
-    account.submitted.subscribe(() => void this.refine());
-    void this.refine();
+    this.refining = new Routine(async () => {
+      await breathe();
+      await list.refine(records.verdictAt);
+    }, index.opened);
+    account.submitted.subscribe(() => void this.refining.run());
+    void this.refining.run();
   }
 
   /** Resolves once the list is current. The records follow behind it. Never rejects. */
   async refreshLocations(): Promise<void> {
     await this.index.refresh();
-    if (!this.index.state.error) void this.keeper.catchUp().then(() => this.refine());
+    if (!this.index.state.error) void this.keeper.catchUp().then(() => this.refining.run());
   }
 
   async refreshAfterSending(): Promise<void> {
@@ -62,14 +72,25 @@ export class Reads {
     ]);
   }
 
-  /** Everything on screen, and what is needed offline though no screen shows it yet. */
+  /** The profile, the locations and all that is in view. Never rejects. */
   async refreshAll(): Promise<void> {
+    await Promise.all([this.queries.refresh(), this.prepare()]);
+  }
+
+  /** Fetches what is needed without a signal, though no screen shows it yet. Never rejects. */
+  async prepare(): Promise<void> {
+    const {engine, queries} = this;
+    // The questions and articles are large, and a phone comes to the foreground after every photo.
+    const due = Math.abs(Date.now() - this.preparedAt) > PREPARE_EVERY_MS;
+    const large = async (): Promise<void> => {
+      await Promise.all([queries.fetch(activeSet), queries.fetch(articles)]);
+      this.preparedAt = Date.now();
+    };
     await Promise.allSettled([
-      this.queries.refresh(),
+      engine.refreshUser(),
       this.refreshLocations(),
-      this.queries.fetch(activeSet),
-      this.queries.fetch(totals),
-      this.queries.fetch(articles),
+      queries.fetch(totals),
+      due && large(),
     ]);
   }
 
@@ -77,11 +98,6 @@ export class Reads {
   async discard(): Promise<void> {
     this.queries.client.clear();
     await this.cache.removeByPrefix('');
-  }
-
-  private async refine(): Promise<void> {
-    await this.index.opened;
-    await this.list.refine(this.records.verdictAt);
   }
 
   /** Passes on what the list has learned, to the outbox and to the copies that it outdates. */

@@ -36,10 +36,7 @@ function throttled(task: () => void, ms: number): {run(): void; cancel(): void} 
 export function connectServices(services: Services): Unsubscribe {
   const {engine, connectivity} = services;
   const refresh = throttled(() => {
-    if (!engine.session) return;
-    // Offline, the stored profile stands.
-    engine.refreshUser().catch(() => undefined);
-    void readsOf(services).refreshAll();
+    if (engine.session) void readsOf(services).refreshAll();
   }, REFRESH_EVERY_MS);
   const afterSending = throttled(() => {
     if (engine.session) void readsOf(services).refreshAfterSending();
@@ -59,16 +56,17 @@ export function connectServices(services: Services): Unsubscribe {
     if (before) void readsOf(services, before.account).discard();
     stopReceipts = session?.account.received.subscribe(afterSending.run);
     // At once, so that someone who signs in and then leaves the signal behind has what they need.
-    if (session) void readsOf(services).refreshAll();
+    if (session) void readsOf(services).prepare();
   };
   follow(engine.session);
 
   const stopSession = engine.changed.subscribe(follow);
   const stopLink = connectivity.watch(online => {
+    const wasOnline = getDefaultStore().get(onlineAtom);
     getDefaultStore().set(onlineAtom, online);
     if (!online) return;
     engine.reconnected();
-    refresh.run();
+    if (!wasOnline) refresh.run();
   });
   engine.setForeground(AppState.currentState !== 'background');
   const appState = AppState.addEventListener('change', state => {

@@ -1,7 +1,7 @@
 import type {Location} from '@audit/core';
 import {useCallback, useEffect, useSyncExternalStore} from 'react';
 import {ApiError} from '@/api';
-import {useOnReturn} from '@/hooks/useOnReturn';
+import {useOnReturn} from '@/hooks/useScreenFocus';
 import type {IndexState} from './locations/LocationIndex';
 import {useDerived, useReads} from './services';
 import type {Reading} from './useResource';

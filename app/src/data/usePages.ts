@@ -2,6 +2,7 @@ import {pageSchema, type Page} from '@audit/core';
 import {useInfiniteQuery, type InfiniteData} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {z} from 'zod';
+import {useInView} from '@/hooks/useScreenFocus';
 import {copySchema, fetchCopy, type Copy, type Variant} from './resource';
 import {useReads} from './services';
 import {useProgress, type Reading, type ReadOptions} from './useResource';
@@ -28,7 +29,7 @@ export function usePagesCopy<Item>(
     queryKey,
     enabled,
     staleTime: staleMs,
-    meta: {stores: () => stored},
+    meta: {stores: () => stored, inView: useInView()},
     initialPageParam: null as string | null,
     getNextPageParam: ({data}: Copy<Page<Item>>) => data.nextCursor,
     queryFn: async ({pageParam}) => {

@@ -1,6 +1,6 @@
 import {useQueries, useQuery, type UseQueryResult} from '@tanstack/react-query';
 import {useCallback} from 'react';
-import {useOnReturn} from '@/hooks/useOnReturn';
+import {useInView, useOnReturn} from '@/hooks/useScreenFocus';
 import type {Copy, Resource} from './resource';
 import {useReads} from './services';
 
@@ -54,7 +54,9 @@ export function useCopy<Data>(
   {enabled = true, staleMs = 0}: ReadOptions = {},
 ): Reading<Copy<Data>> {
   const {queries} = useReads();
-  const query = useQuery({...queries.options(resource), enabled, staleTime: staleMs});
+  const options = queries.options(resource);
+  const meta = {...options.meta, inView: useInView()};
+  const query = useQuery({...options, meta, enabled, staleTime: staleMs});
   const {data} = query;
   return {...useProgress(query, !!data), data, fetchedAt: data?.fetchedAt};
 }
@@ -83,7 +85,10 @@ function together<Data>(queries: UseQueryResult<Copy<Data>>[]): Reading<Data[]> 
 export function useEvery<Data>(resources: readonly Resource<Data>[]): Reading<Data[]> {
   const {queries} = useReads();
   return useQueries({
-    queries: resources.map(resource => ({...queries.options(resource), staleTime: Infinity})),
+    queries: resources.map(resource => ({
+      ...queries.options(resource),
+      staleTime: 'static' as const,
+    })),
     combine: together<Data>,
   });
 }

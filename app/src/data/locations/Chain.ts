@@ -2,6 +2,7 @@ import {locationPageSchema, locationSchema, type Location} from '@audit/core';
 import {z} from 'zod';
 import type {Cache} from '../../device/types';
 import {momentSchema, type Moment} from '../resource';
+import {breathe} from '../Routine';
 
 /** One release wrote the whole page, so its first location shows the shape of all. */
 const changesSchema = locationPageSchema
@@ -21,9 +22,6 @@ export const MOST_PAGES = 100;
 const PART = '~part';
 
 const keyAfter = (token: string): string => `after/${token}/`;
-
-/** Lets taps and frames through. A phone's cache answers without ever leaving the task. */
-export const breathe = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
 
 /**
  * The stored locations. Each page of changes is stored under the token that asked for it and names

@@ -4,6 +4,7 @@ import type {Cache} from '../../device/types';
 import {Signal} from '../../sync/Signal';
 import {folderOf} from '../folder';
 import type {Moment} from '../resource';
+import {Routine} from '../Routine';
 import {Chain, PAGE_SIZE, START, type Changes} from './Chain';
 import {dropFirstRelease, openFirstRelease} from './firstRelease';
 
@@ -66,15 +67,22 @@ export class LocationIndex {
   /** Shown until a download from the start ends, which then drops those that it did not list. */
   private unconfirmed = new Set<string>();
   private tidied = false;
-  private running: Promise<void>;
-  private waiting: Promise<void> | undefined;
+  private readonly routine: Routine;
 
   constructor(cache: Cache, request: Request, now: () => Moment) {
     this.cache = cache;
     this.chain = new Chain(folderOf(cache, 'index/'));
     this.request = request;
     this.now = now;
-    this.running = this.opened = this.open();
+    this.opened = this.open();
+    this.routine = new Routine(async () => {
+      this.publish({refreshing: true});
+      const error = await this.catchUp().then(
+        () => null,
+        (failure: Error) => failure,
+      );
+      this.publish({refreshing: false, error});
+    }, this.opened);
   }
 
   /** The id that a location goes by now, which differs once it has been merged. */
@@ -88,16 +96,7 @@ export class LocationIndex {
 
   /** Resolves after a refresh that began after this call. A failure shows in `state`. */
   refresh(): Promise<void> {
-    return (this.waiting ??= this.running =
-      this.running.then(async () => {
-        this.waiting = undefined;
-        this.publish({refreshing: true});
-        const error = await this.catchUp().then(
-          () => null,
-          (failure: Error) => failure,
-        );
-        this.publish({refreshing: false, error});
-      }));
+    return this.routine.run();
   }
 
   /** Shows a change that the server has confirmed, even if the next refresh fails. */

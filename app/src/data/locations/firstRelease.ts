@@ -1,7 +1,8 @@
 import {bandOf, locationSchema, type Location, type Verdict} from '@audit/core';
 import {z} from 'zod';
 import type {Cache} from '../../device/types';
-import {breathe, type Changes} from './Chain';
+import {breathe} from '../Routine';
+import type {Changes} from './Chain';
 
 const PREFIX = 'locations/';
 /** The first release's other cache keys. They can hold names and numbers, and nothing reads them. */

@@ -6,6 +6,7 @@ import type {Account} from '../../sync/Account';
 import type {LocationIndex} from '../locations/LocationIndex';
 import type {Queries} from '../Queries';
 import {activeSet, setsOf} from '../questionSets';
+import {Routine} from '../Routine';
 import {chooseKept} from './chooseKept';
 import {RECORDS, type LocationRecords} from './LocationRecords';
 
@@ -38,24 +39,20 @@ export class Keeper {
   /** What the last complete round saw, so that a round with nothing new costs nothing. */
   private seen: unknown[] = [];
   private readonly loaded: Promise<void>;
-  private running: Promise<void>;
-  private waiting: Promise<void> | undefined;
+  private readonly routine: Routine;
 
   constructor(sources: Sources) {
     this.sources = sources;
-    this.running = this.loaded = sources.cache.get(KEY).then(value => {
+    this.loaded = sources.cache.get(KEY).then(value => {
       const {data} = ledgerSchema.safeParse(value);
       [this.ledger, this.written] = [data ?? this.ledger, !!data];
     });
+    this.routine = new Routine(() => this.round(), this.loaded);
   }
 
   /** Never rejects: what could not be fetched or stored is tried again after the next refresh. */
   catchUp(): Promise<void> {
-    return (this.waiting ??= this.running =
-      this.running.then(async () => {
-        this.waiting = undefined;
-        await this.round().catch(() => undefined);
-      }));
+    return this.routine.run();
   }
 
   /** For a location that was opened. Resolves once its current record is stored. */
@@ -83,12 +80,11 @@ export class Keeper {
   forgetAll(): Promise<void> {
     const {queries} = this.sources;
     const inMemory = queries.copies(RECORDS).map(([key]) => queries.drop(key));
-    return (this.running = this.running.then(async () => {
+    return this.routine.between(async () => {
       await Promise.all(inMemory);
       await this.release(Object.keys(this.ledger.stored));
       this.seen = [];
-      await queries.refresh(RECORDS);
-    }));
+    });
   }
 
   private async round(): Promise<void> {

@@ -41,7 +41,7 @@ export function PastAudit({audit}: {audit: AuditRow}): ReactElement {
       {...row}
       lead={<ScoreBadge score={score} verdict={verdict} partial={partial} />}
       detail={lines.filter(Boolean).join('\n')}
-      spoken={`${format.score(score, partial)}, ${format.verdict(verdict).line}`}
+      spoken={`${format.verdict(verdict).line}, ${format.score(score, partial)}`}
     >
       <VerdictLine verdict={verdict} />
     </ListRow>

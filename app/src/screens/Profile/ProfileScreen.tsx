@@ -10,8 +10,9 @@ import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {UnsentWork} from '@/features/outbox/UnsentWork';
 import {useSession} from '@/features/account/useSession';
-import {useLanguageReport} from '@/features/account/useLanguageReport';
+import {useServices} from '@/data/services';
 import {useRefreshReads} from '@/data/useResource';
+import {useOnReturn} from '@/hooks/useScreenFocus';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {Identity} from './Identity';
@@ -22,9 +23,11 @@ export function ProfileScreen(): ReactElement | null {
   const {t} = useTranslation(['profile', 'common']);
   const navigation = useAppNavigation();
   const {user} = useSession();
-  const reportLanguage = useLanguageReport();
   const [asking, setAsking] = useState<'signOut' | 'delete' | null>(null);
   const refresh = useRefreshReads();
+  const {engine} = useServices();
+  // Offline, the stored profile stands.
+  useOnReturn(() => void engine.refreshUser().catch(() => undefined));
   const close = (): void => setAsking(null);
   if (!user) return null;
 
@@ -39,7 +42,7 @@ export function ProfileScreen(): ReactElement | null {
         />
       )}
       <UnsentWork always />
-      <LanguageField onChosen={reportLanguage} />
+      <LanguageField />
       <DraftList banded />
       <PastAudits />
       <ChallengeSection

@@ -1,0 +1,27 @@
+/** Lets taps and frames through. A phone's cache answers without ever leaving the task. */
+export const breathe = (): Promise<void> => new Promise(resolve => setTimeout(resolve));
+
+/** A task that never overlaps itself. Calls that come while it runs share one further run. */
+export class Routine {
+  private readonly task: () => Promise<void>;
+  private last: Promise<void>;
+  private waiting: Promise<void> | undefined;
+
+  constructor(task: () => Promise<void>, notBefore: Promise<void>) {
+    this.task = task;
+    this.last = notBefore;
+  }
+
+  /** Resolves after a run that began after this call. Never rejects. */
+  run(): Promise<void> {
+    return (this.waiting ??= this.between(() => {
+      this.waiting = undefined;
+      return this.task();
+    }));
+  }
+
+  /** Does something else, between two runs. */
+  between(other: () => Promise<void>): Promise<void> {
+    return (this.last = this.last.then(other).catch(() => undefined));
+  }
+}
