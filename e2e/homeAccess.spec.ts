@@ -57,11 +57,11 @@ for (const [tag, large] of [['en'], ['hi'], ['ml'], ['ml', true]] as const) {
 
     await app.signOut(t);
     await app.button(t('account:forgot')).click();
-    await check(t('profile:reset.title'));
+    await check(t('account:reset.title'));
     await app.field(t('account:email')).fill(admin.email);
-    await app.button(t('profile:reset.request')).click();
-    await app.button(t('profile:reset.confirm')).click();
-    await expect(app.text(t('profile:reset.codeProblem'))).toBeVisible();
-    await check(t('profile:reset.title'));
+    await app.button(t('account:reset.request')).click();
+    await app.button(t('account:reset.confirm')).click();
+    await expect(app.text(t('account:reset.codeProblem'))).toBeVisible();
+    await check(t('account:reset.title'));
   });
 }
