@@ -34,7 +34,7 @@ function Story({item}: {item: NewsItem}): ReactElement {
       ) : (
         <Clamped text={excerptOf(body)} lines={3} onMeasured={setCut} />
       )}
-      <View className="-mt-1 min-h-12 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-mt-1 min-h-12 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text variant="meta" color="muted" className="max-w-full">
           {date(item.publishedAt)}
         </Text>

@@ -1,3 +1,0 @@
-export function LocationSync(): null {
-  return null;
-}
