@@ -40,11 +40,13 @@ const serviceWorker = VitePWA({
       type: 'image/png',
     })),
   },
-  workbox: {
+  strategies: 'injectManifest',
+  srcDir: 'src',
+  filename: 'sw.ts',
+  injectManifest: {
     globPatterns: ['**/*.{html,js,css,woff2,svg,png}'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
+    rollupFormat: 'iife',
   },
 });
 

@@ -9,7 +9,7 @@ import {startSite} from './support/site';
 function release(folder: string) {
   appendFileSync(join(folder, 'index.html'), '<i id="second-release"></i>');
   const worker = readFileSync(join(folder, 'sw.js'), 'utf8');
-  const changed = worker.replace(/(index\.html.,\s*.?revision.?:\s*.)/, '$1second');
+  const changed = worker.replace('","url":"index.html"', 'second$&');
   expect(changed).not.toBe(worker);
   writeFileSync(join(folder, 'sw.js'), changed);
 }
