@@ -1,5 +1,7 @@
 import {expect, test} from 'vitest';
+import {relaunch} from '../app/test/sync/relaunch';
 import {START} from '../server/test/testServer';
+import type {Phone} from './Phone';
 import {auditsOf, inTheField, itemOf, submitAudit} from './test/field';
 import {DAY, HOUR, MINUTE, SECOND} from './VirtualTime';
 
@@ -90,6 +92,50 @@ test('two tabs that see one jump count it once', async () => {
   await wait(HOUR);
   phone.clockError = 20 * MINUTE;
   await wait(HOUR);
+  phone.setOnline(true);
+  await wait();
+  expectNear((await auditsOf(user))[0].submittedAt, at);
+});
+
+const onLaptop = (phone: Phone) =>
+  relaunch(phone, ({time}) => ({time: {...time, sleepsUnseen: true}}));
+
+test.each([
+  [15 * SECOND, 0],
+  [9 * HOUR, 0],
+  [9 * HOUR, -2 * HOUR],
+])("a laptop's sleep of %i ms, with its clock off by %i, is not a jump", async (sleep, error) => {
+  const {world, user, phone, wait} = await inTheField();
+  phone.clockError = error;
+  const app = onLaptop(phone);
+  await world.finish(app.engine.refreshUser());
+  const location = await user.addLocation();
+  phone.setOnline(false);
+  const at = world.time.now();
+  const {id} = await submitAudit(app, {location, value: 'no'});
+  await wait(5 * SECOND);
+  await user.submit(location.id, {value: 'yes'});
+  world.time.sleep(sleep);
+  phone.setOnline(true);
+  await wait();
+  expectNear((await auditsOf(user)).find(audit => audit.id === id)?.submittedAt, at);
+  expect((await user.get(`/locations/${location.id}`)).body.latestScore).toBe(100);
+});
+
+test.each([
+  ['was set back while the app was closed', false],
+  ['was behind at the last contact', true],
+])("a laptop's clock that %s is still seen to be corrected", async (_, contact) => {
+  const {world, user, phone, wait} = await inTheField({online: contact});
+  phone.clockError = -DAY;
+  const app = onLaptop(phone);
+  if (contact) await world.finish(app.engine.refreshUser());
+  phone.setOnline(false);
+  await wait(HOUR);
+  const at = world.time.now();
+  await submitAudit(app);
+  await wait(HOUR);
+  phone.clockError = 0;
   phone.setOnline(true);
   await wait();
   expectNear((await auditsOf(user))[0].submittedAt, at);

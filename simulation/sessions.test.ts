@@ -132,3 +132,21 @@ test('a session that has merely ended is not taken for a deleted account', async
   });
   expect(device.files.size).toBe(1);
 });
+
+test('a suspended account is told so at sign-in, and its work goes once it is restored', async () => {
+  const {world, user, app, wait} = await inTheField();
+  const admin = await world.server.signUpAdmin();
+  await ok(admin.post(`/admin/users/${user.id}/suspend`, {voidAudits: false}));
+  const {id} = await submitAudit(app);
+  await wait();
+  expect(app.engine.session?.needsSignIn).toBe(true);
+  const signIn = () => world.finish(app.engine.signIn(credentialsOf(user)));
+  await expect(signIn()).rejects.toMatchObject({code: 'account_suspended'});
+
+  await ok(admin.post(`/admin/users/${user.id}/restore`));
+  await signIn();
+  await wait();
+  expect(app.account.outboxState.get().items).toContainEqual(
+    expect.objectContaining({id, state: 'sent'}),
+  );
+});
