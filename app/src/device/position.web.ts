@@ -1,10 +1,4 @@
-import {
-  FIX_TIMEOUT_MS,
-  freshFix,
-  OLDEST_FIX_MS,
-  PERMISSION_DENIED,
-  POSITION_UNAVAILABLE,
-} from './fix';
+import {FIX_TIMEOUT_MS, freshFix, PERMISSION_DENIED, POSITION_UNAVAILABLE} from './fix';
 import type {CurrentPosition} from './types';
 
 export const currentPosition: CurrentPosition = () =>
@@ -15,6 +9,6 @@ export const currentPosition: CurrentPosition = () =>
         if (code === PERMISSION_DENIED) resolve({outcome: 'denied'});
         else resolve({outcome: code === POSITION_UNAVAILABLE ? 'switched_off' : 'timeout'});
       },
-      {enableHighAccuracy: true, maximumAge: OLDEST_FIX_MS, timeout: FIX_TIMEOUT_MS},
+      {enableHighAccuracy: true, maximumAge: 0, timeout: FIX_TIMEOUT_MS},
     );
   });
