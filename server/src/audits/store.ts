@@ -24,12 +24,13 @@ interface Additions {
 
 /** Null if the session has ended. */
 async function admit(
+  {questionSets}: Context,
   trx: Database,
   known: Known,
   added: Additions,
   arrived: Arrived,
 ): Promise<{id: string; created: boolean} | Refusal | null> {
-  const {actor, submission, photoIds} = arrived;
+  const {actor, submission, set, photoIds} = arrived;
   const {id} = submission;
   const author = known.authorsBySession.get(actor.sessionId);
   if (!author) return null;
@@ -41,6 +42,9 @@ async function admit(
     added.repeatedIds.push(id);
     return {id, created: false};
   }
+  // The set came from a cache, and this write may be the first to meet a restore.
+  if ((await questionSets.get(set.version, trx))?.id !== set.id)
+    return new Refusal('unknown_question_set');
   const place = known.placesBySentId.get(submission.locationId);
   if (!place) return new Refusal('unknown_location');
   if (place.hidden) return new Refusal('location_deleted');
@@ -106,7 +110,7 @@ export async function storeAudits(
   const known = await lookUp(trx, batch);
   const added: Additions = {rowsByPlace: new Map(), repeatedIds: [], days: new Map()};
   const outcomes = [];
-  for (const arrived of batch) outcomes.push(await admit(trx, known, added, arrived));
+  for (const arrived of batch) outcomes.push(await admit(context, trx, known, added, arrived));
   const fresh = [...added.rowsByPlace.values()].flat();
   if (fresh.length > 0) {
     await trx.insertInto('audits').values(fresh).execute();

@@ -6,7 +6,12 @@ import type {Database} from './tables';
 // always starts a new one, whether or not anything was restarted, and a number with its epoch
 // names one history.
 
-const lastWritten = new WeakMap<Database, number>();
+const written = new WeakMap<Database, {lastChange: number; epochs: number}>();
+
+/** While this stays the same, no write of this process has met a restore, so its caches are right. */
+export function epochsBegun(db: Database): number {
+  return written.get(db)?.epochs ?? 0;
+}
 
 export function newEpochId(): string {
   return randomBytes(6).toString('hex');
@@ -18,8 +23,8 @@ export async function noteWrite(
   trx: Database,
   {previousChange, lastChange}: {previousChange: number; lastChange: number},
 ): Promise<void> {
-  const follows = lastWritten.get(db) === previousChange;
-  lastWritten.set(db, lastChange);
+  const follows = written.get(db)?.lastChange === previousChange;
+  written.set(db, {lastChange, epochs: epochsBegun(db) + (follows ? 0 : 1)});
   if (!follows)
     await trx.insertInto('epochs').values({after: previousChange, id: newEpochId()}).execute();
 }
