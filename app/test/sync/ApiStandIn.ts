@@ -18,6 +18,7 @@ import type {AxiosAdapter} from 'axios';
 export type Mode = 'ok' | 'slow' | 'offline' | 401 | 422;
 
 const SLOW_MS = 500;
+const SERVER_ID = '00000000-0000-4000-8000-00000000000a';
 const TOKENS = {accessToken: 'access', refreshToken: 'refresh'};
 
 const CANNED: Record<string, Detection[]> = {
@@ -63,6 +64,7 @@ export class ApiStandIn {
     'POST /auth/signin': () => [200, {...TOKENS, user: this.user}],
     'POST /auth/refresh': () => [200, TOKENS],
     'POST /auth/signout': () => [204],
+    'GET /health': () => [200, {status: 'ok', serverId: SERVER_ID, signUp: 'open', disk: 'ok'}],
     'GET /settings': () => [200, {tileUrl: null, tileAttribution: null, analysis: 'ready'}],
     'GET /me': () => [200, this.user],
     'PATCH /me': (change: Partial<User>) => [200, (this.user = {...this.user, ...change})],
