@@ -16,7 +16,7 @@ test('a blocked site and a partial audit say so on the pin, in the list and in t
   await expect(pins(page, 'Steps').locator('.flagged')).toHaveAttribute('data-caption', 'partial');
   await expect(pins(page, 'Level')).toHaveAccessibleName(/Score 100.*Partly checked/);
 
-  await expect(app.text(/this server has no street map/)).toBeVisible();
+  await expect(app.text(/This server has no street map/)).toBeVisible();
   await app.button('Use the list').click();
   await expect(app.button(/^Steps/)).toContainText('No step-free way in');
   const rows = app.button(/^(Steps|Level|Unseen),/);

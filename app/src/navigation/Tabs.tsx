@@ -1,6 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {useLanguageReport} from '@/features/account/useLanguageReport';
 import type {TabRoutes} from './routes';
 import {withBoundary} from './ScreenBoundary';
 import {TAB_SCREENS} from './screens';
@@ -10,7 +9,6 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const NAMES = Object.keys(TAB_ICONS) as (keyof TabRoutes)[];
 
 export function Tabs(): ReactElement {
-  useLanguageReport();
   return (
     <Tab.Navigator
       screenOptions={{headerShown: false}}

@@ -64,7 +64,7 @@ export const TEMPLATE = `
     let only(..cells) = if main { cells.pos() } else { () }
     if not main { pagebreak() }
     table(
-      columns: (4fr, ..only(20mm, 14mm, 3fr), ..(9mm,) * count, ..only(3fr)),
+      columns: (4fr, ..only(26mm, 14mm, 3.5fr), ..(9mm,) * count, ..only(3fr)),
       inset: (x, _) => (x: if x >= lead and x < lead + count { 1pt } else { 4pt }, y: 6pt),
       align: (x, y) => (if x >= lead and x < lead + count { center } else { left }) + (
         if y == 0 { bottom } else { top }
