@@ -2,6 +2,7 @@
 export const ARTICLE_IDS = {
   howToAudit: '6b348523-79a3-4361-b924-585a2577b08b',
   scoring: '345dfd24-1da9-46a5-815a-25b564ba97b8',
+  rightsAct: 'a3f4d8b1-6c27-4e95-8d30-1b7e9c5f2a64',
   entrances: '38fe8147-5df0-4f25-b449-40df215e715f',
   ramps: '05f36ad3-894d-45e9-b0f1-5a5c097d81be',
   parking: '014f4bce-b41b-4ce6-9557-9b8bc7414722',

@@ -26,6 +26,28 @@ test("an admin's edits and deletions of built-in articles survive a restart", as
   expect(items[0]).toMatchObject({id: edited.id, category: 'ramps', ...TEXTS});
 });
 
+test('an upgrade brings new and changed articles, but not over an edit or a deletion', async () => {
+  const storage = await storageForTest();
+  const old = await serverForTest({storage});
+  const admin = await old.signUpAdmin();
+  const [edited, deleted, added, changed] = builtInArticles;
+  const {db} = old.context;
+  const updatedAt = Date.parse('2027-01-01T00:00:00Z');
+  await db.updateTable('seededArticles').set({updatedAt}).execute();
+  await db.updateTable('articles').set({updatedAt, body: '{"en":"Older words"}'}).execute();
+  for (const table of ['articles', 'seededArticles'] as const)
+    await db.deleteFrom(table).where('id', '=', added.id).execute();
+  await admin.put(`/admin/articles/${edited.id}`, {category: 'basics', ...TEXTS});
+  await admin.delete(`/admin/articles/${deleted.id}`);
+
+  await serverForTest({storage});
+  expect((await admin.get('/content/articles')).body.items.slice(0, 3)).toMatchObject([
+    {id: edited.id, ...TEXTS},
+    added,
+    {...changed, revision: 2},
+  ]);
+});
+
 test('news is listed newest first, and an edit keeps its date', async () => {
   const server = await serverForTest();
   const admin = await server.signUpAdmin();

@@ -4,7 +4,7 @@ import {ARTICLE_IDS} from '../articleIds';
 export const emergencyExits: Article = {
   id: ARTICLE_IDS.emergencyExits,
   category: 'emergency_exits',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {
     en: 'Getting everyone out in an emergency',
     hi: 'आपात स्थिति में सबको बाहर निकालना',
@@ -15,9 +15,10 @@ export const emergencyExits: Article = {
 
 ## How to check
 - Start in the furthest public room and follow the exit signs. Each turn needs a sign that would show in the dark.
-- From the entrance floor, find a way without steps to the assembly point or open ground.
+- Add each exit that visitors are directed to. From the entrance floor, each should lead without steps to the assembly point or open ground.
 - Measure the clear width of the exit. Look for 1200 mm.
 - Look for flashing lights as well as sounders, in the toilets too. Ask when they were last tested.
+- On each upper floor, look for a refuge: a protected space by the stairs where a wheelchair user can wait and call for help.
 - Ask to see the plan. It should say who helps, and how a wheelchair user gets down from an upper floor.
 - Never set off an alarm or open an alarmed door yourself.
 
@@ -33,9 +34,10 @@ export const emergencyExits: Article = {
 
 ## कैसे जाँचें
 - सबसे दूर के सार्वजनिक कमरे से निकास के बोर्डों के सहारे चलें। हर मोड़ पर अँधेरे में दिखने वाला बोर्ड चाहिए।
-- प्रवेश वाली मंज़िल से इकट्ठा होने की जगह या खुले मैदान तक बिना सीढ़ी का रास्ता खोजें।
+- हर वह निकास जोड़ें जिसकी ओर आने वालों को भेजा जाता है। प्रवेश वाली मंज़िल से हर एक बिना सीढ़ी के इकट्ठा होने की जगह या खुले मैदान तक जाए।
 - निकास की खाली चौड़ाई नापें। 1200 मिमी होनी चाहिए।
 - सायरन के साथ चमकती बत्तियाँ देखें, शौचालयों में भी। पूछें कि पिछली जाँच कब हुई थी।
+- ऊपर की हर मंज़िल पर सुरक्षित जगह खोजें: सीढ़ी के पास ऐसी बची हुई जगह जहाँ व्हीलचेयर वाला व्यक्ति रुककर मदद बुला सके।
 - योजना दिखाने को कहें। उसमें लिखा हो कि कौन मदद करेगा और व्हीलचेयर वाला व्यक्ति ऊपर से कैसे उतरेगा।
 - खुद कभी अलार्म न बजाएँ और अलार्म वाला दरवाज़ा न खोलें।
 
@@ -51,9 +53,10 @@ export const emergencyExits: Article = {
 
 ## എങ്ങനെ പരിശോധിക്കാം
 - ഏറ്റവും അകലെയുള്ള പൊതുമുറിയിൽനിന്ന് എക്സിറ്റ് ബോർഡുകൾ പിന്തുടരുക. ഓരോ തിരിവിലും ഇരുട്ടിൽ കാണുന്ന ബോർഡ് വേണം.
-- കവാടമുള്ള നിലയിൽനിന്ന് ഒത്തുചേരൽ സ്ഥലത്തേക്കോ തുറസ്സിലേക്കോ പടിയില്ലാത്ത വഴി കണ്ടെത്തുക.
+- സന്ദർശകരെ നയിക്കുന്ന ഓരോ രക്ഷാമാർഗവും ചേർക്കുക. കവാടമുള്ള നിലയിൽനിന്ന് ഓരോന്നും പടിയില്ലാതെ ഒത്തുചേരൽ സ്ഥലത്തോ തുറസ്സിലോ എത്തണം.
 - രക്ഷാവാതിലിന്റെ വീതി അളക്കുക. 1200 മി.മീ. വേണം.
 - ശുചിമുറികളിലടക്കം സൈറണിനൊപ്പം മിന്നുന്ന ലൈറ്റുമുണ്ടോ എന്നു നോക്കുക. അവസാനം പരീക്ഷിച്ചത് എന്നാണെന്നു ചോദിക്കുക.
+- ഓരോ മുകൾനിലയിലും സുരക്ഷിത ഇടമുണ്ടോ എന്നു നോക്കുക: വീൽചെയറിലുള്ളയാൾക്ക് കാത്തിരിക്കാനും സഹായം വിളിക്കാനും കോണിക്കരികിൽ സംരക്ഷണമുള്ള സ്ഥലം.
 - പദ്ധതി കാണിക്കാൻ പറയുക. ആരു സഹായിക്കുമെന്നും വീൽചെയറിലുള്ളയാളെ മുകളിൽനിന്ന് എങ്ങനെ ഇറക്കുമെന്നും അതിലുണ്ടാകണം.
 - സ്വയം അലാറം അടിപ്പിക്കുകയോ അലാറമുള്ള വാതിൽ തുറക്കുകയോ അരുത്.
 

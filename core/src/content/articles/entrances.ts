@@ -4,7 +4,7 @@ import {ARTICLE_IDS} from '../articleIds';
 export const entrances: Article = {
   id: ARTICLE_IDS.entrances,
   category: 'entrances',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {
     en: 'Getting in: steps, doors and gates',
     hi: 'अंदर आना: सीढ़ियाँ, दरवाज़े और गेट',
@@ -14,10 +14,11 @@ export const entrances: Article = {
     en: `One step or one narrow door can keep a person out of a whole building. Being carried in is not access: it is unsafe, and it depends on strangers.
 
 ## How to check
-- Walk in as a first-time visitor. If the main entrance has only steps, look for another that is open without asking. Use that one for the remaining questions.
+- Walk in as a first-time visitor. Check the main entrance, then add each other one that visitors use. One that is both step-free and wide enough lets a wheelchair in.
 - Stand a ruler against the highest lip. Up to 13 mm is fine. Shutter tracks and the bottom bar of a gate count too.
 - Open the door to a right angle. Measure from the face of the door to the frame opposite. Look for 900 mm.
 - Measure from the floor to the handle: 800 to 1100 mm. Then try to open the door with a closed fist.
+- Shut any glass door and look from both sides. A band at eye level should stand out.
 
 ## Common mistakes
 - Measuring frame to frame. The open door takes up part of that width.
@@ -31,10 +32,11 @@ export const entrances: Article = {
     hi: `एक सीढ़ी या एक सँकरा दरवाज़ा किसी को पूरी इमारत से बाहर रख सकता है। उठाकर अंदर ले जाना सुगम्यता नहीं है: इसमें खतरा है और अजनबियों पर निर्भर रहना पड़ता है।
 
 ## कैसे जाँचें
-- पहली बार आए व्यक्ति की तरह अंदर जाएँ। मुख्य द्वार पर केवल सीढ़ियाँ हों तो ऐसा दूसरा द्वार खोजें जो बिना कहे खुला रहता हो। बाकी प्रश्नों के लिए वही जाँचें।
+- पहली बार आए व्यक्ति की तरह अंदर जाएँ। मुख्य द्वार जाँचें, फिर आने वालों के काम का हर दूसरा द्वार जोड़ें। एक भी द्वार बिना सीढ़ी का और पर्याप्त चौड़ा हो तो व्हीलचेयर अंदर जा सकती है।
 - सबसे ऊँची दहलीज़ से स्केल सटाएँ। 13 मिमी तक ठीक है। शटर की पटरी और गेट की निचली छड़ भी गिनें।
 - दरवाज़ा समकोण पर खोलें। पल्ले की सतह से सामने की चौखट तक नापें। 900 मिमी होना चाहिए।
 - फ़र्श से हैंडल तक नापें: 800 से 1100 मिमी। फिर बंद मुट्ठी से दरवाज़ा खोलकर देखें।
+- काँच का दरवाज़ा हो तो उसे बंद करके दोनों ओर से देखें। आँख की ऊँचाई पर पट्टी साफ़ दिखनी चाहिए।
 
 ## आम गलतियाँ
 - चौखट से चौखट तक नापना। खुला पल्ला कुछ चौड़ाई घेर लेता है।
@@ -48,10 +50,11 @@ export const entrances: Article = {
     ml: `ഒരു പടിയോ ഇടുങ്ങിയ ഒരു വാതിലോ മതി ഒരാളെ കെട്ടിടത്തിനു പുറത്തു നിർത്താൻ. എടുത്തു കയറ്റുന്നത് പ്രാപ്യതയല്ല: അത് അപകടമാണ്, അപരിചിതരെ ആശ്രയിക്കേണ്ടിയും വരും.
 
 ## എങ്ങനെ പരിശോധിക്കാം
-- ആദ്യമായി വരുന്നയാളെപ്പോലെ അകത്തേക്കു നടക്കുക. പ്രധാന കവാടത്തിൽ പടികൾ മാത്രമാണെങ്കിൽ, ചോദിക്കാതെതന്നെ തുറന്നിട്ട മറ്റൊന്നുണ്ടോ എന്നു നോക്കുക. ബാക്കി ചോദ്യങ്ങൾക്ക് അതു പരിശോധിക്കുക.
+- ആദ്യമായി വരുന്നയാളെപ്പോലെ അകത്തേക്കു നടക്കുക. പ്രധാന കവാടം പരിശോധിച്ചശേഷം സന്ദർശകർ ഉപയോഗിക്കുന്ന മറ്റോരോന്നും ചേർക്കുക. പടിയില്ലാത്തതും വീതിയുള്ളതുമായ ഒന്നുണ്ടെങ്കിൽ വീൽചെയറിന് കയറാം.
 - ഏറ്റവും ഉയർന്ന തിട്ടയോടു ചേർത്ത് സ്കെയിൽ വയ്ക്കുക. 13 മി.മീ. വരെ കുഴപ്പമില്ല. ഷട്ടറിന്റെ ചാലും ഗേറ്റിന്റെ അടിക്കമ്പിയും കണക്കാക്കണം.
 - വാതിൽ മട്ടകോണിൽ തുറക്കുക. പാളിയിൽനിന്ന് എതിരെയുള്ള കട്ടിള വരെ അളക്കുക. 900 മി.മീ. വേണം.
 - തറയിൽനിന്ന് പിടി വരെ അളക്കുക: 800 മുതൽ 1100 മി.മീ. വരെ. മുഷ്ടി ചുരുട്ടി വാതിൽ തുറന്നുനോക്കുക.
+- ചില്ലുവാതിലുണ്ടെങ്കിൽ അടച്ച് ഇരുവശത്തുനിന്നും നോക്കുക. കണ്ണിന്റെ ഉയരത്തിൽ ഒരു വര എടുത്തുകാണണം.
 
 ## പതിവു തെറ്റുകൾ
 - കട്ടിള മുതൽ കട്ടിള വരെ അളക്കുന്നത്. തുറന്ന പാളി കുറച്ചു വീതി എടുക്കും.

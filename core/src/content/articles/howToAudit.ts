@@ -4,7 +4,7 @@ import {ARTICLE_IDS} from '../articleIds';
 export const howToAudit: Article = {
   id: ARTICLE_IDS.howToAudit,
   category: 'basics',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {en: 'How to carry out an audit', hi: 'ऑडिट कैसे करें', ml: 'ഓഡിറ്റ് എങ്ങനെ നടത്താം'},
   body: {
     en: `An audit follows the journey of a visitor: arrive, get in, reach the service, use the toilet and leave safely. Go as a pair if you can, and invite a disabled person to lead.
@@ -20,7 +20,8 @@ export const howToAudit: Article = {
 
 ## As you go
 - Record what you find today, not what is promised.
-- Measure before you answer. Most lengths are in millimetres: 90 cm is 900 mm.
+- Where there are several entrances, toilets, floors or lifts, add each one and give it a name. A bad one counts as much as a good one.
+- Measure before you answer. Choose the unit of your tape beside the field, and the measurement selects the answer.
 - If neither Yes nor Partial describes it, choose No.
 - Not applicable means that nobody needs the thing here. If it is needed and missing, choose No.
 - If you cannot check something, leave it unanswered and come back. The draft is saved.
@@ -42,7 +43,8 @@ export const howToAudit: Article = {
 
 ## जाँचते समय
 - जो आज दिखे वही लिखें, वादे नहीं।
-- उत्तर देने से पहले नापें। ज़्यादातर नाप मिलीमीटर में हैं: 90 सेमी यानी 900 मिमी।
+- कई प्रवेश द्वार, शौचालय, मंज़िलें या लिफ़्ट हों तो हर एक को जोड़ें और नाम दें। खराब वाला भी उतना ही गिना जाता है जितना अच्छा।
+- उत्तर देने से पहले नापें। खाने के पास अपने फ़ीते की इकाई चुनें; नाप से उत्तर अपने आप चुना जाएगा।
 - “हाँ” और “आंशिक” में से कोई न बैठे तो “नहीं” चुनें।
 - “लागू नहीं” का मतलब है कि यहाँ उस चीज़ की किसी को ज़रूरत नहीं। ज़रूरत है और चीज़ नहीं है तो “नहीं” चुनें।
 - कुछ जाँच न पाएँ तो उत्तर खाली छोड़ें और बाद में लौटें। ड्राफ़्ट सहेजा रहता है।
@@ -64,7 +66,8 @@ export const howToAudit: Article = {
 
 ## പരിശോധിക്കുമ്പോൾ
 - ഇന്നു കാണുന്നത് രേഖപ്പെടുത്തുക, വാഗ്ദാനങ്ങളല്ല.
-- അളന്നശേഷം ഉത്തരം നൽകുക. മിക്ക അളവുകളും മില്ലിമീറ്ററിലാണ്: 90 സെ.മീ. എന്നാൽ 900 മി.മീ.
+- പല കവാടങ്ങളോ ശുചിമുറികളോ നിലകളോ ലിഫ്റ്റുകളോ ഉണ്ടെങ്കിൽ ഓരോന്നും ചേർത്ത് പേരിടുക. മോശമായതും നല്ലതുപോലെതന്നെ കണക്കിൽ വരും.
+- അളന്നശേഷം ഉത്തരം നൽകുക. കളത്തിനരികിൽ നിങ്ങളുടെ ടേപ്പിന്റെ യൂണിറ്റ് തിരഞ്ഞെടുക്കുക; അളവുതന്നെ ഉത്തരം തിരഞ്ഞെടുക്കും.
 - “ഉണ്ട്”, “ഭാഗികം” എന്നിവ രണ്ടും ചേരുന്നില്ലെങ്കിൽ “ഇല്ല” തിരഞ്ഞെടുക്കുക.
 - ഇവിടെ ആർക്കും അത് ആവശ്യമില്ല എന്നാണ് “ബാധകമല്ല” എന്നതിന്റെ അർഥം. ആവശ്യമുണ്ടായിട്ടും ഇല്ലെങ്കിൽ “ഇല്ല” തിരഞ്ഞെടുക്കുക.
 - പരിശോധിക്കാനായില്ലെങ്കിൽ ഉത്തരം നൽകാതെ വിട്ട് പിന്നീട് വരുക. കരട് സൂക്ഷിച്ചിട്ടുണ്ടാകും.

@@ -10,16 +10,21 @@ import {parking} from './parking';
 import {pathways} from './pathways';
 import {ramps} from './ramps';
 import {restrooms} from './restrooms';
+import {rightsAct} from './rightsAct';
 import {school} from './school';
 import {scoring} from './scoring';
 import {serviceCounters} from './serviceCounters';
 import {signage} from './signage';
 import {transportHub} from './transportHub';
 
-/** In reading order: the basics, then the categories as the survey asks them. */
+/**
+ * In reading order: the basics, then the categories as the survey asks them. A changed article
+ * needs a later `updatedAt`, or servers that already hold it keep the old text.
+ */
 export const builtInArticles: Article[] = [
   howToAudit,
   scoring,
+  rightsAct,
   entrances,
   ramps,
   parking,

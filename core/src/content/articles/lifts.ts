@@ -4,13 +4,13 @@ import {ARTICLE_IDS} from '../articleIds';
 export const lifts: Article = {
   id: ARTICLE_IDS.lifts,
   category: 'lifts',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {en: 'Lifts and upper floors', hi: 'लिफ़्ट और ऊपर की मंज़िलें', ml: 'ലിഫ്റ്റുകളും മുകൾനിലകളും'},
   body: {
     en: `A service upstairs is closed to anyone who cannot climb. If visitors use only the entrance floor, no lift is needed: choose Not applicable, and the score loses nothing. The same goes for a building with no lift where ramps reach every floor.
 
 ## How to check
-- Ride the largest public lift to every floor that visitors use.
+- Add each public lift, and ride it to every floor that visitors use. Add one too for a block that needs a lift and has none.
 - Have someone hold the door-open button while you measure the opening. Look for 900 mm.
 - Read the plate inside. A lift for 13 persons has room for a wheelchair and a helper.
 - Measure to the highest button, inside and outside. It should be no higher than 1200 mm.
@@ -29,7 +29,7 @@ export const lifts: Article = {
     hi: `जो सीढ़ी नहीं चढ़ सकता, उसके लिए ऊपर की सेवा बंद है। लोग केवल प्रवेश वाली मंज़िल पर आते हों तो लिफ़्ट की ज़रूरत नहीं: “लागू नहीं” चुनें, स्कोर नहीं घटेगा। यही उस इमारत पर लागू है जिसमें लिफ़्ट की जगह हर मंज़िल तक रैंप है।
 
 ## कैसे जाँचें
-- सबसे बड़ी सार्वजनिक लिफ़्ट से लोगों के काम की हर मंज़िल तक जाएँ।
+- हर सार्वजनिक लिफ़्ट जोड़ें और उसमें आने वालों के काम की हर मंज़िल तक जाएँ। जिस भवन में लिफ़्ट चाहिए पर है नहीं, उसके लिए भी एक जोड़ें।
 - किसी से दरवाज़ा खोलने का बटन दबवाकर खुली चौड़ाई नापें। 900 मिमी होनी चाहिए।
 - अंदर की प्लेट पढ़ें। 13 व्यक्तियों की लिफ़्ट में व्हीलचेयर और सहायक की जगह होती है।
 - अंदर और बाहर सबसे ऊँचे बटन तक नापें। वह 1200 मिमी से ऊँचा न हो।
@@ -48,7 +48,7 @@ export const lifts: Article = {
     ml: `പടി കയറാനാവാത്തവർക്ക് മുകൾനിലയിലെ സേവനം കിട്ടില്ല. സന്ദർശകർ കവാടമുള്ള നില മാത്രമേ ഉപയോഗിക്കുന്നുള്ളൂവെങ്കിൽ ലിഫ്റ്റ് വേണ്ട: “ബാധകമല്ല” തിരഞ്ഞെടുക്കുക; സ്കോർ കുറയില്ല. ലിഫ്റ്റിനു പകരം എല്ലാ നിലയിലേക്കും റാമ്പുള്ള കെട്ടിടത്തിനും ഇതുതന്നെ.
 
 ## എങ്ങനെ പരിശോധിക്കാം
-- ഏറ്റവും വലിയ പൊതു ലിഫ്റ്റിൽ സന്ദർശകർ ഉപയോഗിക്കുന്ന എല്ലാ നിലയിലും പോകുക.
+- ഓരോ പൊതു ലിഫ്റ്റും ചേർത്ത്, സന്ദർശകർ ഉപയോഗിക്കുന്ന എല്ലാ നിലയിലേക്കും അതിൽ പോകുക. ലിഫ്റ്റ് വേണ്ടിയിട്ടും ഇല്ലാത്ത കെട്ടിടത്തിനും ഒന്ന് ചേർക്കുക.
 - വാതിൽ തുറക്കുന്ന ബട്ടൺ മറ്റൊരാൾ അമർത്തിപ്പിടിക്കുമ്പോൾ വീതി അളക്കുക. 900 മി.മീ. വേണം.
 - ഉള്ളിലെ ഫലകം വായിക്കുക. 13 പേർക്കുള്ള ലിഫ്റ്റിൽ വീൽചെയറിനും സഹായിക്കും ഇടമുണ്ട്.
 - അകത്തും പുറത്തും ഏറ്റവും മുകളിലെ ബട്ടൺ വരെ അളക്കുക. 1200 മി.മീ. കവിയരുത്.

@@ -4,7 +4,7 @@ import {ARTICLE_IDS} from '../articleIds';
 export const parking: Article = {
   id: ARTICLE_IDS.parking,
   category: 'parking',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {
     en: 'Parking and drop-off',
     hi: 'पार्किंग और उतरने की जगह',
@@ -14,7 +14,7 @@ export const parking: Article = {
     en: `A wheelchair user has to open the car door fully and set the chair beside it. In an ordinary bay, the next car makes that impossible. For someone who walks with pain, the distance to the door matters just as much.
 
 ## How to check
-- Count all the car bays and the reserved ones. Look for 1 reserved bay in every 50, and never fewer than one.
+- In each car park, count all the bays and the reserved ones. Look for 1 reserved bay in every 50, and never fewer than one.
 - Measure across the reserved bay nearest the entrance, including any striped area. Look for 3600 mm.
 - Follow the route a wheelchair would take to the entrance. It should be 30 m or less, with no step.
 - Find where a car or auto can stop to let someone out.
@@ -31,7 +31,7 @@ export const parking: Article = {
     hi: `व्हीलचेयर वाले व्यक्ति को कार का दरवाज़ा पूरा खोलकर कुर्सी बगल में रखनी होती है। सामान्य जगह में पास खड़ी कार यह नहीं होने देती। जिसे चलने में दर्द हो, उसके लिए द्वार की दूरी भी उतनी ही अहम है।
 
 ## कैसे जाँचें
-- कारों की कुल और आरक्षित जगहें गिनें। हर 50 में 1 आरक्षित हो, और छोटी पार्किंग में भी कम से कम एक।
+- हर पार्किंग में कुल और आरक्षित जगहें गिनें। हर 50 में 1 आरक्षित हो, और छोटी पार्किंग में भी कम से कम एक।
 - द्वार के सबसे पास की आरक्षित जगह की चौड़ाई धारीदार पट्टी समेत नापें। 3600 मिमी होनी चाहिए।
 - व्हीलचेयर के रास्ते से द्वार तक चलें। दूरी 30 मीटर या कम हो और कोई सीढ़ी न हो।
 - देखें कि कार या ऑटो सवारी उतारने के लिए कहाँ रुक सकता है।
@@ -48,7 +48,7 @@ export const parking: Article = {
     ml: `വീൽചെയർ ഉപയോഗിക്കുന്നയാൾക്ക് കാറിന്റെ വാതിൽ മുഴുവൻ തുറന്ന് കസേര അരികിൽ വയ്ക്കണം. സാധാരണ ഇടത്തിൽ അടുത്ത കാർ അതിനു സമ്മതിക്കില്ല. വേദനയോടെ നടക്കുന്നവർക്ക് കവാടത്തിലേക്കുള്ള ദൂരവും അത്രതന്നെ പ്രധാനമാണ്.
 
 ## എങ്ങനെ പരിശോധിക്കാം
-- ആകെ കാർ ഇടങ്ങളും മാറ്റിവച്ചവയും എണ്ണുക. ഓരോ 50 ഇടത്തിനും 1 വേണം; ചെറിയ പാർക്കിങ്ങിലും ഒന്നെങ്കിലും.
+- ഓരോ പാർക്കിങ്ങിലും ആകെ ഇടങ്ങളും മാറ്റിവച്ചവയും എണ്ണുക. ഓരോ 50 ഇടങ്ങളിലും 1 വേണം; ചെറിയ പാർക്കിങ്ങിലും ഒന്നെങ്കിലും.
 - കവാടത്തിന് ഏറ്റവും അടുത്ത് മാറ്റിവച്ച ഇടത്തിന്റെ വീതി വരയിട്ട ഭാഗം ഉൾപ്പെടെ അളക്കുക. 3600 മി.മീ. വേണം.
 - വീൽചെയർ പോകുന്ന വഴിയിലൂടെ കവാടം വരെ നടക്കുക. ദൂരം 30 മീറ്റർ കവിയരുത്; പടി പാടില്ല.
 - ആളെ ഇറക്കാൻ കാറോ ഓട്ടോയോ എവിടെ നിർത്താമെന്നു നോക്കുക.

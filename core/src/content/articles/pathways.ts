@@ -4,13 +4,14 @@ import {ARTICLE_IDS} from '../articleIds';
 export const pathways: Article = {
   id: ARTICLE_IDS.pathways,
   category: 'pathways',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {en: 'Paths and tactile paving', hi: 'रास्ते और उभरी टाइलें', ml: 'നടപ്പാതകളും ടാക്റ്റൈൽ ടൈലുകളും'},
   body: {
     en: `A path is only as good as its worst point. One kerb stops a wheelchair, and one open drain can injure a person who cannot see it.
 
 ## How to check
 - Walk from the main gate to the entrance. Note every step, hole and patch of gravel or moss.
+- Add each other path that visitors need, such as between blocks. Measure the steepest slope on each: look for 1:12 or gentler.
 - Measure the narrowest gap, past poles and parked vehicles. Look for 1200 mm.
 - Lay a ruler across drain covers. Slots should be 12 mm or less and run across the path.
 - Follow the tactile tiles from end to end. Raised lines mean “go this way”. Dots mean “stop and check”, at a turn, step or crossing.
@@ -29,6 +30,7 @@ export const pathways: Article = {
 
 ## कैसे जाँचें
 - मुख्य गेट से प्रवेश द्वार तक चलें। हर सीढ़ी, गड्ढे, बजरी और काई पर ध्यान दें।
+- आने वालों के काम का हर दूसरा रास्ता जोड़ें, जैसे इमारतों के बीच का। हर एक की सबसे तेज़ ढलान नापें: 1:12 या उससे हल्की होनी चाहिए।
 - खंभे और खड़ी गाड़ियाँ छोड़कर सबसे सँकरी जगह नापें। 1200 मिमी होनी चाहिए।
 - नाली की जाली पर स्केल रखें। दरारें 12 मिमी या कम हों और रास्ते के आड़े हों।
 - उभरी टाइलों पर शुरू से अंत तक चलें। लकीरों का मतलब है “इधर चलें”। मोड़, सीढ़ी या क्रॉसिंग पर बिंदुओं का मतलब है “रुकें और जाँचें”।
@@ -47,6 +49,7 @@ export const pathways: Article = {
 
 ## എങ്ങനെ പരിശോധിക്കാം
 - പ്രധാന ഗേറ്റ് മുതൽ കവാടം വരെ നടക്കുക. ഓരോ പടിയും കുഴിയും ചരലും പായലും ശ്രദ്ധിക്കുക.
+- കെട്ടിടങ്ങൾക്കിടയിലേതുപോലെ, സന്ദർശകർക്കു വേണ്ട മറ്റോരോ വഴിയും ചേർക്കുക. ഓരോന്നിലെയും ഏറ്റവും കൂടിയ ചരിവ് അളക്കുക: 1:12 കവിയരുത്.
 - തൂണുകളും നിർത്തിയിട്ട വണ്ടികളും ഒഴിച്ച് ഏറ്റവും ഇടുങ്ങിയ ഭാഗം അളക്കുക. 1200 മി.മീ. വേണം.
 - ഓടയുടെ മൂടിയിൽ സ്കെയിൽ വയ്ക്കുക. വിടവുകൾ 12 മി.മീ. കവിയരുത്; വഴിക്കു കുറുകെയാകണം.
 - ടാക്റ്റൈൽ ടൈലുകളിലൂടെ അറ്റം വരെ നടക്കുക. വരകളുടെ അർഥം “ഈ വഴി പോകുക”. തിരിവിലും പടിയിലും ക്രോസിങ്ങിലുമുള്ള കുത്തുകളുടെ അർഥം “നിന്നു ശ്രദ്ധിക്കുക”.

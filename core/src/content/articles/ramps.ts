@@ -4,7 +4,7 @@ import {ARTICLE_IDS} from '../articleIds';
 export const ramps: Article = {
   id: ARTICLE_IDS.ramps,
   category: 'entrances',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {
     en: 'Ramps and how to measure a slope',
     hi: 'रैंप और ढलान नापने का तरीका',
@@ -17,6 +17,7 @@ export const ramps: Article = {
 - Find the steepest stretch. Rest one end of a straight board on it, point the board downhill, and lift the other end until it is level.
 - The length of the board is the run. The gap under its raised end is the rise.
 - Divide run by rise. A run of 600 mm and a rise of 50 mm give 1:12. A bigger second number is gentler.
+- Anything steeper than 1:8 is a critical barrier, even though it has no steps. If an entrance has several ramps, check the gentlest.
 - Measure the width between the rails. Look for 1200 mm.
 - Check for rails on both sides, 760 to 900 mm high, and level landings 1500 mm long.
 
@@ -35,6 +36,7 @@ export const ramps: Article = {
 - सबसे तेज़ ढलान वाला हिस्सा खोजें। सीधे पटरे का एक सिरा उस पर टिकाएँ, पटरा उतार की ओर रखें और दूसरा सिरा तब तक उठाएँ जब तक वह समतल न हो जाए।
 - पटरे की लंबाई ही समतल लंबाई है। उठे सिरे के नीचे की खाली जगह ऊँचाई है।
 - लंबाई को ऊँचाई से भाग दें। 600 मिमी लंबाई और 50 मिमी ऊँचाई का मतलब 1:12 है। दूसरी संख्या जितनी बड़ी, ढलान उतनी हल्की।
+- 1:8 से तेज़ ढलान गंभीर बाधा है, भले ही उसमें सीढ़ी न हो। एक द्वार पर कई रैंप हों तो सबसे हल्की ढलान वाला जाँचें।
 - रेलिंग के बीच चौड़ाई नापें। 1200 मिमी होनी चाहिए।
 - दोनों ओर 760 से 900 मिमी ऊँची रेलिंग और 1500 मिमी लंबी समतल जगहें देखें।
 
@@ -53,6 +55,7 @@ export const ramps: Article = {
 - ഏറ്റവും കുത്തനെയുള്ള ഭാഗം കണ്ടെത്തുക. വളവില്ലാത്ത പലകയുടെ ഒരറ്റം അവിടെ വച്ച്, ഇറക്കത്തിലേക്കു നീട്ടി, നിരപ്പാകുംവരെ മറ്റേ അറ്റം ഉയർത്തുക.
 - പലകയുടെ നീളമാണ് തിരശ്ചീന നീളം. ഉയർത്തിയ അറ്റത്തിനടിയിലെ വിടവാണ് ഉയരം.
 - നീളത്തെ ഉയരംകൊണ്ട് ഹരിക്കുക. നീളം 600 മി.മീ., ഉയരം 50 മി.മീ. എങ്കിൽ ചരിവ് 1:12. രണ്ടാമത്തെ സംഖ്യ കൂടുംതോറും ചരിവ് കുറയും.
+- പടിയില്ലെങ്കിലും, 1:8 കവിയുന്ന ചരിവ് ഗുരുതര തടസ്സമാണ്. ഒരു കവാടത്തിൽ പല റാമ്പുണ്ടെങ്കിൽ ചരിവ് ഏറ്റവും കുറഞ്ഞത് പരിശോധിക്കുക.
 - കൈവരികൾക്കിടയിലെ വീതി അളക്കുക. 1200 മി.മീ. വേണം.
 - ഇരുവശത്തും 760 മുതൽ 900 മി.മീ. വരെ ഉയരത്തിൽ കൈവരിയും 1500 മി.മീ. നീളത്തിൽ നിരപ്പായ ഇടങ്ങളും ഉണ്ടോ എന്നു നോക്കുക.
 

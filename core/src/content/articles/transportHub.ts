@@ -4,15 +4,15 @@ import {ARTICLE_IDS} from '../articleIds';
 export const transportHub: Article = {
   id: ARTICLE_IDS.transportHub,
   category: 'transport_hub',
-  updatedAt: '2027-01-01T00:00:00.000Z',
+  updatedAt: '2027-01-06T00:00:00.000Z',
   title: {en: 'Stations and bus stands', hi: 'स्टेशन और बस अड्डे', ml: 'സ്റ്റേഷനുകളും ബസ് സ്റ്റാൻഡുകളും'},
   body: {
     en: `A journey works only if every link does: reaching the platform, knowing which service is leaving, and getting on board. An unmarked platform edge can cost a blind passenger their life.
 
 ## How to check
 - Ask the station manager first, since photography may need permission. Never step onto tracks or into bus lanes.
-- Try to reach every platform or bay without steps. An escalator does not count.
-- On the busiest platform, look for a band of dotted tiles about 600 mm wide along the whole edge. Measure a matching tile far from the edge, then count the rows.
+- Add each platform or bay, and try to reach it without steps. An escalator does not count.
+- On each, look for a band of dotted tiles about 600 mm wide along the whole edge. Measure a matching tile far from the edge, then count the rows.
 - Ask staff how a passenger boards in a wheelchair, and ask to see the ramp or lift.
 - Wait for a departure. You should both hear and read where it goes and where to board.
 
@@ -29,8 +29,8 @@ export const transportHub: Article = {
 
 ## कैसे जाँचें
 - पहले स्टेशन प्रबंधक से पूछें, क्योंकि फ़ोटो के लिए अनुमति लग सकती है। पटरी या बस की लेन में कभी न उतरें।
-- हर प्लेटफ़ॉर्म या बस की जगह तक बिना सीढ़ी पहुँचकर देखें। एस्केलेटर न गिनें।
-- सबसे व्यस्त प्लेटफ़ॉर्म के पूरे किनारे पर बिंदुओं वाली टाइलों की लगभग 600 मिमी चौड़ी पट्टी देखें। किनारे से दूर वैसी ही टाइल नापें, फिर कतारें गिनें।
+- हर प्लेटफ़ॉर्म या बस की जगह जोड़ें और वहाँ बिना सीढ़ी पहुँचने की कोशिश करें। एस्केलेटर न गिनें।
+- हर एक पर पूरे किनारे के साथ बिंदुओं वाली टाइलों की लगभग 600 मिमी चौड़ी पट्टी देखें। किनारे से दूर वैसी ही टाइल नापें, फिर कतारें गिनें।
 - पूछें कि व्हीलचेयर वाला यात्री कैसे चढ़ता है, और रैंप या लिफ़्ट दिखाने को कहें।
 - किसी गाड़ी के छूटने तक रुकें। वह कहाँ जाएगी और कहाँ से मिलेगी, यह सुनाई भी दे और पढ़ने को भी मिले।
 
@@ -47,8 +47,8 @@ export const transportHub: Article = {
 
 ## എങ്ങനെ പരിശോധിക്കാം
 - ആദ്യം സ്റ്റേഷൻ മാനേജരോടു ചോദിക്കുക; ഫോട്ടോയ്ക്ക് അനുവാദം വേണ്ടിവരാം. പാളത്തിലോ ബസ് പോകുന്ന വഴിയിലോ ഇറങ്ങരുത്.
-- എല്ലാ പ്ലാറ്റ്ഫോമിലും ബേയിലും പടിയില്ലാതെ എത്താൻ ശ്രമിക്കുക. എസ്കലേറ്റർ കണക്കാക്കരുത്.
-- തിരക്കേറിയ പ്ലാറ്റ്ഫോമിന്റെ വക്കിലുടനീളം ഏകദേശം 600 മി.മീ. വീതിയിൽ കുത്തുകളുള്ള ടൈലുകൾ നോക്കുക. വക്കിൽനിന്ന് അകലെ അതേതരം ടൈൽ അളന്ന് നിരകൾ എണ്ണുക.
+- ഓരോ പ്ലാറ്റ്ഫോമും ബസ് ബേയും ചേർത്ത് പടിയില്ലാതെ അവിടെ എത്താൻ ശ്രമിക്കുക. എസ്കലേറ്റർ കണക്കാക്കരുത്.
+- ഓരോന്നിലും വക്കിലുടനീളം ഏകദേശം 600 മി.മീ. വീതിയിൽ കുത്തുകളുള്ള ടൈലുകളുണ്ടോ എന്നു നോക്കുക. വക്കിൽനിന്ന് അകലെയുള്ള അതേതരം ടൈൽ അളന്നശേഷം നിരകൾ എണ്ണുക.
 - വീൽചെയറിലുള്ളയാൾ എങ്ങനെ കയറുമെന്നു ചോദിക്കുക. റാമ്പോ ലിഫ്റ്റോ കാണിക്കാൻ പറയുക.
 - ഒരു വണ്ടി പുറപ്പെടുംവരെ കാക്കുക. എങ്ങോട്ടെന്നും എവിടെനിന്നെന്നും കേൾക്കാനും വായിക്കാനും കഴിയണം.
 

@@ -36,9 +36,9 @@ export const entrances = revisedCategory('entrances', {
     kept('entrances.ramp', {
       criteria: {
         yes: {
-          en: 'A fixed ramp goes past all the steps. If this entrance has several, check the gentlest.',
-          hi: 'पक्का रैंप सारी सीढ़ियाँ पार कराता है। इस द्वार पर कई रैंप हों तो सबसे हल्की ढलान वाला जाँचें।',
-          ml: 'എല്ലാ പടികളും കടക്കാൻ സ്ഥിരം റാമ്പുണ്ട്. ഈ കവാടത്തിൽ പലതുണ്ടെങ്കിൽ ചരിവ് ഏറ്റവും കുറഞ്ഞത് പരിശോധിക്കുക.',
+          en: 'A fixed ramp goes past all the steps.',
+          hi: 'पक्का रैंप सारी सीढ़ियाँ पार कराता है।',
+          ml: 'എല്ലാ പടികളും കടക്കാൻ സ്ഥിരം റാമ്പുണ്ട്.',
         },
         partial: {
           en: 'The only ramp is a portable one.',

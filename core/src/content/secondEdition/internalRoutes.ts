@@ -17,9 +17,9 @@ export const internalRoutes = revisedCategory('internal_routes', {
       },
       criteria: {
         yes: {
-          en: 'A working lift or a ramp reaches it. Add each floor that visitors use, and check it too.',
-          hi: 'यहाँ तक चालू लिफ़्ट या रैंप आता है। आने वालों के काम की हर मंज़िल जोड़ें और उसे भी जाँचें।',
-          ml: 'പ്രവർത്തിക്കുന്ന ലിഫ്റ്റോ റാമ്പോ ഇവിടെ എത്തുന്നു. സന്ദർശകർ ഉപയോഗിക്കുന്ന ഓരോ നിലയും ചേർത്ത് അതും പരിശോധിക്കുക.',
+          en: 'A working lift or a ramp reaches it.',
+          hi: 'यहाँ तक चालू लिफ़्ट या रैंप आता है।',
+          ml: 'പ്രവർത്തിക്കുന്ന ലിഫ്റ്റോ റാമ്പോ ഇവിടെ എത്തുന്നു.',
         },
         partial: {
           en: 'Only stairs reach it, but a notice offers all its services on the entrance floor.',

@@ -15,9 +15,9 @@ export const pathways = revisedCategory('pathways', {
     kept('pathways.step_free', {
       criteria: {
         yes: {
-          en: 'Every step and kerb has a ramp at least 900 mm wide. Check each path that visitors need, such as from the gate to the entrance.',
-          hi: 'हर सीढ़ी और किनारे पर कम से कम 900 मिमी चौड़ा रैंप है। आने वालों के काम का हर रास्ता जाँचें, जैसे गेट से प्रवेश द्वार तक।',
-          ml: 'എല്ലാ പടിയിലും തിട്ടയിലും 900 മി.മീ. വീതിയെങ്കിലുമുള്ള റാമ്പുണ്ട്. ഗേറ്റ് മുതൽ കവാടം വരെയുള്ളതുപോലെ, സന്ദർശകർക്കു വേണ്ട ഓരോ വഴിയും പരിശോധിക്കുക.',
+          en: 'The path is level, or every step and kerb has a ramp at least 900 mm wide.',
+          hi: 'रास्ता समतल है, या हर सीढ़ी और किनारे पर कम से कम 900 मिमी चौड़ा रैंप है।',
+          ml: 'വഴി നിരപ്പാണ്, അല്ലെങ്കിൽ എല്ലാ പടിയിലും തിട്ടയിലും 900 മി.മീ. വീതിയെങ്കിലുമുള്ള റാമ്പുണ്ട്.',
         },
         partial: {
           en: 'A wheelchair passes with help, over one lip of up to 50 mm or a narrower ramp.',

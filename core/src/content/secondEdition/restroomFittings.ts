@@ -146,5 +146,14 @@ export const restroomFittings: Question[] = [
     source: CHECKLIST,
   }),
   kept('restrooms.floor', {dependsOn: INSIDE}),
-  kept('restrooms.alarm', {dependsOn: INSIDE}),
+  kept('restrooms.alarm', {
+    criteria: {
+      yes: {
+        en: 'A cord or button can be reached from the seat and from the floor, and staff hear it when it is tested.',
+        hi: 'डोरी या बटन तक सीट से भी और फ़र्श से भी हाथ पहुँचता है, और जाँचने पर कर्मचारी उसे सुनते हैं।',
+        ml: 'ചരടോ ബട്ടണോ സീറ്റിൽനിന്നും തറയിൽനിന്നും കൈയെത്തും; പരീക്ഷിക്കുമ്പോൾ ജീവനക്കാർക്ക് അതു കേൾക്കാം.',
+      },
+    },
+    dependsOn: INSIDE,
+  }),
 ];

@@ -16,9 +16,9 @@ export const restrooms = revisedCategory('restrooms', {
       },
       criteria: {
         yes: {
-          en: 'It is built or marked for wheelchair users, and is for any gender. Later questions ask whether it can be used.',
-          hi: 'वह व्हीलचेयर वालों के लिए बना या चिह्नित है और हर लिंग के लिए है। वह इस्तेमाल लायक है या नहीं, यह आगे पूछा जाएगा।',
-          ml: 'വീൽചെയർ ഉപയോഗിക്കുന്നവർക്കായി പണിതതോ അടയാളപ്പെടുത്തിയതോ ആണ്; ലിംഗഭേദമില്ലാതെ ഉപയോഗിക്കാം. ഉപയോഗയോഗ്യമാണോ എന്ന് തുടർന്നു ചോദിക്കും.',
+          en: 'It is built or marked for wheelchair users, and is for any gender.',
+          hi: 'वह व्हीलचेयर वालों के लिए बना या चिह्नित है और हर लिंग के लिए है।',
+          ml: 'വീൽചെയർ ഉപയോഗിക്കുന്നവർക്കായി പണിതതോ അടയാളപ്പെടുത്തിയതോ ആണ്; ലിംഗഭേദമില്ലാതെ ഉപയോഗിക്കാം.',
         },
         partial: {
           en: 'It is inside the men’s or women’s toilets, so a visitor or helper of another gender cannot go in.',

@@ -20,9 +20,9 @@ export const transportHub = revisedCategory('transport_hub', {
       },
       criteria: {
         yes: {
-          en: 'It is reached on the level, by ramp or by a working lift. Add each platform, and check it too.',
-          hi: 'समतल रास्ते, रैंप या चालू लिफ़्ट से पहुँच सकते हैं। हर प्लेटफ़ॉर्म जोड़ें और उसे भी जाँचें।',
-          ml: 'നിരപ്പായ വഴിയിലൂടെയോ റാമ്പിലൂടെയോ പ്രവർത്തിക്കുന്ന ലിഫ്റ്റിലൂടെയോ എത്താം. ഓരോ പ്ലാറ്റ്ഫോമും ചേർത്ത് അതും പരിശോധിക്കുക.',
+          en: 'It is reached on the level, by ramp or by a working lift.',
+          hi: 'समतल रास्ते, रैंप या चालू लिफ़्ट से पहुँच सकते हैं।',
+          ml: 'നിരപ്പായ വഴിയിലൂടെയോ റാമ്പിലൂടെയോ പ്രവർത്തിക്കുന്ന ലിഫ്റ്റിലൂടെയോ എത്താം.',
         },
         partial: {
           en: 'Staff must take you across the tracks.',
