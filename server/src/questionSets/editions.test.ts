@@ -1,20 +1,24 @@
-import type {ManagedQuestionSet} from '@audit/core';
+import type {ManagedQuestionSet, Page, QuestionSetSummary} from '@audit/core';
 import {secondEdition} from '@audit/core/second-edition';
 import {expect, test} from 'vitest';
 import {account, ok} from '../../test/client';
-import {serverForTest, storageForTest} from '../../test/setup';
+import {processForTest, serverForTest, storageForTest} from '../../test/setup';
 
 async function beforeUpgrade() {
   const storage = await storageForTest();
   const admin = await (await serverForTest({storage})).signUpAdmin();
   const copy = await ok<ManagedQuestionSet>(admin.post('/admin/question-sets'));
-  const upgrade = async () =>
-    account((await serverForTest({storage, edition: 'latest'})).transport, admin.session);
-  return {admin, publish: `/admin/question-sets/${copy.id}/publish`, upgrade};
+  const upgrade = async () => {
+    const {transport} = await serverForTest({storage, edition: 'latest'});
+    const upgraded = account(transport, admin.session);
+    await upgraded.refresh();
+    return upgraded;
+  };
+  return {admin, storage, publish: `/admin/question-sets/${copy.id}/publish`, upgrade};
 }
 
 async function versionsOf(admin) {
-  const {items} = (await admin.get('/admin/question-sets')).body;
+  const {items} = await ok<Page<QuestionSetSummary>>(admin.get('/admin/question-sets'));
   return items.flatMap(({version, status}) => (version ? `${version} ${status}` : [])).sort();
 }
 
@@ -29,8 +33,8 @@ test('a new server starts on the second edition, and still takes version 1', asy
 });
 
 test('servers that start together add it once, and an unpublished copy does not replace it unasked', async () => {
-  const {publish, upgrade} = await beforeUpgrade();
-  const [admin] = await Promise.all([upgrade(), upgrade(), upgrade()]);
+  const {admin, storage, publish} = await beforeUpgrade();
+  await Promise.all([processForTest(storage.environment), processForTest(storage.environment)]);
   expect((await admin.post(publish)).status).toBe(409);
   expect(await versionsOf(admin)).toEqual(['1 earlier', '2 active']);
 });

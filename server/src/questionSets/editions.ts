@@ -32,7 +32,7 @@ async function addSecondEdition(trx: Database, now: number): Promise<void> {
 }
 
 /** Version 1 also ships inside the app, so the server always holds exactly this release's copy. */
-export function seedQuestionSets(context: Context, edition: Edition = 'first'): Promise<void> {
+export function seedQuestionSets(context: Context, edition: Edition): Promise<void> {
   const {id, version, categories} = builtInQuestionSet;
   const content = categoryColumns(categories);
   return write(context, async trx => {

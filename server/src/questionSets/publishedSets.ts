@@ -13,7 +13,10 @@ export interface PublishedSet {
 export interface PublishedSets {
   /** Inside a transaction, pass it as `db`: SQLite has one connection. */
   get(version: number, db?: Database): Promise<PublishedSet | undefined>;
-  /** A restore from a backup can free a version number for another set, but never an id. */
+  /**
+   * A restore from a backup can free a version number for another set, but never an id.
+   * The id that a set had as a copy finds it too.
+   */
   byId(id: string, db?: Database): Promise<PublishedSet | undefined>;
 }
 
@@ -33,13 +36,14 @@ export function cachePublishedSets(own: Database): PublishedSets {
 
   async function load(
     db: Database,
-    by: 'id' | 'version',
+    by: 'id' | 'draftId' | 'version',
     name: string | number,
   ): Promise<PublishedSet | undefined> {
     const row = await db
       .selectFrom('questionSets')
       .select(['id', 'version', 'categories'])
       .where(by, '=', name)
+      .$if(by === 'draftId', query => query.where('predatesDraftIds', '=', 0))
       .executeTakeFirst();
     if (!row?.version) return undefined;
     const categories = JSON.parse(row.categories) as Category[];
@@ -56,6 +60,7 @@ export function cachePublishedSets(own: Database): PublishedSets {
 
   return {
     get: async (version, db = own) => cache.get(version) ?? load(db, 'version', version),
-    byId: async (id, db = own) => cache.get(id) ?? load(db, 'id', id),
+    byId: async (id, db = own) =>
+      cache.get(id) ?? (await load(db, 'id', id)) ?? load(db, 'draftId', id),
   };
 }

@@ -11,9 +11,7 @@ import {pageBy, type PageQuery} from '../http/paging';
 import {iso} from '../time';
 import {activeVersion} from './publishedSets';
 
-export {seedQuestionSets as seedQuestionSet} from './editions';
-
-type SummaryRow = Omit<QuestionSetRow, 'categories' | 'draftId'>;
+type SummaryRow = Omit<QuestionSetRow, 'categories' | 'draftId' | 'predatesDraftIds'>;
 
 function statusOf({version, retired, offered}: SummaryRow, active: number): QuestionSetStatus {
   if (version === null) return 'unpublished';

@@ -134,6 +134,14 @@ test('a set is fetched by an id that it got at publishing, which no backup holds
   const {asha, admin, copy, url} = await serverWithCopy();
   const {id} = await ok<ManagedQuestionSet>(admin.post(`${url}/publish`));
   expect((await asha.get(`/question-sets/${id}`)).body).toMatchObject({id, version: 2});
+  expect(id).not.toBe(copy.id);
+  expect((await asha.get(`/question-sets/${copy.id}`)).body).toMatchObject({id});
+});
+
+test('a copy from before the upgrade is not found by an id that devices may know', async () => {
+  const {server, asha, admin, copy, url} = await serverWithCopy();
+  await server.context.db.updateTable('questionSets').set({predatesDraftIds: 1}).execute();
+  await ok(admin.post(`${url}/publish`));
   expect((await asha.get(`/question-sets/${copy.id}`)).status).toBe(404);
 });
 

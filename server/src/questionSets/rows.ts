@@ -1,7 +1,7 @@
 import type {Category} from '@audit/core';
 import type {Database, QuestionSetRow} from '../db/tables';
 
-export const NEW_ROW = {retired: 0, offered: 0, revision: 1} as const;
+export const NEW_ROW = {retired: 0, offered: 0, predatesDraftIds: 0, revision: 1} as const;
 
 export function categoryColumns(
   categories: Category[],

@@ -15,6 +15,7 @@ export async function up({schema}: Kysely<unknown>): Promise<void> {
     ),
     schema.alterTable('questionSets').addColumn('offered', 'integer', startingAt(0)),
     schema.alterTable('questionSets').addColumn('draftId', 'uuid'),
+    schema.alterTable('questionSets').addColumn('predatesDraftIds', 'integer', startingAt(1)),
     schema
       .alterTable('seededArticles')
       .addColumn('updatedAt', 'bigint', startingAt(FIRST_ARTICLES)),

@@ -10,6 +10,8 @@ export interface QuestionSetRow {
   offered: Flag;
   /** The id it had before it was published. */
   draftId: string | null;
+  /** Made when publishing kept the id. Before a restore, that id may have named other questions. */
+  predatesDraftIds: Flag;
   revision: number;
   categoryCount: number;
   questionCount: number;
