@@ -1,64 +1,57 @@
-import {
-  articleSchema,
-  challengeSchema,
-  managedQuestionSetSchema,
-  newsItemSchema,
-} from '@audit/core';
-import type {ReactElement} from 'react';
+import type {Article, Challenge, ManagedQuestionSet, NewsItem} from '@audit/core';
+import {useId, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
-import {ApiError, type Api} from '@/api';
 import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
+import {useResource} from '@/data/useResource';
 import type {ScreenProps} from '@/navigation/routes';
 import {ArticleEditor} from './content/ArticleEditor';
 import {ChallengeEditor} from './content/ChallengeEditor';
 import {NewsEditor} from './content/NewsEditor';
-import {kindOf, type Kind} from './kinds';
+import {kindOf, loadItem, SCHEMAS, type Item, type Kind} from './kinds';
+import {PublishedSet} from './questionSet/PublishedSet';
 import {SetEditor} from './questionSet/SetEditor';
-import {loadAll} from './useEntries';
-import {useFreshRead} from './useFreshRead';
 
-/** The editor for an item as the server has it now, or for a new item. */
-async function loadEditor(
-  api: Api,
-  kind: Kind,
-  id: string | undefined,
-): Promise<{editor: ReactElement}> {
-  async function find<Item extends {id: string}>(
-    schema: z.ZodType<Item>,
-  ): Promise<Item | undefined> {
-    if (!id) return undefined;
-    const item = (await loadAll(api, kind, schema)).find(other => other.id === id);
-    if (!item) throw new ApiError('refused', {code: 'not_found'});
-    return item;
-  }
+function editorFor(kind: Kind, item: Item | undefined): ReactElement {
   switch (kind) {
     case 'news':
-      return {editor: <NewsEditor item={await find(newsItemSchema)} />};
+      return <NewsEditor item={item as NewsItem | undefined} />;
     case 'articles':
-      return {editor: <ArticleEditor item={await find(articleSchema)} />};
+      return <ArticleEditor item={item as Article | undefined} />;
     case 'challenges':
-      return {editor: <ChallengeEditor item={await find(challengeSchema)} />};
+      return <ChallengeEditor item={item as Challenge | undefined} />;
     case 'question-sets': {
-      const path = `/admin/question-sets/${encodeURIComponent(id ?? '')}`;
-      return {
-        editor: <SetEditor set={await api.request({path, schema: managedQuestionSetSchema})} />,
-      };
+      const set = item as ManagedQuestionSet;
+      return set.status === 'unpublished' ? <SetEditor set={set} /> : <PublishedSet set={set} />;
     }
   }
 }
 
-export function AdminEditorScreen({route}: ScreenProps<'AdminEditor'>): ReactElement {
+/** Reads the item once, and never from an older copy. No later reply can disturb what is typed. */
+function Opened({kind, id}: {kind: Kind; id: string}): ReactElement {
   const {t} = useTranslation('admin');
+  const [item, setItem] = useState<Item>();
+  const read = useResource(
+    {
+      key: ['admin', useId()],
+      schema: SCHEMAS[kind],
+      load: api => loadItem(api, kind, id),
+      stored: false,
+    },
+    {enabled: !item},
+  );
+  if (!item && read.data) setItem(read.data);
+  if (item) return editorFor(kind, item);
+  return (
+    <Screen title={t(`${kind}.title`)}>
+      <Loaded read={read}>{() => null}</Loaded>
+    </Screen>
+  );
+}
+
+export function AdminEditorScreen({route}: ScreenProps<'AdminEditor'>): ReactElement {
   const kind = kindOf(route.params);
   const id = route.params?.itemId;
-  const read = useFreshRead([route.key, kind, id], api => loadEditor(api, kind, id));
-  return (
-    read.data?.editor ?? (
-      <Screen title={t(`${kind}.title`)}>
-        <Loaded read={read}>{() => null}</Loaded>
-      </Screen>
-    )
-  );
+  if (!id && kind !== 'question-sets') return editorFor(kind, undefined);
+  return <Opened key={id} kind={kind} id={id ?? ''} />;
 }

@@ -2,14 +2,11 @@ import {
   articleSchema,
   challengeSchema,
   newsItemSchema,
-  pageSchema,
   questionSetSummarySchema,
 } from '@audit/core';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import type {Api} from '@/api';
-import type {Read} from '@/components/Loaded';
-import {useCachedQuery} from '@/data/useCachedQuery';
+import {usePages, type Pages} from '@/data/usePages';
 import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {Kind} from './kinds';
@@ -35,24 +32,18 @@ const itemSchema = z.union([
   questionSetSummarySchema,
 ]);
 
-export async function loadAll<Item>(
-  api: Api,
-  kind: Kind,
-  schema: z.ZodType<Item>,
-): Promise<Item[]> {
-  return (await api.pages({path: PATHS[kind], schema: pageSchema(schema)})).items;
-}
+export const ROWS_AT_A_TIME = 50;
 
 /** The rows of a kind's list. */
-export function useEntries(kind: Kind): Read<Entry[]> {
+export function useEntries(kind: Kind): Pages<Entry[]> {
   const {t} = useTranslation('admin');
   const localize = useLocalize();
   const {date} = useFormat();
-  const list = useCachedQuery({
-    key: `admin/${kind}`,
-    schema: z.array(itemSchema),
-    load: api => loadAll(api, kind, itemSchema),
-    staleMs: 0,
+  const list = usePages({
+    path: PATHS[kind],
+    query: {limit: 2 * ROWS_AT_A_TIME},
+    item: itemSchema,
+    stored: false,
   });
 
   const detailOf = (item: z.infer<typeof itemSchema>): string => {

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useActiveQuestionSet} from '@/data/useQuestionSet';
 import {useLocalize} from '@/i18n/useLanguage';
 import {OneOfField} from '../form/choiceFields';
-import {Editor} from '../form/Editor';
 import {LocalizedField} from '../form/textFields';
+import {Editor} from './Editor';
 import {ARTICLE_RULES, postValues} from './forms';
 
 const BASICS = 'basics';
@@ -22,9 +22,10 @@ export function ArticleEditor({item}: {item?: Article}): ReactElement {
   return (
     <Editor
       kind="articles"
-      id={item?.id}
+      item={item}
       rules={ARTICLE_RULES}
-      values={{category, ...postValues(item)}}
+      valuesOf={article => ({category: article?.category ?? BASICS, ...postValues(article)})}
+      optionLabel={(name, value) => (name === 'category' ? labels.get(value) : undefined)}
     >
       <LocalizedField name="title" hint={t('hint.english')} maxLength={LIMITS.name} />
       <LocalizedField name="body" hint={t('hint.body')} multiline maxLength={LIMITS.articleBody} />

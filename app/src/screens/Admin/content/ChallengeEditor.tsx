@@ -1,19 +1,23 @@
 import {LIMITS, type Challenge} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TypeField} from '../form/choiceFields';
-import {Editor} from '../form/Editor';
+import {TypeField, useTypeOptions} from '../form/choiceFields';
 import {DateField, LocalizedField, NumberField} from '../form/textFields';
+import {Editor} from './Editor';
 import {challengeRules, challengeValues} from './forms';
 
 export function ChallengeEditor({item}: {item?: Challenge}): ReactElement {
   const {t} = useTranslation('admin');
+  const types = useTypeOptions();
   return (
     <Editor
       kind="challenges"
-      id={item?.id}
+      item={item}
       rules={challengeRules(item)}
-      values={challengeValues(item)}
+      valuesOf={challengeValues}
+      optionLabel={(name, value) =>
+        name === 'locationType' ? types.find(type => type.value === value)?.label : undefined
+      }
     >
       <LocalizedField name="title" hint={t('hint.english')} maxLength={LIMITS.name} />
       <DateField name="startsAt" />

@@ -67,3 +67,15 @@ export function challengeRules(stored?: ChallengeInput): Rules<ChallengeValues, 
     },
   };
 }
+
+function fieldsOf(values: object, prefix = ''): [name: string, value: string][] {
+  return Object.entries(values).flatMap(([name, value]: [string, string | object]) =>
+    typeof value === 'string' ? [[prefix + name, value]] : fieldsOf(value, `${prefix}${name}.`),
+  );
+}
+
+/** The fields of a form that differ, each with its later value. */
+export function changedFields(before: object, after: object): [name: string, value: string][] {
+  const earlier = new Map(fieldsOf(before));
+  return fieldsOf(after).filter(([name, value]) => earlier.get(name) !== value);
+}

@@ -1,4 +1,4 @@
-import {readDate, readNumber, type LocalizedText} from '@audit/core';
+import {readDate, readNumber, type IdleSetting, type LocalizedText} from '@audit/core';
 import type {ParseKeys} from 'i18next';
 import type {z} from 'zod';
 import {LANGUAGES} from '@/i18n/languages';
@@ -39,9 +39,12 @@ export function textInput(text: LocalizedText): LocalizedText {
 }
 
 /** The schemas' own messages are English, so the problem is told from the field that broke its rule. */
-function explain({path, code}: z.core.$ZodIssue): [name: string, problem: ProblemKey] {
+function explain(issue: z.core.$ZodIssue): [name: string, problem: ProblemKey] {
+  const {path, code} = issue;
   const name = path.join('.');
-  if (/measure\.\w+$/.test(name)) return [`${name}.min`, 'problem.range'];
+  const idle = (code === 'custom' ? issue.params?.idle : undefined) as IdleSetting | undefined;
+  if (/measure\.\w+$/.test(name)) return [`${name}.min`, `problem.${idle ?? 'range'}`];
+  if (idle) return [name, `problem.${idle}`];
   switch (path[path.length - 1]) {
     case 'en':
       return [name, 'problem.english'];

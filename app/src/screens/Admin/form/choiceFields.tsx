@@ -34,15 +34,19 @@ export function OneOfField({name, options}: Props): ReactElement {
   );
 }
 
-/** Its value is `any` for every type. */
-export function TypeField({name}: {name: string}): ReactElement {
+/** `any` stands for every type. */
+export function useTypeOptions(): Option[] {
   const {t} = useTranslation(['admin', 'common']);
   const types = LOCATION_TYPES.map(value => ({value, label: t(`common:locationType.${value}`)}));
-  return <OneOfField name={name} options={[{value: 'any', label: t('anyType')}, ...types]} />;
+  return [{value: 'any', label: t('anyType')}, ...types];
+}
+
+export function TypeField({name}: {name: string}): ReactElement {
+  return <OneOfField name={name} options={useTypeOptions()} />;
 }
 
 export function SomeOfField({name, options}: Props): ReactElement {
-  const {field} = useController({name});
+  const {field, fieldState} = useController({name});
   const chosen = field.value as string[];
   const label = useLabel()(name);
   const toggle = (value: string): void =>
@@ -64,6 +68,7 @@ export function SomeOfField({name, options}: Props): ReactElement {
           />
         ))}
       </View>
+      {!!fieldState.error?.message && <Notice kind="error" message={fieldState.error.message} />}
     </View>
   );
 }

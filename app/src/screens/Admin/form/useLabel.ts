@@ -5,7 +5,7 @@ import type strings from '@/i18n/locales/en/admin.json';
 type Field = keyof typeof strings.field;
 
 const PLACE_IN_SET = /^categories\.\d+\.(questions\.\d+\.)?/;
-const LOCALIZED = /^(title|body|text|fix|criteria\.\w+)\.(.+)$/;
+const LOCALIZED = /^(title|body|text|fix|barrier|spots\.noun|criteria\.\w+)\.(.+)$/;
 
 /** A field's label follows from its name, so a list of problems calls it what the form calls it. */
 export function useLabel(): (name: string) => string {

@@ -4,7 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {OneOfField, OneOrNoneField} from '../form/choiceFields';
 import {NumberField} from '../form/textFields';
-import {NONE} from './setForm';
+import {NONE} from './setValues';
 
 const BOUNDS = ['yes.min', 'yes.max', 'partial.min', 'partial.max'];
 
@@ -24,6 +24,12 @@ export function MeasureFields({name}: {name: string}): ReactElement {
               hint={unit === 'slope' ? t('hint.slope') : undefined}
             />
           ))}
+          {unit !== 'slope' && (
+            <>
+              <NumberField name={`${name}.plausible.min`} hint={t('hint.plausible')} />
+              <NumberField name={`${name}.plausible.max`} />
+            </>
+          )}
           <OneOrNoneField
             name={`${name}.guide`}
             options={MEASURE_GUIDES.map(value => ({value, label: t(`guide.${value}`)}))}

@@ -8,7 +8,7 @@ import {Disclosure} from '@/components/Disclosure';
 import {ListRow} from '@/components/ListRow';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {Place} from './place';
-import type {SetValues} from './setForm';
+import type {SetValues} from './setValues';
 import {useRearrange} from './useRearrange';
 
 /** The categories, each folding out to its questions. */

@@ -1,4 +1,5 @@
-import type {ReactElement} from 'react';
+import type {Category} from '@audit/core';
+import {useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
@@ -6,29 +7,60 @@ import {ButtonRow} from '@/components/ButtonRow';
 import {Sheet} from '@/modals/Sheet';
 import {ConfirmedButton} from '../form/ConfirmedButton';
 import {CategoryFields} from './CategoryFields';
+import {keyFor, keysIn} from './keys';
 import {listOf, type Place} from './place';
 import {QuestionFields} from './QuestionFields';
+import type {SetValues} from './setValues';
 import {useRearrange} from './useRearrange';
 
+interface Props {
+  place: Place;
+  /** The set as it was opened. A new question must not take the key of one removed from it. */
+  source: {categories: Category[]};
+  onClose: () => void;
+}
+
 /** Edits one category or question. The changes stay in the set's form until that is saved. */
-export function PlaceSheet({place, onClose}: {place: Place; onClose: () => void}): ReactElement {
+export function PlaceSheet({place, source, onClose}: Props): ReactElement {
   const {t} = useTranslation('admin');
+  const {getValues, setValue} = useFormContext();
   const rearrange = useRearrange();
   const {list, index} = listOf(place);
-  const last = (useFormContext().getValues(list) as unknown[]).length - 1;
+  const name = `${list}.${index}`;
+  const typed = (field: string): string => (getValues(field) as string).trim();
+  const [openedKey] = useState(() => typed(`${name}.key`));
+  const last = (getValues(list) as unknown[]).length - 1;
   const part = place.question === undefined ? 'category' : 'question';
+  const followUps = part === 'question' ? rearrange.followUpsOf(place.category, openedKey) : [];
 
-  const change = (how: (items: unknown[]) => unknown) => (): void => {
+  function settledKey(): string {
+    const english = typed(`${name}.${part === 'category' ? 'title' : 'text'}.en`);
+    if (typed(`${name}.key`) || !english) return typed(`${name}.key`);
+    const taken = keysIn([...(getValues() as SetValues).categories, ...source.categories]);
+    return keyFor(english, taken, typed(`categories.${place.category}.key`));
+  }
+  function close(): void {
+    const key = settledKey();
+    if (key !== typed(`${name}.key`)) setValue(`${name}.key`, key, {shouldDirty: true});
+    if (followUps.length > 0 && key && key !== openedKey)
+      rearrange.relink(place.category, openedKey, key);
     onClose();
-    rearrange.change(list, how);
+  }
+  const moveBy = (step: number) => (): void => {
+    close();
+    rearrange.move(place, step);
   };
-  const moveBy = (step: number): (() => void) =>
-    change(items => items.splice(index + step, 0, ...items.splice(index, 1)));
+  function remove(): void {
+    onClose();
+    if (followUps.length > 0) rearrange.relink(place.category, openedKey, '');
+    rearrange.remove(place);
+  }
 
+  const orphans = t('set.parentRemoval', {numbers: followUps.map(at => at + 1).join(', ')});
   return (
-    <Sheet title={t(`set.${part}`, {number: index + 1})} onClose={onClose}>
+    <Sheet title={t(`set.${part}`, {number: index + 1})} onClose={close}>
       {part === 'category' ? (
-        <CategoryFields name={`${list}.${index}`} />
+        <CategoryFields name={name} />
       ) : (
         <QuestionFields list={list} index={index} />
       )}
@@ -43,10 +75,10 @@ export function PlaceSheet({place, onClose}: {place: Place; onClose: () => void}
       <ConfirmedButton
         label={t('set.remove')}
         question={t('set.removeQuestion')}
-        consequence={t(`set.${part}Removal`)}
-        onConfirm={change(items => items.splice(index, 1))}
+        consequence={followUps.length > 0 ? orphans : t(`set.${part}Removal`)}
+        onConfirm={remove}
       />
-      <Button label={t('set.done')} onPress={onClose} />
+      <Button label={t('set.done')} onPress={close} />
     </Sheet>
   );
 }

@@ -5,26 +5,35 @@ import {View} from 'react-native';
 import {ListRow} from '@/components/ListRow';
 import {useLocalize} from '@/i18n/useLanguage';
 import {Sheet} from '@/modals/Sheet';
-import {check, type ProblemKey} from '../form/check';
+import {check, type ProblemKey, type Rules} from '../form/check';
 import {useLabel} from '../form/useLabel';
 import {placeOf, type Place} from './place';
-import {SET_RULES, type SetValues} from './setForm';
+import type {SetValues} from './setValues';
 import {useRearrange} from './useRearrange';
 
 const MOST_SHOWN = 50;
 
 interface Props {
+  rules: Rules<SetValues, unknown>;
   onOpen: (place: Place) => void;
   onClose: () => void;
 }
 
 /** Names each problem by its category, question and field, and leads there. */
-export function ProblemSheet({onOpen, onClose}: Props): ReactElement {
+export function ProblemSheet({rules, onOpen, onClose}: Props): ReactElement {
   const {t} = useTranslation(['admin', 'common']);
   const localize = useLocalize();
   const label = useLabel();
   const {addCategory, addQuestion} = useRearrange();
   const values = useFormContext<SetValues>().getValues();
+
+  const all = check(rules, values).problems;
+  // A blank key is made from the English, so writing that settles both.
+  const problems = [...all].filter(
+    ([name]) =>
+      !name.endsWith('.key') ||
+      !['title.en', 'text.en'].some(field => all.has(name.replace(/key$/, field))),
+  );
 
   const trailTo = ({category, question}: Place): string[] => [
     localize(values.categories[category]?.title ?? {en: ''}) ||
@@ -39,7 +48,7 @@ export function ProblemSheet({onOpen, onClose}: Props): ReactElement {
   return (
     <Sheet title={t('set.problems')} onClose={onClose}>
       <View>
-        {[...check(SET_RULES, values).problems].slice(0, MOST_SHOWN).map(([name, problem]) => {
+        {problems.slice(0, MOST_SHOWN).map(([name, problem]) => {
           const place = placeOf(name);
           return (
             <ListRow

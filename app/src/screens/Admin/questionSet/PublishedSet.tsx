@@ -7,17 +7,27 @@ import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {Text} from '@/components/Text';
 import {useLocalize} from '@/i18n/useLanguage';
+import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {ConfirmedButton} from '../form/ConfirmedButton';
-import {useChanges} from '../form/useChanges';
+import {useEditing} from '../saving/useEditing';
+import {CopyButton} from './CopyButton';
 import {setTitle} from './setTitle';
 
 export function PublishedSet({set}: {set: ManagedQuestionSet}): ReactElement {
   const {t} = useTranslation('admin');
   const localize = useLocalize();
-  const {remove} = useChanges('question-sets', set.id);
+  const navigation = useAppNavigation();
+  const {remove} = useEditing('question-sets', set);
+  const copy = (
+    <CopyButton
+      label={t('set.copy')}
+      version={set.version ?? undefined}
+      onCopied={itemId => navigation.setParams({itemId})}
+    />
+  );
   return (
-    <Screen title={setTitle(t, set)}>
-      <Notice message={t('set.published')} />
+    <Screen title={setTitle(t, set)} footer={copy}>
+      <Notice message={t(set.status === 'offered' ? 'set.offered' : 'set.published')} />
       <View>
         {set.categories.map(({key, title, questions}) => (
           <Disclosure
@@ -31,7 +41,7 @@ export function PublishedSet({set}: {set: ManagedQuestionSet}): ReactElement {
           </Disclosure>
         ))}
       </View>
-      {set.status === 'earlier' && (
+      {(set.status === 'earlier' || set.status === 'offered') && (
         <ConfirmedButton
           label={t('set.retire')}
           question={t('set.retireQuestion')}
