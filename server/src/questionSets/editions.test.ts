@@ -48,7 +48,9 @@ test("an admin's own set stays active, and the edition waits under the next numb
 
   const {id} = await ok<ManagedQuestionSet>(admin.post('/admin/question-sets', {version: 3}));
   await ok(admin.post(`/admin/question-sets/${id}/publish`, {replaces: 2}));
-  expect((await (await before.upgrade()).get('/question-sets/active')).body).toMatchObject({
+  expect((await (await before.upgrade()).get('/question-sets/active')).body).toEqual({
+    id: expect.any(String),
+    active: true,
     version: 4,
     categories: secondEdition.categories,
   });
