@@ -1,5 +1,6 @@
 import type {Category} from '@audit/core';
 import {LruMap} from 'toad-cache';
+import {epochsBegun} from '../db/epochs';
 import type {Database} from '../db/tables';
 
 export interface PublishedSet {
@@ -30,37 +31,48 @@ export async function activeVersion(db: Database): Promise<number> {
   return version;
 }
 
-/** A published set never changes, so each process may keep the ones in use. */
-export function cachePublishedSets(own: Database): PublishedSets {
-  const cache = new LruMap<PublishedSet>(32);
+async function load(db: Database, id: string, version: number): Promise<PublishedSet> {
+  const row = await db
+    .selectFrom('questionSets')
+    .select('categories')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  const categories = JSON.parse(row.categories) as Category[];
+  const categoryOf = new Map(
+    categories.flatMap(category => category.questions.map(({key}) => [key, category.key] as const)),
+  );
+  return {id, version, categories, categoryOf};
+}
 
-  async function load(
+/**
+ * A published set never changes, so each process may keep the ones in use. A restore can take one
+ * away under a running server, so in each new epoch the database is asked whether it is still there.
+ */
+export function cachePublishedSets(own: Database): PublishedSets {
+  const cache = new LruMap<{set: PublishedSet; epochs: number}>(32);
+
+  async function find(
     db: Database,
     by: 'id' | 'draftId' | 'version',
     name: string | number,
   ): Promise<PublishedSet | undefined> {
+    const [held, epochs] = [cache.get(name), epochsBegun(own)];
+    if (held?.epochs === epochs) return held.set;
     const row = await db
       .selectFrom('questionSets')
-      .select(['id', 'version', 'categories'])
+      .select(['id', 'version'])
       .where(by, '=', name)
       .$if(by === 'draftId', query => query.where('predatesDraftIds', '=', 0))
       .executeTakeFirst();
     if (!row?.version) return undefined;
-    const categories = JSON.parse(row.categories) as Category[];
-    const categoryOf = new Map(
-      categories.flatMap(category =>
-        category.questions.map(({key}) => [key, category.key] as const),
-      ),
-    );
-    const set = {id: row.id, version: row.version, categories, categoryOf};
-    cache.set(set.id, set);
-    cache.set(set.version, set);
+    const same = held?.set.id === row.id && held.set.version === row.version;
+    const set = same ? held.set : await load(db, row.id, row.version);
+    for (const key of [set.id, set.version]) cache.set(key, {set, epochs});
     return set;
   }
 
   return {
-    get: async (version, db = own) => cache.get(version) ?? load(db, 'version', version),
-    byId: async (id, db = own) =>
-      cache.get(id) ?? (await load(db, 'id', id)) ?? load(db, 'draftId', id),
+    get: (version, db = own) => find(db, 'version', version),
+    byId: async (id, db = own) => (await find(db, 'id', id)) ?? find(db, 'draftId', id),
   };
 }
