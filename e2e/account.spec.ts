@@ -81,7 +81,7 @@ test('past audits page on to the oldest', async ({app, auditor}) => {
   expect((await auditor.get('/me/audits')).body.nextCursor).not.toBeNull();
 
   await app.open('profile');
-  const rows = app.button(/Score 100 out of 100$/);
+  const rows = app.button(/Score 100 out of 100/);
   for (let shown = 5; shown < 111; shown += 20) {
     await expect(rows).toHaveCount(shown);
     await app.button('Show more: Past audits').click();
@@ -144,7 +144,7 @@ test('signing out warns of unsent work, and keeps it for its owner alone', async
   await leaveUnsentWork(app, auditor);
   await expect(app.text(/^0 audits$/)).toBeVisible();
   await expect(app.text(/pending$/)).toHaveText(['+1 pending', '+10 pending']);
-  await expect(app.button(/^General Hospital, .*Not sent yet/)).toBeVisible();
+  await expect(app.button(/^General Hospital, .*Waiting/)).toBeVisible();
   const dialog = page.getByRole('dialog');
   const confirm = dialog.getByRole('button', {name: 'Sign out'});
   await app.button('Sign out').click();

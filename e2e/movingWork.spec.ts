@@ -105,7 +105,8 @@ test('a browser that will not promise to keep work says so, and offers a way', a
   await app.heading('Start your first audit').waitFor();
   await expect(app.text('This browser may clear')).toHaveCount(0);
   await app.startAudit(await auditor.addLocation(), ['Entrances']);
-  await app.open();
+  await app.open('profile');
+  await app.tab('Home').click();
   await expect(app.text('This browser may clear')).toBeVisible();
   const download = page.waitForEvent('download');
   await app.button('Keep a file').click();
@@ -133,21 +134,15 @@ function bigCacheEntry(page: Page, write: boolean): Promise<boolean> {
   }, write);
 }
 
-test('with little quota, a 4 MB cache makes way for a photo', async ({
-  app,
-  site,
-  auditor,
-  page,
-}) => {
-  await app.waitUntilInstalled();
+test('with little quota, a 4 MB cache makes way for a photo', async ({app, site, page}) => {
+  // Chromium keeps its reading of the free space for a while, so the quota is set before any write.
+  await page.addInitScript(() => (navigator.serviceWorker.register = () => new Promise(() => {})));
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', {origin: site.origin, quotaSize: 4.4e6});
+  const auditor = await site.signUp();
+  await app.signIn(auditor);
   await app.startAudit(await auditor.addLocation(), ['Entrances']);
   await bigCacheEntry(page, true);
-  const {usage = 0} = await page.evaluate(() => navigator.storage.estimate());
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', {
-    origin: site.origin,
-    quotaSize: usage + 50_000,
-  });
 
   const raw = {width: 1000, height: 750, channels: 3} as const;
   const noise = await sharp(randomBytes(1000 * 750 * 3), {raw})
