@@ -38,7 +38,7 @@ test('a many-spot hospital says which entrance to use, and its photo opens full 
   await expect(viewer).toContainText(/Entrances · Casualty · \d+ \w+ \d{4}/);
   await expect(viewer).toContainText(/Detected automatically: |detected no features/);
   expect(await viewer.locator('img').boundingBox()).toMatchObject({
-    width: page.viewportSize()!.width,
+    width: page.viewportSize()?.width,
   });
   await expect(viewer.getByRole('button')).toHaveCount(1);
   await expectAccessible(page);

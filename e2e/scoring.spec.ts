@@ -26,7 +26,7 @@ test('acceptance 3: weights 2, 2 and 1 answered Yes, Partial and Not applicable 
   await app.button('Doors, 3 ÷ 4 × 100 → 75').click();
   await expect(app.text('Partial: 1 of 2')).toBeVisible();
   await expect(app.text('(75 × 1 + 25 × 1) ÷ (1 + 1) = 100 ÷ 2 → 50')).toBeVisible();
-  await expect(page.getByRole('heading', {level: 3})).toHaveText([
+  await expect(page.getByRole('heading', {level: 4})).toHaveText([
     '1. Paths check 1?',
     '2. Doors check 2?',
   ]);

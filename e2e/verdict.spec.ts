@@ -97,10 +97,10 @@ test('a missing thing is one fix, with its whole gain and what to build to', asy
 }) => {
   const {overallScore} = await result({answers: {'restrooms.provided': 'no'}});
   await expect(fixes(page)).toHaveCount(1);
-  await expect(app.text(/^Score \+/)).toHaveText(`Score +${100 - overallScore!}`);
+  await expect(app.text(/^Score \+/)).toHaveText(`Score +${100 - Number(overallScore)}`);
 
   await result({answers: {'lifts.provided': 'no'}});
-  await expect(fixes(page)).toHaveText([/^1\. Install .*lift/]);
+  await expect(fixes(page)).toHaveText([/^1\. Repair or install a lift/]);
   await app.button('What to build to (5): Lifts').click();
   await expect(app.text('Is there room for a wheelchair inside the lift?')).toBeVisible();
   await expect(app.text('Required: at least 900 mm')).toBeVisible();

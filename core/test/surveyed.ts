@@ -11,8 +11,8 @@ export interface Walk {
   otherwise?: AnswerValue;
 }
 
-const ids = new Map<string, string>();
-const idOf = (name: string) => ids.get(name) ?? ids.set(name, crypto.randomUUID()).get(name)!;
+const ids: Record<string, string> = {};
+const idOf = (name: string) => (ids[name] ??= crypto.randomUUID());
 
 /** A hospital's answers as the app would send them, with follow-ups derived. */
 export function surveyed(all: readonly Category[], walk: Walk = {}) {
@@ -36,7 +36,7 @@ export function surveyed(all: readonly Category[], walk: Walk = {}) {
         categoryKey: category.key,
         spotId: spot?.id,
         ...entered(key),
-        ...(derived.has(key) && {value: derived.get(key)!.value}),
+        value: (derived.get(key) ?? entered(key)).value,
       }));
     });
   });

@@ -1,8 +1,8 @@
-import {standingOf} from '@audit/core';
+import {standingOf, type Standing} from '@audit/core';
 import {readAudit, readLocationRecord, readStandingBefore} from '../data/records/read';
 import type {Services} from '../data/services';
 import type {Account} from '../sync/Account';
-import {findingsOf} from './facts/findings';
+import {findingsOf, type FoundBy} from './facts/findings';
 import {loadPhotos, photoIdsIn} from './photos';
 import type {Report} from './Report';
 
@@ -12,7 +12,10 @@ export interface ReportSubject {
   auditId?: string;
 }
 
-async function readOneAudit(services: Services, auditId: string) {
+async function readOneAudit(
+  services: Services,
+  auditId: string,
+): Promise<Pick<Report, 'audit' | 'before'> & {standing: Standing<FoundBy>}> {
   const [{audit, set}, before] = await Promise.all([
     readAudit(services, auditId),
     readStandingBefore(services, auditId),

@@ -16,7 +16,7 @@ function fixesOf(walk: Walk) {
 
 function changesOf(first: Walk, second: Walk) {
   const after = foundAfter(categories, first, second);
-  return describeChanges(wording, foundAfter(categories, first), after)!;
+  return describeChanges(wording, foundAfter(categories, first), after);
 }
 
 test.each([
@@ -42,11 +42,11 @@ test('a spot with no name is called by its noun and number', () => {
 });
 
 test('a comparison follows spots by id, and lists those that came and went', () => {
-  const {lists} = changesOf(
+  const changes = changesOf(
     {spots: {lifts: ['A', 'B']}, answers: {'lifts.car_size@B': 'no'}},
     {spots: {lifts: ['B', 'C']}},
   );
-  expect(lists).toMatchObject([
+  expect(changes?.lists).toMatchObject([
     {title: 'Fixed or improved (1)', lines: [{place: 'Lifts · B', change: 'No to Yes'}]},
     {title: 'Checked for the first time (1)', lines: [{place: 'Lifts · C'}]},
     {title: 'No longer listed (1)', lines: [{place: 'Lifts · A'}]},
@@ -54,10 +54,10 @@ test('a comparison follows spots by id, and lists those that came and went', () 
 });
 
 test('a partial re-audit is not shown as a rise, nor as unchanged elsewhere', () => {
-  const {scores, notes} = changesOf({otherwise: 'partial'}, {only: ['signage']});
-  expect(scores).toMatchObject([
+  const changes = changesOf({otherwise: 'partial'}, {only: ['signage']});
+  expect(changes?.scores).toMatchObject([
     {title: 'Overall score', tone: 'grey'},
     {title: 'Signs and information', text: '50 to 100 (+50)', tone: 'green'},
   ]);
-  expect(notes).toEqual([expect.stringContaining('cover different categories')]);
+  expect(changes?.notes).toEqual([expect.stringContaining('cover different categories')]);
 });

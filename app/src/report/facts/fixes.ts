@@ -58,5 +58,6 @@ export function groupHeading({t}: Wording, fixes: readonly Fix[], index: number)
   const urgency = fixes[index]?.urgency;
   if (!urgency || fixes[index - 1]?.urgency === urgency) return null;
   const total = fixes.filter(fix => fix.urgency === urgency).length;
-  return t('fixes.counted', {what: t(`urgency.${urgency}`), total});
+  const group = urgency === 'other' && index === 0 ? 'only' : urgency;
+  return t('fixes.counted', {what: t(`urgency.${group}`), total});
 }
