@@ -27,6 +27,10 @@ test('a limited verdict names who has the difficulty, in its one line too', () =
   );
 });
 
+test('the one line lists nobody when no need is spared', () => {
+  expect(wordsFor({otherwise: 'partial'}).line).toBe('Partly accessible');
+});
+
 test('one poor need is named in the headline, and several beside it', () => {
   expect(wordsFor(failing('vision')).headline).toMatch(/^Needs major work/);
   expect(

@@ -54,7 +54,10 @@ export function verdictWords(language: string, verdict: Verdict, gaps?: Gaps): V
   let headline: string = t(`status.${status}`);
   if (status === 'blocked' && barrierWords) headline = localize(barrierWords, language);
   if (namesOneNeed) headline = t('for.poor', {who: whoIs('poor')});
-  const about = status === 'blocked' && barrierWords ? [] : linesFor(status).slice(0, 1);
+  // A row has no room to list everybody, and needs to only if some are spared.
+  const spared = Object.values(verdict.needs).some(need => need.status !== status);
+  const complete = status === 'blocked' ? !!barrierWords : !spared && unchecked.length === 0;
+  const about = complete ? [] : linesFor(status).slice(0, 1);
   return {
     headline,
     details: VERDICT_STATUSES.flatMap(linesFor),

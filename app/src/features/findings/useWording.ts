@@ -1,3 +1,4 @@
+import {useFormat} from '@/i18n/useFormat';
 import {useLanguage} from '@/i18n/useLanguage';
 import {wordingFor, type Wording} from '@/report/facts/wording';
 
@@ -5,7 +6,8 @@ const wordings = new Map<string, Wording>();
 
 export function useWording(): Wording {
   const {tag} = useLanguage();
-  const wording = wordings.get(tag) ?? wordingFor(tag);
+  const format = useFormat();
+  const wording = wordings.get(tag) ?? wordingFor(tag, format);
   wordings.set(tag, wording);
   return wording;
 }

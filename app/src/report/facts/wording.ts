@@ -12,11 +12,11 @@ export interface Wording {
   localize(text: LocalizedText): string;
 }
 
-export function wordingFor(language: string): Wording {
+export function wordingFor(language: string, format = formatFor(language)): Wording {
   return {
     language,
     t: i18n.getFixedT(language, NAMESPACES),
-    format: formatFor(language),
+    format,
     localize: text => localize(text, language),
   };
 }

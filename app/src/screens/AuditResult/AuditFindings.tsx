@@ -3,6 +3,7 @@ import {useMemo, type ReactElement} from 'react';
 import {Notice} from '@/components/Notice';
 import {useStandingBefore} from '@/data/records/useLocationRecord';
 import type {AuditView} from '@/data/useAudits';
+import {BelowTheFold} from '@/features/findings/BelowTheFold';
 import {CategoryScores} from '@/features/findings/CategoryScores';
 import {Changes} from '@/features/findings/Changes';
 import {FixList} from '@/features/findings/FixList';
@@ -22,7 +23,10 @@ export function AuditFindings({audit, set}: {audit: AuditView; set: QuestionSet}
   );
   const {data: before, loading} = useStandingBefore(audit.id);
   const compared = audit.status === 'submitted' && (audit.isReaudit || !!before);
-  const standing = compared && before ? barriersLeftStanding(wording, before, findings) : [];
+  const standing = useMemo(
+    () => (compared && before ? barriersLeftStanding(wording, before, findings) : []),
+    [compared, wording, before, findings],
+  );
 
   return (
     <>
@@ -40,12 +44,14 @@ export function AuditFindings({audit, set}: {audit: AuditView; set: QuestionSet}
           message={[wording.t('stillStanding'), ...standing].join('\n')}
         />
       )}
-      <FixList findings={findings} />
-      <CategoryScores findings={findings} />
-      {compared && <Changes findings={findings} before={before} loading={loading} />}
-      <NeedList findings={findings} />
-      <OtherEvidence findings={findings} />
-      <Working findings={findings} />
+      <BelowTheFold>
+        <FixList findings={findings} />
+        <CategoryScores findings={findings} />
+        {compared && <Changes findings={findings} before={before} loading={loading} />}
+        <NeedList findings={findings} />
+        <OtherEvidence findings={findings} />
+        <Working findings={findings} />
+      </BelowTheFold>
     </>
   );
 }

@@ -2,6 +2,7 @@ import type {Location, Standing} from '@audit/core';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Section} from '@/components/Section';
+import {BelowTheFold} from '@/features/findings/BelowTheFold';
 import {CategoryScores} from '@/features/findings/CategoryScores';
 import {Changes} from '@/features/findings/Changes';
 import {FixList} from '@/features/findings/FixList';
@@ -34,11 +35,13 @@ export function LocationFindings({location, standing, before, history}: Props): 
         />
         <CanIVisit findings={findings} />
       </Section>
-      <FixList findings={findings} />
-      <CategoryScores findings={findings} />
-      {history}
-      <Changes findings={findings} before={before} />
-      <OtherEvidence findings={findings} />
+      <BelowTheFold>
+        <FixList findings={findings} />
+        <CategoryScores findings={findings} />
+        {history}
+        <Changes findings={findings} before={before} />
+        <OtherEvidence findings={findings} />
+      </BelowTheFold>
     </>
   );
 }
