@@ -30,19 +30,18 @@ function AuditRow({audit, linked}: {audit: AuditOverview; linked: boolean}): Rea
   const isVoid = audit.status === 'void';
   const [unit, count] = inUnits(audit.durationSeconds);
   const facts = [
-    t(`audits.${unit}`, {count}),
-    t('audits.photos', {count: audit.photoCount}),
-    t('audits.notApplicable', {count: audit.notApplicableCount}),
-  ].join(' · ');
+    `${format.dateTime(audit.receivedAt)} · ${t(`audits.${unit}`, {count})}`,
+    `${t('audits.photos', {count: audit.photoCount})} · ${t('audits.notApplicable', {count: audit.notApplicableCount})}`,
+  ];
   const author = account ? `${account.displayName} (${account.email})` : t('common:formerAuditor');
-  const standing = isVoid ? t('audits.void') : format.verdict(audit.verdict).line;
+  const standing = isVoid ? t('audits.void') : format.verdict(audit.verdict).headline;
 
   return (
     <ListRow
       title={audit.locationName}
-      detail={`${author} · ${format.dateTime(audit.receivedAt)}`}
+      detail={author}
       lead={<ScoreBadge score={overallScore} verdict={audit.verdict} partial={partial} />}
-      spoken={[facts, standing, format.score(overallScore, partial)].join(', ')}
+      spoken={[...facts, standing, format.score(overallScore, partial)].join(', ')}
       onPress={() => navigation.navigate('AuditResult', {auditId: audit.id})}
       action={
         linked &&
@@ -56,7 +55,7 @@ function AuditRow({audit, linked}: {audit: AuditOverview; linked: boolean}): Rea
       }
     >
       <Text variant="hint" color="secondary">
-        {facts}
+        {facts.join('\n')}
       </Text>
       {isVoid ? <Badge label={standing} tone="red" /> : <Text variant="hint">{standing}</Text>}
     </ListRow>
