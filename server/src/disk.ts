@@ -18,7 +18,7 @@ export async function diskState(settings: Settings): Promise<'ok' | 'low' | 'ful
   if (!DATABASE_URL && free < MEGABYTE) return 'full';
   const reserve =
     DISK_RESERVE_MB === undefined
-      ? Math.min(USUAL_RESERVE, (disk.blocks * disk.bsize) / 4)
+      ? Math.min(USUAL_RESERVE, (disk.blocks * disk.bsize) / 2)
       : DISK_RESERVE_MB * MEGABYTE;
   return free < reserve ? 'low' : 'ok';
 }

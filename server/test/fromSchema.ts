@@ -76,6 +76,8 @@ function fitting(schema: JsonSchema, ids: string[]): fc.Arbitrary<unknown> {
     }
     case 'array':
       return fc.array(fromSchema(schema.items ?? {}, ids), {maxLength: 2});
+    case 'boolean':
+      return fc.boolean();
     case 'integer':
       return fc.integer({min: Math.max(min ?? 0, 0), max: Math.min(max ?? Infinity, 2 ** 31 - 1)});
     case 'number':

@@ -2,6 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {ok, type Account} from './client';
 import {challengeBody, TEXTS} from './samples';
 
+export const LIST = 'name,type,lat,lng\nTaluk Office,government_office,9.5,76.3\n';
+
 /** One record of every kind: the owner's location, audit and photo, and the admin's content. */
 export async function furnish(owner: Account, admin: Account, now: number) {
   const create = async (url: string, body?: object) =>
@@ -11,7 +13,9 @@ export async function furnish(owner: Account, admin: Account, now: number) {
   const audit = (await owner.submit(location, {photoIds: [photo]})).id;
   await owner.upload(audit, photo);
   return {
+    user: owner.id,
     location,
+    twin: (await owner.addLocation()).id,
     audit,
     photo,
     news: await create('/admin/news', TEXTS),
@@ -24,6 +28,7 @@ export async function furnish(owner: Account, admin: Account, now: number) {
 export type Furniture = Awaited<ReturnType<typeof furnish>>;
 
 const KINDS = {
+  users: 'user',
   locations: 'location',
   audits: 'audit',
   photos: 'photo',
