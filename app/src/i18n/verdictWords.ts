@@ -12,6 +12,8 @@ export interface VerdictWords {
   headline: string;
   /** Who is failed and what was not checked, worst first. */
   details: string[];
+  /** Those of the details that name categories and questions. */
+  unchecked: string[];
   /** For a pin or a row: the headline, and whom it is about unless it says so itself. */
   line: string;
 }
@@ -61,6 +63,7 @@ export function verdictWords(language: string, verdict: Verdict, gaps?: Gaps): V
   return {
     headline,
     details: VERDICT_STATUSES.flatMap(linesFor),
+    unchecked,
     line: [headline, ...about].join(' · '),
   };
 }

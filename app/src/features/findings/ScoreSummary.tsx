@@ -39,7 +39,7 @@ export function ScoreSummary({
   const words = verdict && format.verdict(verdict, gaps);
   const {tone, icon} = STATUS_LOOKS[verdict?.status ?? 'unchecked'];
   const blocked = verdict?.status === 'blocked';
-  const details = (!brief && words?.details) || [];
+  const details = (brief ? words?.unchecked : words?.details) ?? [];
   const marked = partial && score !== null;
   const count = verdict?.barriers.length ?? 0;
   const facts = [

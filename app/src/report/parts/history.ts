@@ -40,7 +40,7 @@ export function historyTable({t, format}: Wording, history: Report['history']): 
   <td class="whole">${(audit.isReaudit && audit.auditorPhone) || '–'}</td>
   <td class="figure">${audit.overallScore ?? t('common:score.none')}
     ${audit.partial && markup`<span class="quiet">${t('verdict:partial.mark')}</span>`}</td>
-  <td class="${audit.verdict.status === 'blocked' && 'critical'}">${format.verdict(audit.verdict).headline}</td>
+  <td class="${audit.verdict.status === 'blocked' && 'critical'}">${format.verdict(audit.verdict).line}</td>
 </tr>`,
   );
   const heads = (['date', 'kind', 'auditor', 'phone'] as const).map(

@@ -18,12 +18,12 @@ function Line({title, status, text, date}: VisitLine): ReactElement {
       role="listitem"
       className="flex-row flex-wrap gap-x-3 gap-y-1 border-b border-divider py-2.5"
     >
-      <View className="max-w-full" style={{width: 112 * textScale()}}>
+      <View className="max-w-full" style={{width: 120 * textScale()}}>
         <Text variant="hint" color="secondary">
           {title}
         </Text>
       </View>
-      <View className="shrink grow flex-row gap-2" style={{flexBasis: 180 * textScale()}}>
+      <View className="shrink grow flex-row gap-2" style={{flexBasis: 170 * textScale()}}>
         <Icon name={icon} color={tone} size={20} />
         <View className="min-w-0 flex-1">
           <Text variant={alarming ? 'label' : 'hint'} color={alarming ? 'red' : 'body'}>

@@ -32,6 +32,7 @@ export function LocationFindings({location, standing, before, history}: Props): 
           coverage={location.latestCoverage}
           partial={location.latestPartial}
           verdict={findings.verdict}
+          gaps={findings.judgement}
         />
         <CanIVisit findings={findings} />
       </Section>
