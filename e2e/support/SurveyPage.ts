@@ -15,7 +15,11 @@ export class SurveyPage {
     await this.page.getByRole('checkbox').first().waitFor();
     for (const box of only.length > 0 ? await this.page.getByRole('checkbox').all() : []) {
       const label = await box.getAttribute('aria-label');
-      await box.setChecked(only.some(title => label?.startsWith(`${title},`)));
+      const wanted = only.some(title => label?.startsWith(`${title},`));
+      if (wanted === (await box.isChecked())) continue;
+      await box.click();
+      const meaning = this.page.getByRole('button', {name: /^Not checking today/});
+      if (await meaning.isVisible()) await meaning.press('Enter');
     }
     await this.page.getByRole('button', {name: 'Start', exact: true}).click();
     await this.card(0).waitFor();

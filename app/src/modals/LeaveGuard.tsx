@@ -4,8 +4,14 @@ import {useTranslation} from 'react-i18next';
 import {askBeforeClosing} from '@/device/closing';
 import {ConfirmSheet} from './ConfirmSheet';
 
+interface Props {
+  unsaved: boolean;
+  /** What leaving would lose, if it is more than typing. */
+  words?: {title: string; message: string; confirm: string};
+}
+
 /** Asks before a screen with unsaved typing is left. */
-export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactElement | null {
+export function LeaveGuard({unsaved, words}: Props): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -15,9 +21,12 @@ export function LeaveGuard({unsaved}: {unsaved: boolean}): ReactElement | null {
   return (
     leaving && (
       <ConfirmSheet
-        title={t('leave.title')}
-        message={t('leave.body')}
-        confirm={{label: t('leave.confirm'), onPress: () => navigation.dispatch(leaving)}}
+        title={words?.title ?? t('leave.title')}
+        message={words?.message ?? t('leave.body')}
+        confirm={{
+          label: words?.confirm ?? t('leave.confirm'),
+          onPress: () => navigation.dispatch(leaving),
+        }}
         onClose={() => setLeaving(null)}
       />
     )

@@ -1,41 +1,71 @@
 import type {Category, LocationType} from '@audit/core';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useLocalize} from '@/i18n/useLanguage';
 import {Disclosure} from '@/components/Disclosure';
 import {Toggle} from '@/components/form/Toggle';
+import {Text} from '@/components/Text';
+import {useLocalize} from '@/i18n/useLanguage';
+import {ChoiceSheet} from '@/modals/ChoiceSheet';
+import type {Inclusion, Scope} from '@/sync/drafts/scope';
+
+const MEANINGS = ['no', 'na', 'out'] as const;
 
 interface Props {
   categories: readonly Category[];
   type: LocationType;
-  chosen: readonly string[];
-  onChange: (keys: string[]) => void;
+  scope: Scope;
+  onChange: (categoryKey: string, inclusion: Inclusion) => void;
 }
 
 /** The categories that apply to this type of location, and the rest folded away under them. */
-export function CategoryPicker({categories, type, chosen, onChange}: Props): ReactElement {
+export function CategoryPicker({categories, type, scope, onChange}: Props): ReactElement {
   const {t} = useTranslation('survey');
   const localize = useLocalize();
-  const toggles = (applying: boolean): ReactElement[] =>
-    categories
-      .filter(({appliesTo}) => appliesTo.includes(type) === applying)
-      .map(({key, title, questions}) => (
-        <Toggle
-          key={key}
-          label={localize(title)}
-          detail={t('setup.questions', {count: questions.length})}
-          checked={chosen.includes(key)}
-          onChange={checked =>
-            onChange(checked ? [...chosen, key] : chosen.filter(other => other !== key))
-          }
-        />
-      ));
-  const others = toggles(false);
+  const [unticking, setUnticking] = useState<Category>();
+
+  const toggle = (category: Category): ReactElement => {
+    const {key, title, questions, appliesTo} = category;
+    const inclusion = scope.get(key) ?? 'out';
+    const applies = appliesTo.includes(type);
+    // Leaving out a missing toilet would raise the score and hide its barrier.
+    const matters = applies && questions.some(({critical}) => critical);
+    return (
+      <Toggle
+        key={key}
+        label={localize(title)}
+        detail={
+          inclusion === 'asked' || (inclusion === 'out' && !applies)
+            ? t('setup.questions', {count: questions.length})
+            : t(`scope.${inclusion}.label`)
+        }
+        checked={inclusion === 'asked'}
+        onChange={checked => {
+          if (!checked && matters) setUnticking(category);
+          else onChange(key, checked ? 'asked' : 'out');
+        }}
+      />
+    );
+  };
+  const others = categories.filter(({appliesTo}) => !appliesTo.includes(type));
   return (
     <View>
-      {toggles(true)}
-      {others.length > 0 && <Disclosure title={t('setup.others')}>{others}</Disclosure>}
+      {categories.filter(category => !others.includes(category)).map(toggle)}
+      {others.length > 0 && <Disclosure title={t('setup.others')}>{others.map(toggle)}</Disclosure>}
+      {unticking && (
+        <ChoiceSheet
+          title={localize(unticking.title)}
+          choices={MEANINGS.map(value => ({
+            value,
+            label: t(`scope.${value}.label`),
+            detail: t(`scope.${value}.effect`),
+          }))}
+          onChoose={meaning => onChange(unticking.key, meaning)}
+          onClose={() => setUnticking(undefined)}
+        >
+          <Text>{t('scope.why')}</Text>
+        </ChoiceSheet>
+      )}
     </View>
   );
 }

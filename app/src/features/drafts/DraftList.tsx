@@ -23,9 +23,9 @@ function DraftRow({draft}: {draft: DraftSummary}): ReactElement {
   const navigation = useAppNavigation();
   const {ago} = useFormat();
   const now = useNow();
-  const {remove} = useDraftActions();
+  const drafts = useDraftActions();
   const [asking, setAsking] = useState(false);
-  const deletion = useAction(() => remove(draft.id));
+  const deletion = useAction(() => drafts.remove(draft.id));
   const {answered, total, location} = draft;
   const {name} = location;
   const progress = `${t('drafts.progress', {answered, total})} · ${ago(now - draft.editedAt)}`;

@@ -1,6 +1,6 @@
-import type {ReactElement} from 'react';
+import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDraftEditor, useDraftValue} from './useDraftEditor';
+import {useDraftEditor} from './useDraftEditor';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {DraftEditor} from '@/sync';
 import {EmptyState} from '@/components/EmptyState';
@@ -25,28 +25,11 @@ function Gone(): ReactElement {
   );
 }
 
-function WhileOpen({
-  editor,
-  children,
-}: {editor: DraftEditor} & Pick<Props, 'children'>): ReactElement {
-  return useDraftValue(editor, () => editor.head().saveState === 'gone') ? (
-    <Gone />
-  ) : (
-    children(editor)
-  );
-}
-
 /** Opens a draft, and stands in for its screen while it loads or once it is gone. */
 export function DraftScreen({draftId, children}: Props): ReactElement {
   const {t} = useTranslation('survey');
   const {editor, ...read} = useDraftEditor(draftId);
-  if (editor) {
-    return (
-      <WhileOpen key={draftId} editor={editor}>
-        {children}
-      </WhileOpen>
-    );
-  }
+  if (editor) return <Fragment key={draftId + editor.set.id}>{children(editor)}</Fragment>;
   if (!read.loading && !read.error) return <Gone />;
   return (
     <Screen title={t('title')}>

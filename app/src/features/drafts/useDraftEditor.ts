@@ -1,8 +1,9 @@
 import type {Category, CategoryResult} from '@audit/core';
 import {useQuery} from '@tanstack/react-query';
 import {useSyncExternalStore} from 'react';
-import type {DraftEditor, DraftHead} from '@/sync';
 import {useAccount} from '@/data/services';
+import type {DraftEditor, DraftHead} from '@/sync';
+import type {Choices} from '@/sync/drafts/Habits';
 
 interface OpenDraft {
   /** Undefined, without loading or an error, when there is no such draft. */
@@ -12,18 +13,22 @@ interface OpenDraft {
   refetch(): void;
 }
 
-/** A screen keeps its editor after Submit or Delete; `useDraftHead` then reports `gone`. */
+/** A draft that moves to another question set gets another editor. */
 export function useDraftEditor(id: string): OpenDraft {
-  const {drafts, userId} = useAccount();
-  const {data, isPending, error, refetch} = useQuery({
-    queryKey: ['draft', userId, id],
+  const {drafts, store, userId} = useAccount();
+  const setId = useSyncExternalStore(store.audits.changed.subscribe, () => {
+    const audit = store.audits.peek(id);
+    return audit?.stage === 'draft' ? (audit.questionSetId ?? '') : undefined;
+  });
+  const editor = drafts.peek(id);
+  const {isFetching, error, refetch} = useQuery({
+    queryKey: ['draft', userId, id, setId],
+    enabled: !editor && setId !== undefined,
     staleTime: Infinity,
     gcTime: 0,
-    structuralSharing: false,
-    initialData: () => drafts.peek(id),
-    queryFn: async () => (await drafts.open(id)) ?? null,
+    queryFn: () => drafts.open(id).then(() => null),
   });
-  return {editor: data ?? undefined, loading: isPending, error, refetch: () => void refetch()};
+  return {editor, loading: isFetching, error, refetch: () => void refetch()};
 }
 
 export function useDraftHead(editor: DraftEditor): DraftHead {
@@ -44,4 +49,9 @@ export function useDraftValue<Value>(
   select: (editor: DraftEditor) => Value,
 ): Value {
   return useSyncExternalStore(editor.subscribe, () => select(editor));
+}
+
+export function useHabits(): [Choices, (change: Partial<Choices>) => void] {
+  const {habits} = useAccount().drafts;
+  return [useSyncExternalStore(habits.subscribe, habits.get), change => habits.choose(change)];
 }

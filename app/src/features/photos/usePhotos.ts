@@ -3,7 +3,8 @@ import {useQuery} from '@tanstack/react-query';
 import {useCallback, useMemo, useSyncExternalStore} from 'react';
 import {openSettings} from '@/device/platform';
 import type {PhotoSource} from '@/device/types';
-import type {AddOutcome, DraftEditor} from '@/sync';
+import type {DraftEditor} from '@/sync';
+import type {AddOutcome} from '@/sync/drafts/PhotoIntake';
 import {useAccount} from '@/data/services';
 
 interface PhotoActions {
@@ -14,16 +15,16 @@ interface PhotoActions {
   openSettings: (() => void) | null;
 }
 
-/** The photos themselves are `editor.answer(questionKey).photoIds`. */
-export function usePhotoActions(editor: DraftEditor, questionKey: string): PhotoActions {
+/** The photos themselves are `editor.answer(key).photoIds`. */
+export function usePhotoActions(editor: DraftEditor, key: string): PhotoActions {
   const {drafts} = useAccount();
   return useMemo(
     () => ({
-      add: source => drafts.addPhotos(editor, questionKey, source),
-      remove: photoId => drafts.removePhoto(editor, questionKey, photoId),
+      add: source => drafts.addPhotos(editor, key, source),
+      remove: photoId => drafts.removePhoto(editor, key, photoId),
       openSettings,
     }),
-    [drafts, editor, questionKey],
+    [drafts, editor, key],
   );
 }
 
@@ -48,6 +49,14 @@ export function usePhotoAnalysis(photoId: string): PhotoAnalysis {
     detections: photo.detections,
     retry: useCallback(() => account.retryAnalysis(photoId), [account, photoId]),
   };
+}
+
+/** All that was detected in these photos. */
+export function useDetections(photoIds: readonly string[]): Detection[] {
+  const {store} = useAccount();
+  const detections = (): Detection[] => photoIds.flatMap(id => store.photo(id).detections);
+  useSyncExternalStore(store.photos.changed.subscribe, () => detections().length);
+  return detections();
 }
 
 interface ShownPhoto {
@@ -85,6 +94,6 @@ export function usePhotoSource(photoId: string, size: 'full' | 'thumbnail' = 'fu
     const source = file.data ? {uri: file.data} : undefined;
     return {source, loading: file.isPending, missing: !source && !file.isPending};
   }
-  const uri = `${platform.serverUrl}/photos/${photoId}${size === 'thumbnail' ? '?size=thumb' : ''}`;
+  const uri = `${api.serverUrl}/photos/${photoId}${size === 'thumbnail' ? '?size=thumb' : ''}`;
   return {source: headers && {uri, headers}, loading: isPending, missing: false};
 }

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
+import {useLocation} from '@/data/useLocations';
 import {useActiveQuestionSet} from '@/data/useQuestionSet';
-import {useLocation} from '@/data/useLocation';
 import type {ScreenProps} from '@/navigation/routes';
 import {SetupForm} from './SetupForm';
 
@@ -11,8 +11,7 @@ export function AuditSetupScreen({route}: ScreenProps<'AuditSetup'>): ReactEleme
   const {t} = useTranslation('survey');
   const location = useLocation(route.params.locationId);
   const {set, ...setRead} = useActiveQuestionSet();
-  if (location.data && set)
-    return <SetupForm key={set.version} location={location.data} set={set} />;
+  if (location.data && set) return <SetupForm location={location.data} set={set} />;
   return (
     <Screen title={t('setup.title')}>
       <Loaded read={{...(set ? location : setRead), data: undefined}}>{() => null}</Loaded>

@@ -1,45 +1,55 @@
-import {coverageOf, appraise, unansweredKeys} from '@audit/core';
-import {useState, type ReactElement} from 'react';
+import {appraise, judge, leftOutOf, unansweredKeys} from '@audit/core';
+import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
-import {CategoryBars} from '@/features/findings/CategoryBars';
 import {Disclosure} from '@/components/Disclosure';
-import {DraftScreen} from '@/features/drafts/DraftScreen';
-import {CategoryPicker} from '@/features/drafts/CategoryPicker';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {Toggle} from '@/components/form/Toggle';
 import {Heading} from '@/components/Heading';
 import {Problem} from '@/components/Problem';
-import {ScoreSummary} from '@/features/findings/ScoreSummary';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
-import {useDraftActions} from '@/features/drafts/useDrafts';
-import {useDraftHead, useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useAccount} from '@/data/services';
 import {useSession} from '@/features/account/useSession';
+import {CategoryPicker} from '@/features/drafts/CategoryPicker';
+import {DraftScreen} from '@/features/drafts/DraftScreen';
+import {NewerQuestions} from '@/features/drafts/NewerQuestions';
+import {SaveFailure} from '@/features/drafts/SaveFailure';
+import {useDraftHead, useDraftValue, useHabits} from '@/features/drafts/useDraftEditor';
+import {CategoryBars} from '@/features/findings/CategoryBars';
+import {ScoreSummary} from '@/features/findings/ScoreSummary';
 import {useAction} from '@/hooks/useAction';
 import type {ScreenProps} from '@/navigation/routes';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {DraftEditor} from '@/sync';
+import {scopeIn} from '@/sync/drafts/scope';
+import {Measurements} from './Measurements';
 import {Unanswered} from './Unanswered';
 
 function Review({editor}: {editor: DraftEditor}): ReactElement {
   const {t} = useTranslation(['survey', 'result']);
   const navigation = useAppNavigation();
   const {user} = useSession();
-  const drafts = useDraftActions();
-  const {location, categories, categoryKeys} = useDraftHead(editor);
+  const {drafts} = useAccount();
+  const {location, asked, saveState} = useDraftHead(editor);
   // Another tab may change an answer while this one shows the scores.
-  useDraftValue(editor, () => editor.draft.answers);
-  const [withPhone, setWithPhone] = useState(true);
+  const draft = useDraftValue(editor, () => editor.draft);
+  const [habits, choose] = useHabits();
+  useEffect(() => drafts.habits.refresh(), [drafts]);
 
-  const {overallScore, categoryScores, criticalBarriers} = appraise(
-    editor.set.categories,
+  const {categories} = editor.set;
+  const sections = editor.sections();
+  const {overallScore, categoryScores, coverage, verdict, partial} = appraise(
+    categories,
     location.type,
-    editor.sections(),
+    sections,
   );
-  const gaps = unansweredKeys(editor.sections());
+  const gaps = unansweredKeys(sections);
   const name = user?.displayName ?? '';
   const phone = user?.phone || null;
+  const withPhone = draft.withPhone ?? habits.withPhone;
+  const scope = scopeIn(draft);
 
   const jumpTo = (missing: string): void =>
     navigation.popTo('Survey', {draftId: editor.id, missing});
@@ -59,14 +69,18 @@ function Review({editor}: {editor: DraftEditor}): ReactElement {
         <>
           <Problem of={submit} />
           <Button label={t('review.submit')} busy={submit.busy} onPress={submit.run} />
+          <DoubleTapGuard />
         </>
       }
     >
       <Heading variant="title">{location.name}</Heading>
+      {saveState === 'failed' && <SaveFailure editor={editor} />}
       <ScoreSummary
         score={overallScore}
-        coverage={coverageOf(editor.set.categories, location.type, categoryScores)}
-        criticalBarriers={criticalBarriers}
+        coverage={coverage}
+        verdict={verdict}
+        partial={partial}
+        gaps={judge(sections, leftOutOf(categories, location.type, sections))}
       />
       {gaps.length > 0 && (
         <Section
@@ -74,22 +88,24 @@ function Review({editor}: {editor: DraftEditor}): ReactElement {
           title={t('review.unanswered', {count: gaps.length})}
           hint={t('review.soFar')}
         >
-          <Unanswered categories={categories} gaps={gaps} onJump={jumpTo} />
+          <Unanswered sections={asked} gaps={gaps} onJump={jumpTo} />
         </Section>
       )}
+      <Measurements editor={editor} onJump={jumpTo} />
       <Section banded title={t('result:categories')}>
-        <CategoryBars categories={categories} scores={categoryScores} />
+        <CategoryBars categories={sections.map(({category}) => category)} scores={categoryScores} />
         <Disclosure title={t('review.changeCategories')}>
           <Text variant="hint" color="secondary">
             {t('review.keptAnswers')}
           </Text>
           <CategoryPicker
-            categories={editor.set.categories}
+            categories={categories}
             type={location.type}
-            chosen={categoryKeys}
-            onChange={keys => editor.setCategoryKeys(keys)}
+            scope={scope}
+            onChange={(key, inclusion) => editor.setScope(new Map(scope).set(key, inclusion))}
           />
         </Disclosure>
+        <NewerQuestions editor={editor} />
       </Section>
       <Section title={t('review.auditor')} hint={t(phone ? 'review.privacy' : 'review.noPhone')}>
         <Text variant="strong">{name}</Text>
@@ -99,7 +115,10 @@ function Review({editor}: {editor: DraftEditor}): ReactElement {
             label={t('review.includePhone')}
             detail={phone}
             checked={withPhone}
-            onChange={setWithPhone}
+            onChange={checked => {
+              editor.note({withPhone: checked});
+              choose({withPhone: checked});
+            }}
           />
         )}
       </Section>

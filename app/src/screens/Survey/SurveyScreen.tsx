@@ -1,87 +1,112 @@
-import {valuesOf} from '@audit/core';
-import {useCallback, useMemo, useRef, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
-import {Button} from '@/components/Button';
-import {ButtonRow} from '@/components/ButtonRow';
-import {DraftScreen} from '@/features/drafts/DraftScreen';
+import {useWindowDimensions, View, type ScrollView} from 'react-native';
+import {DoubleTapGuard} from '@/components/DoubleTapGuard';
 import {Screen} from '@/components/Screen';
-import {useAudit} from '@/data/useAudits';
+import {textScale} from '@/device/textScale';
+import {DraftScreen} from '@/features/drafts/DraftScreen';
+import type {EarlierAnswers} from '@/features/drafts/earlier';
+import {SaveFailure} from '@/features/drafts/SaveFailure';
 import {useDraftHead} from '@/features/drafts/useDraftEditor';
+import {LeaveGuard} from '@/modals/LeaveGuard';
 import type {ScreenProps} from '@/navigation/routes';
 import type {DraftEditor} from '@/sync';
+import {EarlierContext, NONE_EARLIER, useEarlier} from './hooks/useEarlier';
+import {useSteps} from './hooks/useSteps';
 import {useSurveyPosition} from './hooks/useSurveyPosition';
 import {CategoryTabs} from './sections/CategoryTabs';
-import {QuestionList} from './sections/QuestionList';
-import {SaveFailure, SaveState} from './sections/SaveState';
+import {PageContent} from './sections/PageContent';
+import {SaveState} from './sections/SaveState';
+import {StepButtons} from './sections/StepButtons';
 import {SurveyProgress} from './sections/SurveyProgress';
 
-function Survey({editor, ...screen}: ScreenProps<'Survey'> & {editor: DraftEditor}): ReactElement {
-  const {t} = useTranslation(['survey', 'common']);
-  const {navigation} = screen;
-  const {location, categories, previousAuditId, saveState} = useDraftHead(editor);
-  const {page, previous, next, landing, goTo} = useSurveyPosition(editor, categories, screen);
+/** Under this height, at the user's text size, the progress and tabs scroll away to leave room for the question. */
+const TALL = 700;
+
+type Props = ScreenProps<'Survey'> & {editor: DraftEditor};
+
+function Survey({editor, earlier, ...screen}: Props & {earlier: EarlierAnswers}): ReactElement {
+  const {t} = useTranslation('survey');
+  const {location, asked, saveState} = useDraftHead(editor);
+  const position = useSurveyPosition(editor, asked, earlier, screen);
+  const steps = useSteps(editor, position);
   const scroll = useRef<ScrollView>(null);
+  const tall = useWindowDimensions().height / textScale() >= TALL;
+  const {pages, index, landing, goTo} = position;
+  const page = pages[index];
+  const pageKey = `${!page?.section} ${page?.slots[0]?.answerKey}`;
 
-  const previousAnswers = useAudit(previousAuditId).data?.answers;
-  const previousValueOf = useMemo(() => valuesOf(previousAnswers ?? []), [previousAnswers]);
-  const review = useCallback(
-    () => navigation.navigate('Review', {draftId: editor.id}),
-    [navigation, editor],
+  const bars = (
+    <>
+      <SurveyProgress editor={editor} steps={steps} />
+      <CategoryTabs editor={editor} asked={asked} pages={pages} current={page} goTo={goTo} />
+    </>
   );
-  const saved = saveState === 'saved';
-
   return (
-    <Screen
-      cards
-      placesFocus
-      title={location.name}
-      action={<SaveState saved={saved} />}
-      scrollRef={scroll}
-      pinned={
-        <>
-          <SurveyProgress editor={editor} goTo={goTo} onReview={review} />
-          <CategoryTabs
-            editor={editor}
-            categories={categories}
-            current={page?.category}
-            goTo={goTo}
-          />
-          {!saved && <SaveFailure onRetry={() => editor.save()} />}
-        </>
-      }
-      footer={
-        <ButtonRow favourLast>
-          <Button
-            kind="secondary"
-            label={t('common:back')}
-            onPress={() => (previous ? goTo(previous.questions[0]) : navigation.goBack())}
-          />
-          <Button
-            label={next ? t('common:next') : t('toReview')}
-            onPress={() => (next ? goTo(next.questions[0]) : review())}
-          />
-        </ButtonRow>
-      }
-    >
-      {page && (
-        <QuestionList
-          key={page.questions[0]?.key}
-          editor={editor}
-          page={page}
-          landing={landing}
-          scroll={scroll}
-          previousValueOf={previousValueOf}
+    <View className="flex-1">
+      <Screen
+        cards
+        placesFocus
+        title={location.name}
+        action={<SaveState state={saveState} />}
+        scrollRef={scroll}
+        pinned={
+          <>
+            {tall && bars}
+            {saveState === 'failed' && (
+              <View className="bg-white p-3">
+                <SaveFailure editor={editor} />
+              </View>
+            )}
+          </>
+        }
+        footer={<StepButtons editor={editor} steps={steps} />}
+      >
+        {!tall && <View className="-mx-3 -mt-3 bg-white pt-2">{bars}</View>}
+        <EarlierContext value={earlier}>
+          {page && (
+            <PageContent
+              key={pageKey}
+              editor={editor}
+              page={page}
+              first={index === 0}
+              landing={landing}
+              scroll={scroll}
+              goTo={goTo}
+              steps={steps}
+            />
+          )}
+        </EarlierContext>
+      </Screen>
+      {landing.stepped && <DoubleTapGuard key={pageKey} />}
+      {saveState !== 'saved' && (
+        <LeaveGuard
+          unsaved
+          words={{
+            title: t('leave.title'),
+            message: t(saveState === 'saving' ? 'leave.saving' : 'leave.failed'),
+            confirm: t('leave.confirm'),
+          }}
         />
       )}
-    </Screen>
+    </View>
   );
+}
+
+function Reaudit(props: Props): ReactElement {
+  return <Survey {...props} earlier={useEarlier(props.editor)} />;
 }
 
 export function SurveyScreen(screen: ScreenProps<'Survey'>): ReactElement {
   return (
     <DraftScreen draftId={screen.route.params.draftId}>
-      {editor => <Survey editor={editor} {...screen} />}
+      {editor =>
+        editor.draft.previousAuditId ? (
+          <Reaudit editor={editor} {...screen} />
+        ) : (
+          <Survey editor={editor} earlier={NONE_EARLIER} {...screen} />
+        )
+      }
     </DraftScreen>
   );
 }

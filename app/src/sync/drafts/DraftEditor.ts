@@ -1,200 +1,250 @@
 import {
   LIMITS,
-  scoreCategory,
-  sectionOf,
-  selectCategories,
   type AnswerValue,
   type Category,
   type CategoryResult,
   type NewLocation,
   type QuestionSet,
   type Section,
+  type Spot,
   type ValueOf,
 } from '@audit/core';
-import type {Draft, DraftAnswer} from './shape';
-import type {Workspace} from '../Sender';
 import {Signal} from '../Signal';
+import type {Workspace} from '../Workspace';
+import {DraftRecord, type SaveState} from './DraftRecord';
+import {
+  presentKey,
+  spotsIn,
+  UNANSWERED,
+  withAnswers,
+  withEarlierSpots,
+  withoutSpot,
+  withSpotName,
+  withSpotRestored,
+  withSpots,
+  type Edit,
+} from './edits';
+import {PhotoIntake} from './PhotoIntake';
+import {Reckoning, type SpotState} from './Reckoning';
+import {scopeOf, type Scope} from './scope';
+import {photoIdsIn, type Draft, type DraftAnswer} from './shape';
 
 /** The parts of a draft that an answer does not change. */
 export interface DraftHead {
   location: NewLocation;
   previousAuditId: string | null;
-  categoryKeys: string[];
-  /** The selected categories, in the set's order. */
+  /** The categories that are asked, with their spots, in the set's order. */
+  asked: Section[];
   categories: Category[];
-  /** `failed`: the latest changes are in memory only. `gone`: submitted or deleted, perhaps in another tab. */
-  saveState: 'saved' | 'failed' | 'gone';
-  /** The app was closed while this question's camera was open. */
-  retakeKey: string | null;
+  /** `saving`: photos are being stored. */
+  saveState: SaveState | 'saving';
 }
 
-type Fields = Partial<Pick<Draft, 'categoryKeys' | 'currentKey' | 'cameraKey'>>;
-type AnswerChanges = Record<string, Partial<DraftAnswer>>;
+type Fields = Partial<Pick<Draft, 'cameraKey' | 'intake' | 'moved' | 'withPhone' | 'currentKey'>>;
 
-const UNANSWERED: DraftAnswer = {value: null};
-
-function clipped(change: Partial<DraftAnswer>): Partial<DraftAnswer> {
-  const {note, suggestion} = change;
-  return {
-    ...change,
-    ...(note && {note: note.slice(0, LIMITS.note)}),
-    ...(suggestion && {suggestion: suggestion.slice(0, LIMITS.note)}),
-  };
-}
-
-/** An open draft. Every change is written before the call returns. */
+/** An open draft. Every change is written before the call returns. Keys are those of `answerKey`. */
 export class DraftEditor {
   readonly id: string;
   readonly set: QuestionSet;
-  /** The draft as the auditor sees it: what is stored, with any changes that storage refused. */
-  draft: Draft;
-  private readonly workspace: Workspace;
+  readonly photos: PhotoIntake;
+  /** What an answer counts as: a folded follow-up's is derived. */
+  readonly valueOf: ValueOf;
+  private readonly newId: () => string;
   private readonly changed = new Signal();
-  private readonly categoryOf = new Map<string, Category>();
-  private readonly results = new Map<Category, CategoryResult>();
-  private unsaved: {fields: Fields; answers: AnswerChanges} = {fields: {}, answers: {}};
-  private currentHead: DraftHead;
-  private writing = false;
+  private readonly record: DraftRecord;
+  private readonly reckoning: Reckoning;
+  private currentHead: DraftHead | undefined;
+  private counted: Draft['progress'];
 
   constructor(workspace: Workspace, draft: Draft, set: QuestionSet) {
-    this.workspace = workspace;
     this.id = draft.id;
     this.set = set;
-    this.draft = draft;
-    for (const category of set.categories)
-      for (const {key} of category.questions) this.categoryOf.set(key, category);
-    this.currentHead = {
-      location: draft.location,
-      previousAuditId: draft.previousAuditId,
-      categoryKeys: draft.categoryKeys,
-      categories: selectCategories(set, draft.categoryKeys),
-      saveState: 'saved',
-      retakeKey: draft.cameraKey,
-    };
+    this.newId = () => workspace.platform.newId();
+    this.record = new DraftRecord(workspace, draft);
+    this.reckoning = new Reckoning(set, draft);
+    this.valueOf = this.reckoning.valueOf;
+    this.counted = this.reckoning.progress();
+    this.photos = new PhotoIntake(workspace, this);
   }
 
   /** Fires on every change. The getters below keep their value until it really changes. */
   readonly subscribe = this.changed.subscribe;
-  readonly head = (): DraftHead => this.currentHead;
-  readonly progress = (): Draft['progress'] => this.draft.progress;
+  readonly progress = (): Draft['progress'] => this.counted;
   readonly currentKey = (): string | null => this.draft.currentKey;
-  readonly valueOf: ValueOf = key => this.draft.answers[key]?.value;
+  readonly head = (): DraftHead => {
+    const {location, previousAuditId} = this.draft;
+    const {asked} = this.reckoning;
+    const saveState = this.record.state === 'saved' ? this.photos.saveState() : this.record.state;
+    const last = this.currentHead;
+    const same = last?.asked === asked && last.saveState === saveState;
+    if (last && same && last.location.id === location.id) return last;
+    const categories = asked.map(({category}) => category);
+    return (this.currentHead = {location, previousAuditId, asked, categories, saveState});
+  };
 
-  answer(questionKey: string): DraftAnswer {
-    return this.draft.answers[questionKey] ?? UNANSWERED;
+  get draft(): Draft {
+    return this.record.draft;
+  }
+
+  /** What was entered, whether it counts or not. */
+  answer(key: string): DraftAnswer {
+    return this.draft.answers[key] ?? this.draft.removed?.answers[key] ?? UNANSWERED;
+  }
+
+  /** The key of an answer whose unnamed spot may have been listed since. */
+  presentKey(key: string): string {
+    return presentKey(this.draft, key, this.categoryOf(key));
+  }
+
+  categoryOf(key: string): Category | undefined {
+    return this.reckoning.categoryOf(key);
   }
 
   sections(): Section[] {
-    return this.currentHead.categories.map(category => sectionOf(category, this.valueOf, []));
+    return this.reckoning.sections;
+  }
+
+  at(category: Category, spotId: string | undefined): SpotState {
+    return this.reckoning.at(category, spotId);
   }
 
   categoryResult(category: Category): CategoryResult {
-    const result =
-      this.results.get(category) ?? scoreCategory(sectionOf(category, this.valueOf, []));
-    this.results.set(category, result);
-    return result;
+    return this.reckoning.resultOf(category);
   }
 
-  /** Also makes the question the current one. */
-  change(questionKey: string, change: Partial<DraftAnswer>): void {
-    this.write({currentKey: questionKey}, {[questionKey]: clipped(change)});
+  /** Also makes the answer the current one. */
+  change(key: string, change: Partial<DraftAnswer>): void {
+    this.changeMany([[key, change]], key);
   }
 
-  /** Sets or clears several answers in one write. */
+  /** Changes several answers in one write. */
+  changeMany(changes: [string, Partial<DraftAnswer>][], currentKey?: string): void {
+    if (!this.record.refresh()) return;
+    const keyIn = (draft: Draft, key: string): string =>
+      presentKey(draft, key, this.categoryOf(key));
+    this.write(
+      draft => ({
+        ...withAnswers(
+          draft,
+          changes.map(([key, change]) => [keyIn(draft, key), change]),
+        ),
+        currentKey: currentKey ? keyIn(draft, currentKey) : draft.currentKey,
+      }),
+      changes.map(([key]) => this.presentKey(key)),
+    );
+  }
+
+  /** The auditor's own answer, which overrules a measurement. Null clears it. */
+  choose(key: string, value: AnswerValue | null): void {
+    this.change(key, {value, byHand: value});
+  }
+
   setMany(values: Record<string, AnswerValue | null>): void {
-    const answers: AnswerChanges = {};
-    for (const [key, value] of Object.entries(values)) answers[key] = {value};
-    this.write({}, answers);
+    this.changeMany(Object.entries(values).map(([key, value]) => [key, {value}]));
   }
 
-  setCurrent(questionKey: string): void {
-    if (questionKey !== this.draft.currentKey) this.write({currentKey: questionKey});
+  setCurrent(key: string): void {
+    if (key !== this.draft.currentKey) this.note({currentKey: key});
   }
 
-  /** Answers in a deselected category stay in the draft, but are not submitted. */
-  setCategoryKeys(keys: readonly string[]): void {
-    const categoryKeys = selectCategories(this.set, keys).map(({key}) => key);
-    if (categoryKeys.length > 0) this.write({categoryKeys});
+  note(fields: Fields): void {
+    this.edit(draft => ({...draft, ...fields}));
   }
 
-  /** Marks the question whose camera is opening. Null clears the mark, and with it the request for a retake. */
-  setCamera(questionKey: string | null): void {
-    this.changeHead({retakeKey: null});
-    this.write({cameraKey: questionKey, ...(questionKey && {currentKey: questionKey})});
+  /** What was entered in a category that is no longer asked stays in the draft, but is not submitted. */
+  setScope(scope: Scope): void {
+    const chosen = scopeOf(this.set, scope);
+    if (chosen) this.edit(draft => ({...draft, ...chosen}));
   }
 
-  /** Tries again after a failed write. */
-  save(): void {
-    this.write({});
+  /** Whether one more spot stays within the limits of a category and of an audit. */
+  hasRoomFor(category: Category): boolean {
+    const answers = this.sections().reduce(
+      (sum, section) => sum + section.category.questions.length * section.spots.length,
+      category.questions.length,
+    );
+    const spots = spotsIn(this.draft, category.key).length;
+    return !!category.spots && spots < LIMITS.spotsPerCategory && answers <= LIMITS.answers;
+  }
+
+  /** Returns the new spot's id, or nothing if there is no room. */
+  addSpot(category: Category): string | undefined {
+    if (!this.record.refresh() || !this.hasRoomFor(category)) return undefined;
+    const [first, added] = [this.newSpot(category), this.newSpot(category)];
+    this.write(draft =>
+      withSpots(draft, category, spotsIn(draft, category.key)[0] ? [added] : [first, added]),
+    );
+    return added.id;
+  }
+
+  renameSpot(id: string, name: string): void {
+    this.edit(draft => withSpotName(draft, id, name));
+  }
+
+  /** It can be undone until another spot is removed, or `forgetRemoved` is called. */
+  removeSpot(id: string): void {
+    this.replaceRemoved(draft => withoutSpot(draft, id));
+  }
+
+  forgetRemoved(): void {
+    this.replaceRemoved(draft => ({...draft, removed: undefined}));
+  }
+
+  restoreSpot(category: Category): void {
+    const spare = this.newSpot(category);
+    if (this.hasRoomFor(category)) this.edit(draft => withSpotRestored(draft, category, spare));
+  }
+
+  adoptSpots(earlier: Spot[]): void {
+    this.edit(draft =>
+      draft.awaitsSpots ? withEarlierSpots(draft, this.set.categories, earlier) : draft,
+    );
+  }
+
+  /** Tries again whatever storage refused. */
+  async save(): Promise<void> {
+    if (this.record.state === 'failed') this.note({});
+    await this.photos.retry();
+  }
+
+  /** True if the stored draft is the one shown. */
+  isWritten(): boolean {
+    return this.record.state === 'saved';
   }
 
   /** Takes in what was stored by anyone else: another tab, Submit or Delete. */
   follow(): void {
-    if (this.writing) return;
-    const stored = this.workspace.store.audits.peek(this.id);
-    if (stored?.stage === 'draft') this.rebase(stored);
-    else this.changeHead({saveState: 'gone'});
+    if (this.record.writing) return;
+    this.record.follow();
+    this.count(this.draft);
     this.changed.emit();
   }
 
-  private write(fields: Fields, answers: AnswerChanges = {}): void {
-    const {store, clock} = this.workspace;
-    // Reading first lays this change over whatever another tab has just saved.
-    const stored = store.audits.read(this.id);
-    if (stored && stored.stage !== 'draft') return;
-    if (!stored && this.currentHead.saveState === 'gone') return;
+  private newSpot({key}: Category): Spot {
+    return {id: this.newId(), categoryKey: key, name: ''};
+  }
 
-    Object.assign(this.unsaved.fields, fields);
-    for (const [key, change] of Object.entries(answers))
-      this.unsaved.answers[key] = {...this.unsaved.answers[key], ...change};
-    this.rebase(stored ?? this.draft, Object.keys(answers));
-    this.draft = {...this.draft, edited: clock.stamp()};
-    this.writing = true;
-    try {
-      store.audits.put(this.id, this.draft);
-      this.unsaved = {fields: {}, answers: {}};
-      this.changeHead({saveState: 'saved'});
-    } catch {
-      this.changeHead({saveState: 'failed'});
-    }
-    this.writing = false;
+  private replaceRemoved(edit: Edit): void {
+    if (!this.record.refresh()) return;
+    const before = this.draft.removed;
+    this.write(edit);
+    if (this.draft.removed !== before) void this.photos.forget(photoIdsIn(before?.answers));
+  }
+
+  private edit(edit: Edit): void {
+    if (this.record.refresh()) this.write(edit);
+  }
+
+  private write(edit: Edit, suspects?: string[]): void {
+    this.record.write(edit, draft => this.count(draft, suspects));
     this.changed.emit();
   }
 
-  /** Rebuilds the visible draft on a stored one. `suspects` names the only answers that can differ. */
-  private rebase(stored: Draft, suspects?: string[]): void {
-    const before = this.draft;
-    const answers = {...stored.answers};
-    for (const [key, change] of Object.entries(this.unsaved.answers))
-      answers[key] = {...UNANSWERED, ...answers[key], ...change};
-    this.draft = {...stored, ...this.unsaved.fields, answers};
-
-    for (const key of suspects ?? Object.keys(answers)) {
-      const category = this.categoryOf.get(key);
-      const revalued = (answers[key]?.value ?? null) !== (before.answers[key]?.value ?? null);
-      if (category && revalued) this.results.delete(category);
-    }
-    const {categoryKeys} = this.draft;
-    if (categoryKeys.join() !== this.currentHead.categoryKeys.join())
-      this.changeHead({categoryKeys, categories: selectCategories(this.set, categoryKeys)});
-    this.draft.progress = this.count(before.progress);
-  }
-
-  private count(previous: Draft['progress']): Draft['progress'] {
-    let total = 0;
-    let answered = 0;
-    for (const category of this.currentHead.categories) {
-      total += category.questions.length;
-      answered += category.questions.length - this.categoryResult(category).unanswered;
-    }
-    return total === previous.total && answered === previous.answered
-      ? previous
-      : {answered, total};
-  }
-
-  private changeHead(change: Partial<DraftHead>): void {
-    const keys = Object.keys(change) as (keyof DraftHead)[];
-    if (keys.some(key => change[key] !== this.currentHead[key]))
-      this.currentHead = {...this.currentHead, ...change};
+  private count(draft: Draft, suspects?: string[]): Draft['progress'] {
+    this.reckoning.follow(draft, suspects);
+    const {answered, total} = this.reckoning.progress();
+    if (answered !== this.counted.answered || total !== this.counted.total)
+      this.counted = {answered, total};
+    return this.counted;
   }
 }

@@ -1,22 +1,23 @@
-import {
-  LIMITS,
-  newLocationSchema,
-  selectCategories,
-  type NewLocation,
-  type QuestionSet,
-} from '@audit/core';
-import {PhotoError, type PhotoSource, type PickedPhoto, type Unsubscribe} from '../../device/types';
+import type {NewLocation, QuestionSet, Spot} from '@audit/core';
+import type {PhotoSource, Unsubscribe} from '../../device/types';
 import {byStamp} from '../Clock';
-import {DraftEditor} from './DraftEditor';
-import type {Draft} from './shape';
-import {freeze, type Signature} from './freeze';
 import {forgetPhotos, photoLock} from '../housekeeping';
+import type {AuditRecord} from '../kinds/audit/record';
 import type {Outbox} from '../Outbox';
 import {photoIdsOf} from '../photoProgress';
-import type {QuestionSets} from './QuestionSets';
-import type {Workspace} from '../Sender';
 import {Derived} from '../Signal';
 import {WorkError} from '../WorkError';
+import type {Workspace} from '../Workspace';
+import {carriedOver} from './carry';
+import {DraftEditor} from './DraftEditor';
+import {draftFrom, newDraft, type Original} from './draftFrom';
+import {withEarlierSpots} from './edits';
+import {freeze, type Signature} from './freeze';
+import {Habits} from './Habits';
+import type {AddOutcome} from './PhotoIntake';
+import type {QuestionSets} from './QuestionSets';
+import {asking, scopeOf, type Scope} from './scope';
+import type {Draft} from './shape';
 
 export interface DraftSummary {
   id: string;
@@ -30,9 +31,12 @@ export interface DraftSummary {
   cameraWasOpen: boolean;
 }
 
-/** `unreadable` and `storage` mean that at least one of the chosen photos was not added. */
-export type AddOutcome =
-  'added' | 'cancelled' | 'denied' | 'unavailable' | 'limit' | 'unreadable' | 'storage';
+/** What a re-audit starts from. */
+export interface Earlier {
+  auditId: string;
+  /** Undefined while they are not on the device. */
+  spots: Spot[] | undefined;
+}
 
 /** A list under the survey screen must not be redrawn at every tap. */
 const LIST_DELAY_MS = 400;
@@ -40,6 +44,7 @@ const LIST_DELAY_MS = 400;
 export class Drafts {
   /** The most recently edited first. */
   readonly list = new Derived(() => this.summaries());
+  readonly habits: Habits;
   private readonly editors = new Map<string, DraftEditor>();
   private readonly workspace: Workspace;
   private readonly sets: QuestionSets;
@@ -50,9 +55,15 @@ export class Drafts {
     this.workspace = workspace;
     this.sets = sets;
     this.outbox = outbox;
+    this.habits = new Habits(workspace);
+    workspace.platform.onRoom?.(() => {
+      for (const editor of this.editors.values())
+        if (editor.head().saveState === 'failed') void this.save(editor);
+    });
     workspace.store.audits.changed.subscribe(({id, before, after}) => {
-      this.editors.get(id)?.follow();
-      if (after?.stage !== 'draft') this.editors.delete(id);
+      const editor = this.editors.get(id);
+      editor?.follow();
+      if (editor?.head().saveState === 'gone') this.editors.delete(id);
       if (before?.stage !== 'draft' && after?.stage !== 'draft') return;
       this.cancelListUpdate?.();
       if (before?.stage !== after?.stage) this.list.invalidate();
@@ -61,40 +72,49 @@ export class Drafts {
     });
   }
 
-  start(
+  /** Resolves with the draft's id. A list of keys asks those categories. */
+  async start(
     location: NewLocation,
     set: QuestionSet,
-    categoryKeys: readonly string[],
-    previousAuditId: string | null = null,
-  ): string {
-    const {store, clock, platform} = this.workspace;
-    const categories = selectCategories(set, categoryKeys);
-    if (categories.length === 0) throw new WorkError('incomplete_audit');
-    const id = platform.newId();
-    const started = clock.stamp();
-    this.sets.pin(set);
-    store.audits.put(id, {
-      stage: 'draft',
-      id,
-      location: newLocationSchema.parse(location),
-      questionSetVersion: set.version,
-      categoryKeys: categories.map(({key}) => key),
-      previousAuditId,
-      started,
-      edited: started,
-      progress: {answered: 0, total: categories.flatMap(({questions}) => questions).length},
-      currentKey: null,
-      cameraKey: null,
-      answers: {},
-    });
+    chosen: Scope | readonly string[],
+    earlier?: Earlier,
+  ): Promise<string> {
+    const scope = scopeOf(set, 'get' in chosen ? chosen : asking(chosen));
+    if (!scope) throw new WorkError('incomplete_audit');
+    const begin = (parts: Partial<Draft>): Draft =>
+      newDraft(this.workspace, set, {location, ...scope, ...parts});
+    const draft = begin(earlier ? {previousAuditId: earlier.auditId, awaitsSpots: true} : {});
+    const spots = earlier?.spots;
+    return this.keep(set, spots ? begin(withEarlierSpots(draft, set.categories, spots)) : draft);
+  }
+
+  /** Starts a draft with all that a submitted audit holds. Resolves with its id. */
+  async copy(original: Original): Promise<string> {
+    const {platform, store} = this.workspace;
+    const id = await platform.exclusive(photoLock(store), async () =>
+      this.keep(original.to ?? original.from, await draftFrom(this.workspace, original)),
+    );
+    this.outbox.admit();
     return id;
+  }
+
+  /** Puts a draft on another question set. Its editor is then gone, and the draft must be opened again. */
+  async move(editor: DraftEditor, to: QuestionSet): Promise<void> {
+    const {store} = this.workspace;
+    await this.finish(editor, () =>
+      this.sets.keep(to, () => {
+        if (store.audits.read(editor.id)?.stage !== 'draft') throw new WorkError('gone');
+        return this.replace(editor.draft, carriedOver(editor.draft, editor.set, to));
+      }),
+    );
+    void this.sets.tidy();
   }
 
   /** The editor, if the draft exists and its question set is already in memory. */
   peek(id: string): DraftEditor | undefined {
     const draft = this.workspace.store.audits.peek(id);
     if (draft?.stage !== 'draft') return undefined;
-    const set = this.sets.peek(draft.questionSetVersion);
+    const set = this.sets.peek(draft);
     if (set && !this.editors.has(id))
       this.editors.set(id, new DraftEditor(this.workspace, draft, set));
     return this.editors.get(id);
@@ -103,7 +123,7 @@ export class Drafts {
   /** Undefined if there is no such draft. */
   async open(id: string): Promise<DraftEditor | undefined> {
     const draft = this.workspace.store.audits.read(id);
-    if (draft?.stage === 'draft') await this.sets.load(draft.questionSetVersion);
+    if (draft?.stage === 'draft') await this.sets.load(draft);
     return this.peek(id);
   }
 
@@ -117,67 +137,55 @@ export class Drafts {
 
   /** Freezes the draft and queues it, in one write. A second call does nothing. */
   async submit(id: string, signature: Signature): Promise<void> {
-    const {store, clock, platform} = this.workspace;
+    const {store, clock} = this.workspace;
     const editor = await this.open(id);
-    // The lock makes Submit wait for photos that are still being stored.
-    await platform.exclusive(photoLock(store), async () => {
+    await this.finish(editor, async () => {
       const stored = store.audits.read(id);
       if (stored && stored.stage !== 'draft') return;
       if (!stored || !editor) throw new WorkError('gone');
       if (stored.replaces && store.audits.read(stored.replaces))
         store.audits.remove(stored.replaces);
-      store.audits.put(id, freeze(editor, signature, clock.stamp()));
+      await this.replace(editor.draft, freeze(editor, signature, clock.stamp()));
     });
     this.outbox.admit();
   }
 
-  async addPhotos(editor: DraftEditor, key: string, source: PhotoSource): Promise<AddOutcome> {
-    const {platform, store} = this.workspace;
-    const room = LIMITS.photosPerQuestion - (editor.answer(key).photoIds?.length ?? 0);
-    if (room <= 0) return 'limit';
-
-    editor.setCamera(key);
-    try {
-      const pick = await platform.pickPhotos(source, room);
-      if (pick.outcome !== 'picked') return pick.outcome;
-      return await platform.exclusive(photoLock(store), () =>
-        this.attach(editor, key, pick.photos),
-      );
-    } finally {
-      editor.setCamera(null);
-      this.outbox.admit();
-    }
+  /** Tries again whatever storage refused. */
+  async save(editor: DraftEditor): Promise<void> {
+    await editor.save();
+    this.outbox.admit();
   }
 
-  async removePhoto(editor: DraftEditor, key: string, photoId: string): Promise<void> {
-    this.workspace.store.audits.read(editor.id);
-    editor.change(key, {photoIds: editor.answer(key).photoIds?.filter(id => id !== photoId)});
-    // Until the draft is stored without the photo, the stored draft still needs its file.
-    if (editor.head().saveState === 'saved') await forgetPhotos(this.workspace, [photoId]);
+  addPhotos(editor: DraftEditor, key: string, source: PhotoSource): Promise<AddOutcome> {
+    return editor.photos.add(key, source).finally(() => this.outbox.admit());
   }
 
-  /** Each file is stored before the draft lists it. One that fails does not stop the rest. */
-  private async attach(
-    editor: DraftEditor,
-    key: string,
-    photos: PickedPhoto[],
-  ): Promise<AddOutcome> {
+  removePhoto(editor: DraftEditor, key: string, photoId: string): Promise<void> {
+    return editor.photos.remove(key, photoId);
+  }
+
+  private async keep(set: QuestionSet, draft: Draft): Promise<string> {
+    await this.sets.keep(set, () => this.workspace.store.audits.put(draft.id, draft));
+    return draft.id;
+  }
+
+  /** Runs what ends an editor, once every photo picked for it is stored. */
+  private async finish(editor: DraftEditor | undefined, end: () => Promise<void>): Promise<void> {
     const {platform, store} = this.workspace;
-    let outcome: AddOutcome = 'added';
-    for (const photo of photos) {
-      const id = platform.newId();
-      try {
-        await photo.saveTo(store.photoPath(id));
-      } catch (error) {
-        outcome = error instanceof PhotoError ? error.reason : 'storage';
-        continue;
-      }
-      store.audits.read(editor.id);
-      const held = editor.answer(key).photoIds ?? [];
-      if (held.length >= LIMITS.photosPerQuestion) return 'limit';
-      editor.change(key, {photoIds: [...held, id]});
-    }
-    return outcome;
+    await editor?.photos.retry();
+    await platform.exclusive(photoLock(store), async () => {
+      if (editor?.photos.saveState() === 'failed') throw new WorkError('storage_full');
+      await end();
+    });
+  }
+
+  /** Stores what a draft has become, and lets go of the photos that have no place in it. */
+  private async replace(draft: Draft, successor: AuditRecord): Promise<void> {
+    this.workspace.store.audits.put(draft.id, successor);
+    const kept = new Set(photoIdsOf(successor));
+    const unused = photoIdsOf(draft).filter(id => !kept.has(id));
+    // What is not removed now is swept at the next launch.
+    await forgetPhotos(this.workspace, unused).catch(() => undefined);
   }
 
   private summaries(): DraftSummary[] {

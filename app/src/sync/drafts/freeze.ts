@@ -1,11 +1,14 @@
 import {
+  answerKey,
   appraise,
   auditSubmissionSchema,
   LIMITS,
   submittedAnswer,
   unansweredKeys,
+  type Answer,
 } from '@audit/core';
 import type {DraftEditor} from './DraftEditor';
+import {UNANSWERED} from './edits';
 import type {QueuedAudit} from '../format';
 import type {Stamp} from '../stamp';
 import {WorkError} from '../WorkError';
@@ -24,22 +27,49 @@ function iso(time: number): string {
   return new Date(time).toISOString();
 }
 
+/** A folded follow-up goes with its derived value, its note and photos, but no measurement that could contradict it. */
+export function answersOf(editor: DraftEditor): Answer[] {
+  const {asked} = editor.head();
+  return editor.sections().flatMap(section => {
+    const {category, spots} = section;
+    return spots.flatMap(spot => {
+      const {values, derived} = editor.at(category, spot?.id);
+      return category.questions.map(({key}) => {
+        const {note, suggestion, photoIds, measurement} = asked.includes(section)
+          ? editor.answer(answerKey(key, spot?.id))
+          : UNANSWERED;
+        return submittedAnswer({
+          questionKey: key,
+          categoryKey: category.key,
+          value: values.get(key) ?? null,
+          note,
+          suggestion,
+          photoIds,
+          measurement: derived.has(key) ? undefined : measurement,
+          ...(spot && {spotId: spot.id}),
+        });
+      });
+    });
+  });
+}
+
 /** Turns a draft into the exact body that every attempt will send. */
 export function freeze(editor: DraftEditor, {name, phone}: Signature, queued: Stamp): QueuedAudit {
   const {id, location, previousAuditId, started, categoryKeys} = editor.draft;
-  const {categories} = editor.head();
-  if (unansweredKeys(editor.sections()).length > 0) throw new WorkError('incomplete_audit');
+  const sections = editor.sections();
+  const spots = sections.flatMap(section => section.spots.filter(spot => !!spot));
+  if (unansweredKeys(sections).length > 0) throw new WorkError('incomplete_audit');
+  const answers = answersOf(editor);
+  if (answers.length > LIMITS.answers) throw new WorkError('too_large');
 
   const submission = auditSubmissionSchema.parse({
     id,
     locationId: location.id,
     questionSetVersion: editor.set.version,
+    questionSetId: editor.set.id,
     categoryKeys,
-    answers: categories.flatMap(category =>
-      category.questions.map(({key}) =>
-        submittedAnswer({questionKey: key, categoryKey: category.key, ...editor.answer(key)}),
-      ),
-    ),
+    ...(spots.length > 0 && {spots}),
+    answers,
     // Both times are given by the clock as it was set at Submit.
     startedAt: iso(Math.min(queued.at, started.at + queued.drift - started.drift)),
     submittedAt: iso(queued.at),
@@ -49,6 +79,6 @@ export function freeze(editor: DraftEditor, {name, phone}: Signature, queued: St
   });
   if (utf8Length(JSON.stringify(submission)) > LIMITS.jsonBytes) throw new WorkError('too_large');
 
-  const score = appraise(editor.set.categories, location.type, editor.sections());
+  const score = appraise(editor.set.categories, location.type, sections);
   return {stage: 'queued', id, location, previousAuditId, queued, submission, score};
 }

@@ -1,48 +1,47 @@
-import {ANSWER_VALUES, needsFixing, type Category, type Question} from '@audit/core';
+import {ANSWER_VALUES, needsFixing} from '@audit/core';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RadioOptions} from '@/components/form/RadioOptions';
-import {Notice} from '@/components/Notice';
+import {IconButton} from '@/components/IconButton';
 import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
-import type {DraftEditor} from '@/sync';
-import {FollowUpOffer} from './FollowUpOffer';
+import {useCardFocus} from '../hooks/useCardFocus';
+import type {CardProps} from './card';
 import {SuggestionField} from './SuggestionField';
 
-interface Props {
-  editor: DraftEditor;
-  category: Category;
-  question: Question;
-  /** Submit was blocked by this question. */
-  required?: boolean;
-}
-
-export function AnswerChoice({editor, category, question, required}: Props): ReactElement {
-  const {t} = useTranslation(['survey', 'common']);
-  const {key} = question;
-  const value = useDraftValue(editor, () => editor.answer(key).value);
+export function AnswerChoice(card: CardProps): ReactElement {
+  const {editor, answerKey, question} = card;
+  const {t} = useTranslation();
+  const value = useDraftValue(editor, () => editor.answer(answerKey).value);
   const options = useMemo(
-    () => ANSWER_VALUES.map(option => ({value: option, label: t(`common:answer.${option}`)})),
+    () => ANSWER_VALUES.map(option => ({value: option, label: t(`answer.${option}`)})),
     [t],
   );
-  const hasFollowUps = useMemo(
-    () => category.questions.some(({dependsOn}) => dependsOn?.questionKey === key),
-    [category, key],
-  );
-
   return (
     <>
-      {required && !value && <Notice kind="error" message={t('needsAnswer')} />}
       <RadioOptions
         label={useLocalize()(question.text)}
         options={options}
         value={value}
-        onChange={chosen => editor.change(key, {value: chosen})}
+        onChange={chosen => editor.choose(answerKey, chosen)}
       />
-      {hasFollowUps && (
-        <FollowUpOffer editor={editor} category={category} questionKey={key} value={value} />
-      )}
-      {needsFixing(value) && <SuggestionField editor={editor} question={question} />}
+      {needsFixing(value) && <SuggestionField {...card} />}
     </>
+  );
+}
+
+/** The note, photos and measurement stay. */
+export function ClearAnswer({editor, answerKey, question}: CardProps): ReactElement | null {
+  const {t} = useTranslation('survey');
+  const text = useLocalize()(question.text);
+  const settle = useCardFocus();
+  const answered = useDraftValue(editor, () => !!editor.answer(answerKey).value);
+  if (!answered) return null;
+  const clear = (): void => {
+    editor.choose(answerKey, null);
+    settle(t('cleared'));
+  };
+  return (
+    <IconButton icon="eraser" color="secondary" label={`${t('clear')}: ${text}`} onPress={clear} />
   );
 }

@@ -1,4 +1,4 @@
-import type {Question} from '@audit/core';
+import {ANSWER_VALUES, type Question} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -10,12 +10,15 @@ export function Criteria({criteria}: {criteria: NonNullable<Question['criteria']
   const localize = useLocalize();
   return (
     <View className="gap-1">
-      {(['yes', 'partial'] as const).map(value => (
-        <Text key={value} variant="hint" color="secondary">
-          <Text variant="label">{t(`answer.${value}`)}: </Text>
-          {localize(criteria[value])}
-        </Text>
-      ))}
+      {ANSWER_VALUES.map(
+        value =>
+          criteria[value] && (
+            <Text key={value} variant="hint" color="secondary">
+              <Text variant="label">{t(`answer.${value}`)}: </Text>
+              {localize(criteria[value])}
+            </Text>
+          ),
+      )}
     </View>
   );
 }

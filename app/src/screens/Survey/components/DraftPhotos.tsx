@@ -1,4 +1,4 @@
-import {LIMITS, type Question} from '@audit/core';
+import {LIMITS} from '@audit/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -7,20 +7,17 @@ import {Problem} from '@/components/Problem';
 import {Text} from '@/components/Text';
 import {usePhotoActions} from '@/features/photos/usePhotos';
 import {useAction} from '@/hooks/useAction';
+import {useLocalize} from '@/i18n/useLanguage';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
-import type {DraftEditor} from '@/sync';
 import {useCardFocus} from '../hooks/useCardFocus';
-import {PhotoAnalysis} from './PhotoAnalysis';
+import {usePlace} from '../hooks/usePlace';
+import type {CardProps} from './card';
+import {PhotoAnalysis, PrefillOffer} from './PhotoAnalysis';
 
-interface Props {
-  editor: DraftEditor;
-  question: Question;
-  ids: string[];
-}
-
-export function DraftPhotos({editor, question, ids}: Props): ReactElement {
+export function DraftPhotos({ids, ...card}: CardProps & {ids: string[]}): ReactElement {
   const {t} = useTranslation(['survey', 'common']);
-  const photos = usePhotoActions(editor, question.key);
+  const photos = usePhotoActions(card.editor, card.answerKey);
+  const about = {question: useLocalize()(card.question.text), place: usePlace(card).whole};
   const settle = useCardFocus();
   const [removing, setRemoving] = useState<string>();
   const remove = useAction(async (id: string) => {
@@ -34,17 +31,12 @@ export function DraftPhotos({editor, question, ids}: Props): ReactElement {
       <Text variant="label" color="secondary" aria-live="polite">
         {t('photos.count', {have: ids.length, max: LIMITS.photosPerQuestion})}
       </Text>
-      <PhotoGrid ids={ids} onRemove={setRemoving} />
+      <PhotoGrid ids={ids} about={about} onRemove={setRemoving} />
       <Problem of={remove} />
       {ids.map((id, index) => (
-        <PhotoAnalysis
-          key={id}
-          editor={editor}
-          question={question}
-          photoId={id}
-          number={index + 1}
-        />
+        <PhotoAnalysis key={id} id={id} number={index + 1} />
       ))}
+      <PrefillOffer {...card} ids={ids} />
       {!!removing && (
         <ConfirmSheet
           title={t('photos.removeTitle')}

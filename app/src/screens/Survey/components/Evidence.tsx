@@ -1,30 +1,24 @@
-import {LIMITS, type Question} from '@audit/core';
+import {LIMITS} from '@audit/core';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
 import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
-import {Notice} from '@/components/Notice';
 import type {PhotoSource} from '@/device/types';
 import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {usePhotoActions} from '@/features/photos/usePhotos';
-import type {AddOutcome, DraftEditor} from '@/sync';
+import type {AddOutcome} from '@/sync/drafts/PhotoIntake';
+import type {CardProps} from './card';
 import {DraftPhotos} from './DraftPhotos';
+import {PhotoNotices} from './PhotoNotices';
 
 /** A question's note and photos. */
-export function Evidence({
-  editor,
-  question,
-}: {
-  editor: DraftEditor;
-  question: Question;
-}): ReactElement {
-  const {t} = useTranslation(['survey', 'common']);
-  const {key} = question;
-  const note = useDraftValue(editor, () => editor.answer(key).note);
-  const photoIds = useDraftValue(editor, () => editor.answer(key).photoIds) ?? [];
-  const interrupted = useDraftValue(editor, () => editor.head().retakeKey === key);
-  const {add, openSettings} = usePhotoActions(editor, key);
+export function Evidence(card: CardProps): ReactElement {
+  const {t} = useTranslation('survey');
+  const {editor, answerKey} = card;
+  const note = useDraftValue(editor, () => editor.answer(answerKey).note);
+  const photoIds = useDraftValue(editor, () => editor.answer(answerKey).photoIds) ?? [];
+  const {add} = usePhotoActions(editor, answerKey);
   const [outcome, setOutcome] = useState<AddOutcome>();
   const [writing, setWriting] = useState(false);
   const input = useRef<TextInput>(null);
@@ -38,9 +32,7 @@ export function Evidence({
     add(source).then(setOutcome, () => setOutcome('unavailable'));
   };
   const showNote = writing || note !== undefined;
-  const problem = interrupted
-    ? 'interrupted'
-    : outcome !== 'added' && outcome !== 'cancelled' && outcome;
+  const full = photoIds.length >= LIMITS.photosPerQuestion;
 
   return (
     <>
@@ -51,44 +43,25 @@ export function Evidence({
           label={t('note')}
           maxLength={LIMITS.note}
           value={note ?? ''}
-          onChangeText={text => editor.change(key, {note: text})}
+          onChangeText={text => editor.change(answerKey, {note: text})}
         />
       )}
-      {photoIds.length > 0 && <DraftPhotos editor={editor} question={question} ids={photoIds} />}
-      {!!problem && (
-        <Notice live kind="warning" message={t(`photos.problem.${problem}`)}>
-          {problem === 'denied' && openSettings && (
-            <Button kind="outline" label={t('common:openSettings')} onPress={openSettings} />
-          )}
-          {interrupted && (
-            <Button
-              kind="outline"
-              label={t('common:close')}
-              onPress={() => editor.setCamera(null)}
-            />
-          )}
-        </Notice>
-      )}
+      {photoIds.length > 0 && <DraftPhotos {...card} ids={photoIds} />}
+      <PhotoNotices {...card} outcome={outcome === 'limit' && !full ? undefined : outcome} />
       <View className="-mt-2 min-h-5 flex-row flex-wrap gap-x-5">
         {!showNote && (
           <Button kind="link" icon="pencil" label={t('addNote')} onPress={() => setWriting(true)} />
         )}
-        {photoIds.length < LIMITS.photosPerQuestion && (
-          <>
+        {!full &&
+          (['camera', 'gallery'] as const).map(source => (
             <Button
+              key={source}
               kind="link"
-              icon="camera"
-              label={t('photos.camera')}
-              onPress={() => pick('camera')}
+              icon={source}
+              label={t(`photos.${source}`)}
+              onPress={() => pick(source)}
             />
-            <Button
-              kind="link"
-              icon="gallery"
-              label={t('photos.gallery')}
-              onPress={() => pick('gallery')}
-            />
-          </>
-        )}
+          ))}
       </View>
     </>
   );

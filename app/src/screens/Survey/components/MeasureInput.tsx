@@ -1,111 +1,112 @@
-import {readMeasurement, proposeAnswer, type Measure, type Measurement} from '@audit/core';
+import {LENGTH_UNITS, type Measure, type MeasureField} from '@audit/core';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
 import {Text} from '@/components/Text';
-import {useDraftValue} from '@/features/drafts/useDraftEditor';
-import {measurementText} from '@/i18n/measurementText';
-import type {DraftEditor} from '@/sync';
-import {useCardFocus} from '../hooks/useCardFocus';
-import {useMeasurement, type MeasureField} from '../hooks/useMeasurement';
+import {fieldsOf, takesLength} from '@/sync/drafts/measuring';
+import {SLOPE_CHOICES} from '@/sync/drafts/shape';
+import {useMeasurement} from '../hooks/useMeasurement';
+import type {CardProps} from './card';
 import {MeasureDrawing} from './MeasureDrawing';
+import {MeasureRemark} from './MeasureRemark';
+import {UnitChoice} from './UnitChoice';
 
-interface Props {
-  editor: DraftEditor;
-  questionKey: string;
-  measure: Measure;
-}
+const MAX_TYPED = 30;
 
-function Proposal({
-  editor,
-  questionKey,
-  measure,
-  measurement,
-}: Props & {measurement: Measurement}): ReactElement {
-  const {t} = useTranslation('survey');
-  const {t: common} = useTranslation();
-  const settle = useCardFocus();
-  const proposed = proposeAnswer(measure, measurement);
-  const accepted = useDraftValue(editor, () => editor.valueOf(questionKey) === proposed);
-  const answer = common(`answer.${proposed}`);
-  const confirm = (): void => {
-    editor.change(questionKey, {value: proposed});
-    settle(answer);
-  };
-  return (
-    <>
-      <Text variant="label" aria-live="polite">
-        {t('measure.proposal', {measured: measurementText(t, measure.unit, measurement), answer})}
-        {measure.unit === 'mm' &&
-          'doubt' in
-            readMeasurement(measure, {amount: String(measurement), unit: 'mm', form: 'rise_run'}) &&
-          ` ${t('measure.centimetres')}`}
-      </Text>
-      {!accepted && (
-        <Button kind="outline" label={t('measure.confirm', {answer})} onPress={confirm} />
-      )}
-    </>
-  );
-}
-
-export function MeasureInput(props: Props): ReactElement {
+export function MeasureInput(card: CardProps & {measure: Measure}): ReactElement {
   const {t} = useTranslation(['survey', 'common']);
-  const {unit, guide} = props.measure;
-  const {measurement, typed, problemWith, type} = useMeasurement(
-    props.editor,
-    props.questionKey,
-    unit,
-  );
+  const {measure} = card;
+  const measuring = useMeasurement(card, measure);
+  const {typed, reading, type, choose} = measuring;
   const [showGuide, setShowGuide] = useState(false);
+  const isLength = takesLength(measure, typed);
+  const inFeet = isLength && typed.unit === 'ft';
 
-  const field = (name: MeasureField, label: string): ReactElement => {
-    const problem = problemWith(name);
-    const isNumberProblem = problem === 'not_a_number' || problem === 'ambiguous_comma';
-    return (
-      <View className="min-w-24 flex-1">
-        <TextField
-          label={label}
-          inputMode="decimal"
-          maxLength={30}
-          value={typed[name]}
-          onChangeText={text => type(name, text)}
-          error={
-            problem && (isNumberProblem ? t(`common:number.${problem}`) : t(`measure.${problem}`))
-          }
-        />
-      </View>
-    );
+  const labelOf = (name: MeasureField, unit: string): string => {
+    if (isLength) return `${t(`measure.field.${name}`)} (${unit})`;
+    const form = measure.unit === 'slope' && typed.form !== 'rise_run' && typed.form;
+    return t(`measure.field.${form || 'seconds'}`);
   };
+  const errorAt = (name: MeasureField): string | undefined => {
+    if (!reading || !('problem' in reading) || reading.field !== name) return undefined;
+    const {problem} = reading;
+    if (problem === 'not_a_number' || problem === 'ambiguous_comma')
+      return t(`common:number.${problem}`);
+    return problem === 'empty' ? undefined : t(`measure.problem.${problem}`);
+  };
+  const input = (
+    label: string,
+    value = '',
+    onChangeText: (text: string) => void,
+    error?: string,
+  ): ReactElement => (
+    <View key={label} className="min-w-24 flex-1">
+      <TextField
+        label={label}
+        inputMode="decimal"
+        maxLength={MAX_TYPED}
+        value={value}
+        onChangeText={onChangeText}
+        error={error}
+      />
+    </View>
+  );
+  const field = (name: MeasureField): ReactElement[] => [
+    input(
+      labelOf(name, t(`measure.short.${typed.unit}`)),
+      typed[name],
+      text => type({[name]: text}),
+      errorAt(name),
+    ),
+    ...(inFeet
+      ? [
+          input(labelOf(name, t('measure.short.in')), typed.inches?.[name], text =>
+            type({inches: {...typed.inches, [name]: text}}),
+          ),
+        ]
+      : []),
+  ];
 
   return (
-    <View className="gap-2 rounded-card bg-pale p-3">
-      <View className="flex-row flex-wrap gap-2">
-        {unit === 'slope' ? (
-          <>
-            {field('rise', t('measure.rise'))}
-            {field('run', t('measure.run'))}
-          </>
-        ) : (
-          field('amount', t(`measure.label.${unit}`))
+    <View className="gap-2 rounded-card bg-pale px-3 pb-1 pt-3">
+      <View className="flex-row flex-wrap gap-2">{fieldsOf(measure, typed).flatMap(field)}</View>
+      <MeasureRemark {...card} {...measuring} />
+      <View className="-mt-2 flex-row flex-wrap gap-x-5">
+        {measure.unit === 'slope' && (
+          <UnitChoice
+            title={t('measure.chooseForm')}
+            choices={SLOPE_CHOICES.map(value => ({value, label: t(`measure.form.${value}`)}))}
+            chosen={typed.form}
+            onChoose={form => choose({form})}
+          />
         )}
+        {isLength && (
+          <UnitChoice
+            title={t('measure.chooseUnit')}
+            choices={LENGTH_UNITS.map(value => ({value, label: t(`measure.unit.${value}`)}))}
+            chosen={typed.unit}
+            onChoose={unit => choose({unit})}
+          />
+        )}
+        {!!measure.guide && (
+          <Button
+            kind="link"
+            icon="ruler"
+            label={t('measure.how')}
+            expanded={showGuide}
+            onPress={() => setShowGuide(!showGuide)}
+          />
+        )}
+        {measure.unit === 'seconds' && <View className="h-4" />}
       </View>
-      {measurement !== undefined && <Proposal {...props} measurement={measurement} />}
-      {!!guide && (
-        <Button
-          kind="link"
-          icon="ruler"
-          className="-my-2 self-end"
-          label={t('measure.how')}
-          expanded={showGuide}
-          onPress={() => setShowGuide(!showGuide)}
-        />
-      )}
-      {!!guide && showGuide && (
+      {!!measure.guide && showGuide && (
         <>
-          <MeasureDrawing guide={guide} />
-          <Text variant="hint">{t(`measure.guide.${guide}`)}</Text>
+          <MeasureDrawing guide={measure.guide} />
+          <Text variant="hint" className="pb-2">
+            {t(`measure.guide.${measure.guide}`)}
+          </Text>
         </>
       )}
     </View>

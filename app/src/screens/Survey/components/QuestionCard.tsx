@@ -1,101 +1,118 @@
-import type {AnswerValue, Category, Question} from '@audit/core';
 import {memo, useEffect, useRef, type ReactElement, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView, type Text as NativeText} from 'react-native';
 import {Badge} from '@/components/Badge';
 import {Heading} from '@/components/Heading';
 import {IconButton} from '@/components/IconButton';
+import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
+import {useHasArticle} from '@/data/useArticles';
 import {moveFocusTo} from '@/device/screenReader';
+import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
-import type {DraftEditor} from '@/sync';
 import {CardHeading} from '../hooks/useCardFocus';
+import {usePlace} from '../hooks/usePlace';
 import type {Landing} from '../hooks/useSurveyPosition';
+import {isFolded, isOpen} from '../pages';
 import {scrollToShow} from '../scrollToShow';
-import {AnswerChoice} from './AnswerChoice';
+import {AnswerChoice, ClearAnswer} from './AnswerChoice';
+import type {CardProps} from './card';
 import {Criteria} from './Criteria';
+import {EarlierAnswer} from './EarlierAnswer';
 import {Evidence} from './Evidence';
+import {FoldedFollowUps} from './FoldedFollowUps';
 import {MeasureInput} from './MeasureInput';
 
-interface Props {
-  editor: DraftEditor;
-  category: Category;
-  question: Question;
-  number: number;
-  previousValue: AnswerValue | null | undefined;
+interface Props extends CardProps {
+  /** Shown away from its category, so it names that. */
+  outOfPlace: boolean;
   landing: Landing | undefined;
-  scroll: RefObject<ScrollView | null>;
+  /** Undefined if the page scrolls to this card itself. */
+  scroll: RefObject<ScrollView | null> | undefined;
 }
 
-/** The card itself never renders again for an answer: its parts follow the draft on their own. */
-export const QuestionCard = memo(function QuestionCard({
-  editor,
-  category,
-  question,
-  number,
-  previousValue,
-  landing,
-  scroll,
-}: Props): ReactElement {
-  const {t} = useTranslation(['survey', 'common']);
-  const localize = useLocalize();
+function Position({outOfPlace, ...card}: CardProps & {outOfPlace: boolean}): ReactElement {
+  const {t} = useTranslation('survey');
+  const {questions} = card.category;
+  const place = usePlace(card);
+  const position = t('position', {
+    number: questions.indexOf(card.question) + 1,
+    total: questions.length,
+  });
+  return (
+    <Text variant="label" color="primary" className="max-w-full">
+      {outOfPlace ? place.whole : [place.spot, position].filter(Boolean).join(' · ')}
+    </Text>
+  );
+}
+
+function Required(card: CardProps): ReactElement | null {
+  const {t} = useTranslation('survey');
+  const open = useDraftValue(card.editor, editor => isOpen(editor, card));
+  return open ? <Notice kind="error" message={t('needsAnswer')} /> : null;
+}
+
+function ArticleLink({editor, answerKey, question}: CardProps): ReactElement | null {
+  const {t} = useTranslation('survey');
   const navigation = useAppNavigation();
-  const card = useRef<View>(null);
+  const text = useLocalize()(question.text);
+  const hasArticle = useHasArticle();
+  const {articleId} = question;
+  if (!articleId || !hasArticle(articleId)) return null;
+  const open = (): void => {
+    editor.setCurrent(answerKey);
+    navigation.navigate('Article', {articleId});
+  };
+  return <IconButton icon="info" color="primary" label={`${t('about')}: ${text}`} onPress={open} />;
+}
+
+function OpenCard({outOfPlace, landing, scroll, ...card}: Props): ReactElement {
+  const {t} = useTranslation('survey');
+  const frame = useRef<View>(null);
   const heading = useRef<NativeText>(null);
-  const {key, articleId, criteria, measure} = question;
-  const text = localize(question.text);
+  const {critical, criteria, measure} = card.question;
+  const text = useLocalize()(card.question.text);
 
   useEffect(() => {
     if (!landing) return;
-    scrollToShow(scroll.current, card.current, {top: 12});
+    if (scroll) scrollToShow(scroll.current, frame.current, {top: 12});
     moveFocusTo(heading.current);
   }, [landing, scroll]);
 
-  const openArticle = (id: string): void => {
-    editor.setCurrent(key);
-    navigation.navigate('Article', {articleId: id});
-  };
-
   return (
     <View
-      ref={card}
+      ref={frame}
       role="group"
       aria-label={text}
       className="gap-3 rounded-card bg-white px-4 pb-1 pt-4"
     >
-      <View className="gap-1.5">
-        <View className="flex-row flex-wrap items-center gap-2 pr-8">
-          <Text variant="label" color="primary" className="max-w-full">
-            {t('position', {number, total: category.questions.length})}
-          </Text>
-          {question.critical && <Badge tone="amber" label={t('critical')} />}
-        </View>
-        <Heading ref={heading}>{text}</Heading>
-        {!!articleId && (
-          <IconButton
-            icon="info"
-            color="primary"
-            label={`${t('about')}: ${text}`}
-            onPress={() => openArticle(articleId)}
-            className="absolute -right-3 -top-4"
-          />
-        )}
-      </View>
-      {criteria && <Criteria criteria={criteria} />}
-      {!!previousValue && (
-        <Badge icon="clock" label={t('previous', {answer: t(`common:answer.${previousValue}`)})} />
-      )}
       <CardHeading value={heading}>
-        {measure && <MeasureInput editor={editor} questionKey={key} measure={measure} />}
-        <AnswerChoice
-          editor={editor}
-          category={category}
-          question={question}
-          required={landing?.missing}
-        />
-        <Evidence editor={editor} question={question} />
+        {landing?.missing && <Required {...card} />}
+        <View className="gap-1.5">
+          <View className="flex-row flex-wrap items-center gap-2 pr-20">
+            <Position {...card} outOfPlace={outOfPlace} />
+            {critical && <Badge tone="amber" label={t('critical')} />}
+          </View>
+          <Heading ref={heading}>{text}</Heading>
+          <View className="absolute -right-3 -top-4 flex-row">
+            <ClearAnswer {...card} />
+            <ArticleLink {...card} />
+          </View>
+        </View>
+        {criteria && <Criteria criteria={criteria} />}
+        <EarlierAnswer {...card} />
+        {measure && <MeasureInput {...card} measure={measure} />}
+        <AnswerChoice {...card} />
+        <FoldedFollowUps {...card} />
+        <Evidence {...card} />
       </CardHeading>
     </View>
   );
+}
+
+/** The card itself never renders again for an answer. While it is a folded follow-up, its parent speaks for it. */
+export const QuestionCard = memo(function QuestionCard(props: Props): ReactElement | null {
+  const folded = useDraftValue(props.editor, editor => isFolded(editor, props));
+  return folded ? null : <OpenCard {...props} />;
 });

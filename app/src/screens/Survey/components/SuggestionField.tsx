@@ -1,4 +1,4 @@
-import {LIMITS, type Question} from '@audit/core';
+import {LIMITS} from '@audit/core';
 import {memo, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type TextInput} from 'react-native';
@@ -6,15 +6,13 @@ import {Button} from '@/components/Button';
 import {TextField} from '@/components/form/TextField';
 import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
-import type {DraftEditor} from '@/sync';
+import type {CardProps} from './card';
 
 export const SuggestionField = memo(function SuggestionField({
   editor,
-  question: {key, fix},
-}: {
-  editor: DraftEditor;
-  question: Question;
-}): ReactElement {
+  answerKey: key,
+  question: {fix},
+}: CardProps): ReactElement {
   const {t} = useTranslation('survey');
   const localize = useLocalize();
   const input = useRef<TextInput>(null);

@@ -1,60 +1,39 @@
-import {readAmount, type AmountProblem, type Measure, type Measurement} from '@audit/core';
-import {useState} from 'react';
-import {useDraftValue} from '@/features/drafts/useDraftEditor';
-import type {DraftEditor} from '@/sync';
+import type {Measure, Reading} from '@audit/core';
+import {useDraftValue, useHabits} from '@/features/drafts/useDraftEditor';
+import {afterTyping, isBlank, readTyped, typedOf} from '@/sync/drafts/measuring';
+import type {Typed} from '@/sync/drafts/shape';
+import type {CardProps} from '../components/card';
 
-export type MeasureField = 'amount' | 'rise' | 'run';
-export type MeasureProblem = Exclude<AmountProblem, 'empty' | 'two_amounts'> | 'zeroRun';
-type Typed = Record<MeasureField, string>;
-
-interface TypedMeasurement {
-  measurement: Measurement | undefined;
+export interface Measuring {
   typed: Typed;
-  problemWith(field: MeasureField): MeasureProblem | undefined;
-  type(field: MeasureField, text: string): void;
+  /** Undefined while the fields are empty. */
+  reading: Reading | undefined;
+  type(change: Partial<Typed>): void;
+  /** The choice is remembered for the cards that are still empty. */
+  choose(choice: Partial<Pick<Typed, 'unit' | 'form'>>): void;
 }
 
-function read(
-  typed: Typed,
-  field: MeasureField,
-  unit: Measure['unit'],
-): {value?: number; problem?: MeasureProblem} {
-  const amount = readAmount(typed[field], unit === 'slope' ? 'mm' : unit);
-  if ('problem' in amount)
-    return amount.problem === 'empty'
-      ? {}
-      : {problem: amount.problem === 'two_amounts' ? 'not_a_number' : amount.problem};
-  return field === 'run' && amount.value === 0
-    ? {problem: 'zeroRun'}
-    : {value: amount.value / (unit === 'm' ? 1000 : 1)};
-}
+export function useMeasurement({editor, answerKey}: CardProps, measure: Measure): Measuring {
+  const [habits, remember] = useHabits();
+  // Followed apart, so that a tap on an option leaves the fields alone.
+  useDraftValue(editor, () => editor.answer(answerKey).typed);
+  useDraftValue(editor, () => editor.answer(answerKey).measurement);
+  const habit = measure.unit === 'm' ? 'distanceUnit' : 'sizeUnit';
+  const stored = typedOf(measure, editor.answer(answerKey));
+  const blank = !stored || isBlank(measure, stored);
+  const typed = blank ? {...stored, unit: habits[habit], form: habits.slopeForm} : stored;
 
-function measurementOf(typed: Typed, unit: Measure['unit']): Measurement | undefined {
-  if (unit !== 'slope') return read(typed, 'amount', unit).value;
-  const [rise, run] = [read(typed, 'rise', unit).value, read(typed, 'run', unit).value];
-  return rise === undefined || run === undefined ? undefined : {rise, run};
-}
-
-/** The text in a card's measuring fields. The draft holds a measurement only while that text reads as one. */
-export function useMeasurement(
-  editor: DraftEditor,
-  key: string,
-  unit: Measure['unit'],
-): TypedMeasurement {
-  const measurement = useDraftValue(editor, () => editor.answer(key).measurement);
-  const [typed, setTyped] = useState<Typed>(() =>
-    typeof measurement === 'object'
-      ? {amount: '', rise: String(measurement.rise), run: String(measurement.run)}
-      : {amount: String(measurement ?? ''), rise: '', run: ''},
-  );
+  const type = (change: Partial<Typed>): void => {
+    const now = {...typed, confirmed: undefined, ...change};
+    editor.change(answerKey, afterTyping(measure, editor.answer(answerKey), now));
+  };
   return {
-    measurement,
     typed,
-    problemWith: field => read(typed, field, unit).problem,
-    type(field, text) {
-      const now = {...typed, [field]: text};
-      setTyped(now);
-      editor.change(key, {measurement: measurementOf(now, unit)});
+    reading: isBlank(measure, typed) ? undefined : readTyped(measure, typed),
+    type,
+    choose({unit, form}) {
+      remember({...(unit && {[habit]: unit}), ...(form && {slopeForm: form})});
+      if (stored) type({...(unit && {unit}), ...(form && {form})});
     },
   };
 }

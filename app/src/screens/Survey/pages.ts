@@ -1,0 +1,67 @@
+import {answerKey, type Category, type Question, type Section} from '@audit/core';
+import type {EarlierAnswers} from '@/features/drafts/earlier';
+import type {DraftEditor} from '@/sync';
+
+/** A longer category takes several pages, so a page costs the same whatever the size of the set. */
+const CARDS_PER_PAGE = 16;
+
+/** One question at one spot. */
+export interface Slot {
+  answerKey: string;
+  category: Category;
+  spotId: string | undefined;
+  question: Question;
+}
+
+export interface SurveyPage {
+  slots: Slot[];
+  /** Undefined on a page of earlier barriers, whose cards come from all over. */
+  section: Section | undefined;
+  spotId?: string | undefined;
+  /** The last page of its spot. */
+  last: boolean;
+}
+
+function slotsAt({category}: Section, spotId: string | undefined): Slot[] {
+  return category.questions.map(question => ({
+    answerKey: answerKey(question.key, spotId),
+    category,
+    spotId,
+    question,
+  }));
+}
+
+function paginate(slots: Slot[], section?: Section, spotId?: string): SurveyPage[] {
+  const size = Math.ceil(slots.length / Math.ceil(slots.length / CARDS_PER_PAGE));
+  const pages: SurveyPage[] = [];
+  for (let from = 0; from < slots.length; from += size) {
+    const last = from + size >= slots.length;
+    pages.push({slots: slots.slice(from, from + size), section, spotId, last});
+  }
+  return pages;
+}
+
+export function pagesOf(asked: readonly Section[]): SurveyPage[] {
+  return asked.flatMap(section =>
+    section.spots.flatMap(spot => paginate(slotsAt(section, spot?.id), section, spot?.id)),
+  );
+}
+
+/** The same cards once more, gathered so that a re-audit can take them first. */
+export function barrierPages(pages: readonly SurveyPage[], earlier: EarlierAnswers): SurveyPage[] {
+  if (earlier.size === 0) return [];
+  const slots = pages.flatMap(page => page.slots);
+  return paginate(slots.filter(slot => earlier.get(slot.answerKey)?.barrier));
+}
+
+export function isFolded(editor: DraftEditor, {category, spotId, question}: Slot): boolean {
+  return editor.at(category, spotId).derived.has(question.key);
+}
+
+export function isOpen(editor: DraftEditor, {question, spotId}: Slot): boolean {
+  return !editor.valueOf(question.key, spotId);
+}
+
+export function firstKeyOf({category, spots}: Section, spotId = spots[0]?.id): string {
+  return answerKey(category.questions[0]?.key ?? '', spotId);
+}
