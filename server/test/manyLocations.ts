@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {builtInQuestionSet} from '@audit/core/content';
+import {sql} from 'kysely';
 import type {Database} from '../src/db/tables';
 
 const CATEGORY_KEYS = builtInQuestionSet.categories.slice(0, 8).map(({key}) => key);
@@ -66,4 +67,13 @@ export async function addManyLocations(db: Database, count: number, at = Date.pa
     await db.insertInto('locations').values(locations).execute();
     await db.insertInto('audits').values(audits).execute();
   }
+}
+
+/** On SQLite: the same, over an area the size of Kerala. */
+export async function addScatteredLocations(db: Database, count: number) {
+  await addManyLocations(db, count, Date.now() - 60_000);
+  await sql`update locations
+    set lat = 8.3 + (rowid * 7919 % 10007) / 2400.0, lng = 75.5 + (rowid * 4591 % 9973) / 6600.0`.execute(
+    db,
+  );
 }
