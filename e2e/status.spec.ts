@@ -29,7 +29,7 @@ test('while uploads fail, no screen says "Sent"; a proxy\'s 413 names the size; 
   await expectAccessible(page);
   for (const screen of ['', 'profile', 'outbox']) {
     await app.open(screen);
-    await expect(app.text(/Photos sent: 0 of 3/)).toBeVisible();
+    await expect(app.text(/Photos sent: 0 of 3/).first()).toBeVisible();
   }
 
   await context.route('**/photos', route => route.fulfill({status: 413, body: 'Too large'}));
