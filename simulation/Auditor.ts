@@ -1,8 +1,9 @@
-import {ANSWER_VALUES, type QuestionSet} from '@audit/core';
+import {ANSWER_VALUES, answerKey, type QuestionSet} from '@audit/core';
 import type {DraftEditor} from '../app/src/sync/drafts/DraftEditor';
 import type {WorkError} from '../app/src/sync/WorkError';
-import {checkDraft, demand, entryOf, type Entry, type Ledger, type Survey} from './Ledger';
+import {checkDraft, demand, entryOf, type Ledger, type Survey} from './Ledger';
 import type {App, Phone} from './Phone';
+import {changeSpots, sheetOf} from './spots';
 import {PLACE, type World} from './World';
 
 const OPEN = ['draft', 'unsure'];
@@ -49,16 +50,18 @@ export class Auditor {
           .where('id', '=', known.location.id)
           .executeTakeFirst()));
 
-    await this.mayFail(() => {
+    await this.mayFail(async () => {
       const location = visible ? known.location : account.createLocation(PLACE);
       if (!process.alive) return;
       const made = {location, ownerId: this.userId, phone: this.phone, at: time.now()};
       if (!visible) this.ledger.locations.push(made);
       const categories = set.categories.slice(0, set.version === 1 ? 1 : random.between(1, 2));
       const keys = categories.map(({key}) => key);
-      const id = account.drafts.start(location, set, keys);
+      const id = await account.drafts.start(location, set, keys);
       if (!process.alive) return;
-      const questions = categories.flatMap(({questions}) => questions);
+      const entries = categories.flatMap(({questions}) =>
+        questions.map(({key}) => entryOf({questionKey: key})),
+      );
       this.ledger.surveys.push({
         id,
         ownerId: this.userId,
@@ -66,7 +69,7 @@ export class Auditor {
         location,
         categories,
         state: 'draft',
-        entries: new Map(questions.map(({key}) => [key, [entryOf({})]])),
+        sheets: [{spots: [], entries}],
         clockLost: false,
         voided: 'no',
       });
@@ -79,7 +82,7 @@ export class Auditor {
     if (survey.state === 'unsure') survey.state = editor ? 'draft' : 'submitted';
     if (survey.state === 'submitted') return undefined;
     demand(editor, 'A draft is gone');
-    checkDraft(survey, key => editor.answer(key));
+    checkDraft(survey, sheetOf(editor));
     return editor;
   }
 
@@ -92,14 +95,18 @@ export class Auditor {
     const {drafts} = this.app.account;
     const editor = await this.open(survey);
     if (!editor) return;
-    const key = random.pick([...survey.entries.keys()]);
+    const {questionKey, spotId} = random.pick(sheetOf(editor).entries);
+    const key = answerKey(questionKey, spotId);
     const held = editor.answer(key).photoIds ?? [];
     const roll = random.next();
 
-    if (roll < 0.2) editor.change(key, {value: random.pick(ANSWER_VALUES)});
+    if (roll < 0.15) changeSpots(editor, random, () => this.note(survey, editor));
+    else if (roll < 0.25) editor.change(key, {value: random.pick(ANSWER_VALUES)});
     else if (roll < 0.3) editor.change(key, {note: `പടി ${random.between(1, 999)}`});
-    else if (roll < 0.58) await drafts.addPhotos(editor, key, 'camera');
-    else if (roll < 0.64 && held.length > 0)
+    else if (roll < 0.58) {
+      // A photo that waits for room would join the draft later, behind the ledger's back.
+      if ((await drafts.addPhotos(editor, key, 'camera')) === 'storage') editor.photos.giveUp(key);
+    } else if (roll < 0.64 && held.length > 0)
       await drafts.removePhoto(editor, key, random.pick(held));
     else if (roll < 0.66) {
       survey.state = 'deleted';
@@ -122,14 +129,16 @@ export class Auditor {
   private async submit(survey: Survey, editor: DraftEditor): Promise<void> {
     const {random, time} = this.world;
     const {account, process} = this.app;
-    const keys = [...survey.entries.keys()];
+    const keys = sheetOf(editor).entries.map(one => answerKey(one.questionKey, one.spotId));
     const open = keys.filter(key => !editor.answer(key).value);
     editor.setMany(Object.fromEntries(open.map(key => [key, random.pick(ANSWER_VALUES)])));
     this.note(survey, editor);
     if (!process.alive) return;
 
-    const entries = new Map(keys.map(key => [key, entryOf(editor.answer(key))]));
-    survey.submitted = {entries, at: time.now()};
+    // Review shows a folded follow-up by what it counts as.
+    const {spots, entries} = sheetOf(editor);
+    for (const entry of entries) entry.value = editor.valueOf(entry.questionKey, entry.spotId) ?? null;
+    survey.submitted = {spots, entries, at: time.now()};
     survey.clockLost = false;
     const signature = {name: 'Asha', phone: null};
     await this.mayFail(async () => {
@@ -141,10 +150,7 @@ export class Auditor {
 
   private note(survey: Survey, editor: DraftEditor): void {
     const saved = this.app.process.alive && editor.head().saveState === 'saved';
-    for (const [key, earlier] of survey.entries) {
-      const entry: Entry = entryOf(editor.answer(key));
-      survey.entries.set(key, saved ? [entry] : [...earlier, entry]);
-    }
+    survey.sheets = [...(saved ? [] : survey.sheets), sheetOf(editor)];
   }
 
   /** The app may say that storage is full, and then nothing was promised. */

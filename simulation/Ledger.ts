@@ -1,15 +1,24 @@
-import type {AnswerValue, Category, NewLocation} from '@audit/core';
+import type {AnswerValue, Category, NewLocation, Spot} from '@audit/core';
 import type {Phone} from './Phone';
 
-/** What an auditor gave for one question. */
+/** What an auditor gave for one question at one spot. */
 export interface Entry {
+  questionKey: string;
+  spotId: string | undefined;
   value: AnswerValue | null;
   note: string;
   photoIds: string[];
 }
 
-export function entryOf(answer: Partial<Entry>): Entry {
-  return {value: answer.value ?? null, note: answer.note ?? '', photoIds: answer.photoIds ?? []};
+export function entryOf(answer: Partial<Entry> & {questionKey: string}): Entry {
+  const {questionKey, spotId, value = null, note = '', photoIds = []} = answer;
+  return {questionKey, spotId, value, note, photoIds};
+}
+
+/** All that a draft shows at one moment, in the order of asking. */
+export interface Sheet {
+  spots: Spot[];
+  entries: Entry[];
 }
 
 export interface Survey {
@@ -20,10 +29,10 @@ export interface Survey {
   categories: Category[];
   /** `unsure`: the app was killed during Submit, so the auditor saw neither outcome. */
   state: 'draft' | 'unsure' | 'submitted' | 'deleted';
-  /** Per question: the last entry that the app called saved, then any that it did not. */
-  entries: Map<string, Entry[]>;
+  /** The last sheet that the app called saved, then any that it did not. */
+  sheets: Sheet[];
   /** What Review showed at Submit, and the true time. */
-  submitted?: {entries: Map<string, Entry>; at: number};
+  submitted?: Sheet & {at: number};
   /** The phone's clock moved in a way that the app could not know of. */
   clockLost: boolean;
   /** `buried`: voided, and then lost by a restore. `unknown`: a restore may have taken the void back. */
@@ -67,15 +76,13 @@ export function demandEqual(actual: unknown, expected: unknown, what: string): v
   if (got !== wanted) throw new Violation(`${what}: expected ${wanted}, found ${got}`);
 }
 
-/** A draft must show what was last called saved, or something typed after that. */
-export function checkDraft(survey: Survey, shown: (questionKey: string) => Partial<Entry>): void {
-  for (const [key, allowed] of survey.entries) {
-    const entry = JSON.stringify(entryOf(shown(key)));
-    demand(
-      allowed.some(other => JSON.stringify(other) === entry),
-      `A draft lost a saved answer: ${key} shows ${entry}`,
-    );
-  }
+/** A draft must show what was last called saved, or something entered after that. */
+export function checkDraft({sheets}: Survey, shown: Sheet): void {
+  const text = JSON.stringify(shown);
+  demand(
+    sheets.some(sheet => JSON.stringify(sheet) === text),
+    `A draft lost something saved: it shows ${text}`,
+  );
 }
 
 const CREDIT = {yes: 2, partial: 1, no: 0};
@@ -90,9 +97,10 @@ export function expectedScore({categories, submitted}: Survey): number | null {
   for (const category of categories) {
     let earned = 0;
     let possible = 0;
-    for (const {key, weight} of category.questions) {
-      const value = submitted?.entries.get(key)?.value;
-      if (!value || value === 'na') continue;
+    // Every answer at every spot goes into one pool.
+    for (const {questionKey, value} of submitted?.entries ?? []) {
+      const weight = category.questions.find(({key}) => key === questionKey)?.weight;
+      if (!weight || !value || value === 'na') continue;
       earned += weight * CREDIT[value];
       possible += weight * CREDIT.yes;
     }
@@ -103,9 +111,9 @@ export function expectedScore({categories, submitted}: Survey): number | null {
   return weights === 0 ? null : rounded(sum, weights);
 }
 
-export function photosOf({submitted}: Survey): {id: string; questionKey: string}[] {
-  return [...(submitted?.entries ?? [])].flatMap(([questionKey, {photoIds}]) =>
-    photoIds.map(id => ({id, questionKey})),
+export function photosOf({submitted}: Survey): (Entry & {id: string})[] {
+  return (submitted?.entries ?? []).flatMap(entry => entry.photoIds.map(id => ({...entry, id}))
+
   );
 }
 

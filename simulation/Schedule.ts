@@ -68,7 +68,9 @@ export class Schedule {
     for (const user of users) outsiders.push(await world.signIn(user));
     await checkServer(world, ledger, outsiders, startedAt);
 
-    this.count('audits', ledger.surveys.filter(({state}) => state === 'submitted').length);
+    const audits = ledger.surveys.filter(({state}) => state === 'submitted');
+    this.count('audits', audits.length);
+    this.count('audits with spots', audits.filter(({submitted}) => submitted?.spots.length).length);
     for (const {network} of world.phones)
       for (const {fault} of network.sent) this.count(fault ? 'failed requests' : 'clean requests');
   }

@@ -33,6 +33,7 @@ function smallCategory(key: string, weight: number, questionWeights: number[]): 
     weight,
     title: {en: key},
     appliesTo: [...LOCATION_TYPES],
+    spots: {noun: {en: key}, rule: 'any'},
     questions: questionWeights.map((weight, index) => ({
       key: `${key}.${index}`,
       text: {en: `Is ${key} ${index} usable?`},

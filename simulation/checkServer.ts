@@ -27,7 +27,7 @@ async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Pro
     .where(where => where.and({auditId: survey.id, listed: 1}))
     .execute();
   const taken = photosOf(survey);
-  for (const {id, questionKey, uploaderId, contentHash} of rows) {
+  for (const {id, questionKey, spotId, uploaderId, contentHash} of rows) {
     const photo = taken.find(one => one.id === id);
     demandEqual(
       [questionKey, uploaderId, contentHash],
@@ -38,6 +38,8 @@ async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Pro
       ],
       "One of an audit's photos",
     );
+    // One that went early may have gone before its spot was listed.
+    if (spotId) demandEqual(spotId, photo?.spotId, "A photo's spot");
   }
 
   // Nothing more is sent for a void audit, once its device has lost it or is short of room.
@@ -59,11 +61,8 @@ function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
   const {submitted} = survey;
   demand(submitted, 'An audit that was never submitted is on the server');
   demandEqual(audit.locationId, survey.location.id, "An audit's location");
-  demandEqual(
-    audit.answers.map(answer => [answer.questionKey, entryOf(answer)]),
-    [...submitted.entries],
-    "An audit's answers",
-  );
+  demandEqual(audit.answers.map(entryOf), submitted.entries, "An audit's answers");
+  demandEqual(audit.spots ?? [], submitted.spots, "An audit's spots");
   demandEqual(audit.overallScore, expectedScore(survey), "An audit's score");
   if (survey.voided === 'no' || survey.voided === 'yes')
     demandEqual(audit.status, survey.voided === 'yes' ? 'void' : 'submitted', "An audit's status");

@@ -22,6 +22,7 @@ test('random schedules of faults lose nothing and double nothing', async () => {
     'audits lost by a restore',
     'files lost by the server',
     'carried files',
+    'audits with spots',
   ])
     expect(tally[name], name).toBeGreaterThan(0);
 });

@@ -34,7 +34,7 @@ export async function fillDraft(app: App, survey: Survey = {}): Promise<DraftEdi
   const {set = builtInQuestionSet, value = 'yes', photos = 0} = survey;
   const location = survey.location ?? account.createLocation(PLACE);
   const first = set.categories.slice(0, 1).map(({key}) => key);
-  const editor = await openDraft(app, account.drafts.start(location, set, first));
+  const editor = await openDraft(app, await account.drafts.start(location, set, first));
   const keys = keysOf(editor);
   editor.setMany(Object.fromEntries(keys.map(key => [key, value])));
   for (let index = 0; index < photos; index++)

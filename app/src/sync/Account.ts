@@ -3,6 +3,7 @@ import {
   type Audit,
   type AuditSummary,
   type NewLocation,
+  type QuestionSet,
   type User,
 } from '@audit/core';
 import {z} from 'zod';
@@ -155,8 +156,8 @@ export class Account implements Post {
     this.outbox.hurry();
   }
 
-  editableCopy(id: string): Promise<string> {
-    return makeEditableCopy(this, id).finally(() => this.outbox.admit());
+  editableCopy(id: string, to?: QuestionSet): Promise<string> {
+    return makeEditableCopy(this, id, to).finally(() => this.outbox.admit());
   }
 
   sendToNewLocation(auditId: string): void {

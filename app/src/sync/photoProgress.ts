@@ -1,5 +1,5 @@
 import {splitAnswerKey, type PhotoUpload} from '@audit/core';
-import type {Draft} from './drafts/shape';
+import {photoIdsIn, type Draft} from './drafts/shape';
 import type {AuditRecord, QueuedAudit, Receipt} from './kinds/audit/record';
 import type {PhotoRecord} from './kinds/photo/record';
 
@@ -23,8 +23,11 @@ export function uploadsOf(audit: Draft | QueuedAudit): PhotoUpload[] {
   return uploads;
 }
 
+/** The photos of a spot whose removal can still be undone are kept, but are not among the uploads. */
 export function photoIdsOf(audit: AuditRecord): string[] {
-  return audit.stage === 'sent' ? audit.photoIds : uploadsOf(audit).map(({id}) => id);
+  if (audit.stage === 'sent') return audit.photoIds;
+  const removed = audit.stage === 'draft' ? photoIdsIn(audit.removed?.answers) : [];
+  return [...uploadsOf(audit).map(({id}) => id), ...removed];
 }
 
 /** Anything that the server said before its newest receipt may have been undone by a restore. */

@@ -1,6 +1,7 @@
-import type {NewLocation} from '@audit/core';
-import type {Draft} from './drafts/shape';
+import type {NewLocation, QuestionSet} from '@audit/core';
+import {draftFrom} from './drafts/draftFrom';
 import type {QueuedAudit} from './kinds/audit/record';
+import type {Post} from './kinds/Kind';
 import {forgetPhotos, photoLock} from './housekeeping';
 import {photoIdsOf} from './photoProgress';
 import type {Workspace} from './Workspace';
@@ -35,48 +36,34 @@ function locationForCopy({store, clock, platform}: Workspace, audit: QueuedAudit
   return location;
 }
 
-/** Replaces a refused audit with a draft that has the same content under new ids. Returns the draft's id. */
-export function makeEditableCopy(workspace: Workspace, id: string): Promise<string> {
-  const {store, clock, platform} = workspace;
+/**
+ * Replaces a refused audit with a draft that has the same content under new ids, on the set `to`
+ * if one is given. Returns the draft's id.
+ */
+export function makeEditableCopy(post: Post, id: string, to?: QuestionSet): Promise<string> {
+  const {store, platform, sets} = post;
   return platform.exclusive(photoLock(store), async () => {
     const audit = refusedAudit(store, id);
     if (!audit) throw new WorkError('gone');
-    const {submission, queued} = audit;
-
-    const answers: Draft['answers'] = {};
-    for (const {questionKey, value, note, suggestion, measurement, ...rest} of submission.answers) {
-      const photoIds: string[] = [];
-      for (const from of (rest.photoIds ?? []).map(photoId => store.photoPath(photoId))) {
-        const photoId = platform.newId();
-        photoIds.push(photoId);
-        // A lost file keeps its place, where the survey asks for a retake.
-        if (!(await platform.files.uploadPart(from))) continue;
-        await platform.files.copy(from, store.photoPath(photoId)).catch((cause: unknown) => {
-          throw new WorkError('storage_full', cause);
-        });
-      }
-      answers[questionKey] = {value, note, suggestion, measurement, photoIds};
-    }
-
-    if (!refusedAudit(store, id)) throw new WorkError('gone');
-    const copy: Draft = {
-      stage: 'draft',
-      id: platform.newId(),
-      location: locationForCopy(workspace, audit),
-      questionSetVersion: submission.questionSetVersion,
-      categoryKeys: submission.categoryKeys,
-      previousAuditId: audit.previousAuditId,
+    const {submission, queued, location, previousAuditId} = audit;
+    const from = await sets.load(submission);
+    const copy = await draftFrom(post, {
+      entries: submission,
+      from,
+      to,
+      location,
+      previousAuditId,
       started: {...queued, at: Date.parse(submission.startedAt)},
-      edited: clock.stamp(),
-      progress: {answered: submission.answers.length, total: submission.answers.length},
-      currentKey: null,
-      cameraKey: null,
       replaces: id,
-      answers,
-    };
-    store.audits.put(copy.id, copy);
-    store.audits.remove(id);
-    await forgetPhotos(workspace, photoIdsOf(audit));
+      withPhone: submission.auditorPhone === null ? false : undefined,
+    });
+
+    await sets.keep(to ?? from, () => {
+      if (!refusedAudit(store, id)) throw new WorkError('gone');
+      store.audits.put(copy.id, {...copy, location: locationForCopy(post, audit)});
+      store.audits.remove(id);
+    });
+    await forgetPhotos(post, photoIdsOf(audit));
     return copy.id;
   });
 }

@@ -27,7 +27,7 @@ function Summary({always}: {always?: boolean}): ReactElement | null {
   const lines = [
     unsentCount > 0 && t('unsent', {count: unsentCount}),
     oldestUnsentAt !== null && t('oldest', {age: ago(now - oldestUnsentAt)}),
-    !!oldest && `${oldest.name}: ${words.of(oldest).brief}`,
+    !!oldest && `${oldest.name}\n${words.of(oldest).brief}`,
     attentionCount > 0 && t('attention', {count: attentionCount}),
     unreadable.length > 0 && t('unreadable.count', {count: unreadable.length}),
     needsSignIn && t('signIn.title'),

@@ -24,15 +24,17 @@ export function Remedies({item}: {item: OutboxItem}): ReactElement {
   const button = (label: string, action: () => unknown): ReactElement => (
     <Button kind="outline" label={label} about={name} busy={busy} onPress={() => attempt(action)} />
   );
-  const editCopy = async (): Promise<void> =>
-    navigation.navigate('Survey', {draftId: await actions.editableCopy(id)});
+  const edit = async (copy: Promise<string>): Promise<void> =>
+    navigation.navigate('Survey', {draftId: await copy});
   const retry = button(t('common:retry'), () => actions.tryAgain(id));
   const wayOn = (): ReactElement => {
     switch (item.refusal?.code) {
       case 'location_deleted':
         return button(t('toNewLocation'), () => actions.sendToNewLocation(id));
+      case 'unknown_question_set':
+        return button(t('toCurrentQuestions'), () => edit(actions.copyOnCurrentQuestions(id)));
       default:
-        return button(t('editCopy'), editCopy);
+        return button(t('editCopy'), () => edit(actions.editableCopy(id)));
     }
   };
 

@@ -94,7 +94,7 @@ export type SentAudit = z.infer<typeof sentSchema>;
 const recordSchema = z.discriminatedUnion('stage', [draftSchema, queuedSchema, sentSchema]);
 export type AuditRecord = z.infer<typeof recordSchema>;
 
-/** Format 2 only adds optional fields to queued and sent audits. */
+/** Format 2 only adds optional fields at every stage. */
 export const auditShape = declareShape(recordSchema, [older => older]);
 
 export function frozenOf(audit: AuditRecord): Frozen | undefined {
