@@ -18,7 +18,7 @@ async function sendsAll(world: World, ledger: Ledger, {account}: App): Promise<b
       unsentCount + errands.length === 0 &&
       store.audits
         .all()
-        .filter(({stage}) => stage === 'sent')
+        .filter(({stage}) => stage !== 'draft')
         .every(audit => photoIdsOf(audit).every(id => !needsAnalysis(audit, id, store.photo(id))))
     );
   };

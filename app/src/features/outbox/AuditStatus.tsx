@@ -6,7 +6,7 @@ import {signInDeferredAtom} from '@/atoms/session';
 import {Badge} from '@/components/Badge';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
-import {useOnline} from '@/data/services';
+import {useAccount, useDerived, useOnline} from '@/data/services';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import type {OutboxItem} from '@/sync';
 import {useOutbox} from './useOutbox';
@@ -29,16 +29,21 @@ interface Props {
   auditId: string;
   /** Shown beside "Sent". */
   points?: number | null;
+  /** The server's word, which counts for an audit that another device sent. */
+  missingPhotoIds?: readonly string[];
 }
 
 /** How far an audit has come, why it waits, and what to do next. */
-export function AuditStatus({auditId, points}: Props): ReactElement {
+export function AuditStatus({auditId, points, missingPhotoIds = []}: Props): ReactElement {
   const {t} = useTranslation('sync');
   const navigation = useAppNavigation();
   const deferSignIn = useSetAtom(signInDeferredAtom);
   const online = useOnline();
   const item = useUnsent(auditId);
   const words = useStatusWords();
+  const isHere = useDerived(useAccount().submitted).some(({id}) => id === auditId);
+  if (!isHere && missingPhotoIds.length > 0)
+    return <Notice message={t('status.elsewhere', {count: missingPhotoIds.length})} />;
   if (!item) {
     const earned = typeof points === 'number' ? ` · ${t('status.points', {count: points})}` : '';
     return <Badge tone="green" icon="done" label={t('state.sent') + earned} />;

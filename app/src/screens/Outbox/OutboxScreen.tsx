@@ -65,7 +65,7 @@ export function OutboxScreen(): ReactElement {
         <Section title={t('errand.title')}>
           {errands.map(({name, count}) => (
             <Text key={name} variant="hint">
-              {t(`errand.${name}`, {count})}
+              {t(`errand.${name}`, {count, defaultValue: name})}
             </Text>
           ))}
         </Section>

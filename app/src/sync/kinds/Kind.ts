@@ -22,7 +22,8 @@ export type LaneName = 'records' | 'photos' | 'analysis' | 'errands';
 
 /** Small things that the auditor asked for. They are listed in the outbox, but are not work to lose. */
 export interface Errand {
-  name: 'language' | 'deletion';
+  /** Its words are `errand.NAME` in the `sync` strings. */
+  name: string;
   count: number;
 }
 

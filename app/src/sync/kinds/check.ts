@@ -6,7 +6,7 @@ import type {Attempt} from '../Lane';
 import {learnDeleted, learnRemoved, learnVoided} from '../learning';
 import {isConfirmed, photoIdsOf} from '../photoProgress';
 import {declareShape} from '../stored/shape';
-import type {AuditRecord} from './audit/record';
+import type {AuditRecord, SentAudit} from './audit/record';
 import {release, sendAuditAgain} from './audit/sentCopy';
 import {deliver} from './deliver';
 import type {Kind, Post} from './Kind';
@@ -84,10 +84,11 @@ async function releaseOld(post: Post, {checkedAt}: Holdings): Promise<void> {
   const keptSince = Date.parse(checkedAt) - KEPT_MS;
   for (const {location, receipt} of locations.all())
     if (receipt && Date.parse(receipt.createdAt) < keptSince) locations.remove(location.id);
-  for (const id of audits.ids()) {
-    const audit = audits.peek(id);
-    if (audit?.stage === 'sent' && Date.parse(audit.receipt.receivedAt) < keptSince)
-      await release(post, audit);
+  const isOld = (audit: AuditRecord | undefined): audit is SentAudit =>
+    audit?.stage === 'sent' && Date.parse(audit.receipt.receivedAt) < keptSince;
+  for (const {id} of audits.all().filter(isOld)) {
+    const audit = audits.read(id);
+    if (isOld(audit)) await release(post, audit);
   }
 }
 

@@ -36,6 +36,7 @@ export function auditStatus(
   if (item.refusal) return {...item, state: 'attention'};
 
   const owed = receipt ? photoIds.filter(one => isOwed(audit, one, store.photo(one))) : [];
+  if (receipt && owed.length === 0) return {...item, again: false, state: 'sent'};
   const photoProblems = owed.flatMap(photoId => {
     const {refusal} = store.photo(photoId);
     return refusal ? {...refusal, photoId} : [];
