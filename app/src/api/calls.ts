@@ -12,6 +12,7 @@ import {
   type Totals,
   type User,
   locationReceiptSchema,
+  MAX_ASKED_IDS,
   photoSchema,
   questionSetSchema,
   serverSettingsSchema,
@@ -114,7 +115,9 @@ export function postHoldings(body: HoldingsQuestion): Call<Holdings> {
 
 /** The account's totals, and which of these audits they count, at one moment. */
 export function postTotals(auditIds: string[]): Call<Totals> {
-  return {method: 'POST', path: '/me/totals', body: {auditIds}, schema: totalsSchema};
+  // Given newest first: of a longer backlog, only the oldest can have been tried.
+  const body = {auditIds: auditIds.slice(-MAX_ASKED_IDS)};
+  return {method: 'POST', path: '/me/totals', body, schema: totalsSchema};
 }
 
 export function getQuestionSet(version: number | 'active'): Call<QuestionSet> {

@@ -3,7 +3,8 @@ import {idSchema, timeSchema} from './fields';
 
 /** How long a device keeps what it sent, in case the server loses it. */
 export const SENT_COPY_DAYS = 30;
-export const MAX_ASKED_IDS = 5000;
+/** The longest list that any JSON body may hold. */
+export const MAX_ASKED_IDS = 2000;
 
 const askedSchema = z.array(idSchema).max(MAX_ASKED_IDS).default([]);
 

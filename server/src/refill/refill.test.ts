@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {Holdings, HoldingsQuestion} from '@audit/core';
+import {MAX_ASKED_IDS, type Holdings, type HoldingsQuestion} from '@audit/core';
 import {expect, test} from 'vitest';
 import {ok, type Account} from '../../test/client';
 import {serverWithLocation} from '../../test/setup';
@@ -54,6 +54,13 @@ test("of another account's audit it says no more than that the id is taken", asy
     withdrawnIds: [],
     unanalysedIds: [],
   });
+});
+
+test('the longest lists are answered', async () => {
+  const {asha} = await serverWithLocation();
+  const ids = () => Array.from({length: MAX_ASKED_IDS}, () => randomUUID());
+  const {missingIds} = await ask(asha, {locationIds: ids(), auditIds: ids()});
+  expect(missingIds).toHaveLength(2 * MAX_ASKED_IDS);
 });
 
 test('a seal holds through later arrivals, and for months', async () => {
