@@ -137,7 +137,8 @@ export class Auditor {
 
     // Review shows a folded follow-up by what it counts as.
     const {spots, entries} = sheetOf(editor);
-    for (const entry of entries) entry.value = editor.valueOf(entry.questionKey, entry.spotId) ?? null;
+    for (const entry of entries)
+      entry.value = editor.valueOf(entry.questionKey, entry.spotId) ?? null;
     survey.submitted = {spots, entries, at: time.now()};
     survey.clockLost = false;
     const signature = {name: 'Asha', phone: null};

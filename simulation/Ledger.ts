@@ -112,9 +112,7 @@ export function expectedScore({categories, submitted}: Survey): number | null {
 }
 
 export function photosOf({submitted}: Survey): (Entry & {id: string})[] {
-  return (submitted?.entries ?? []).flatMap(entry => entry.photoIds.map(id => ({...entry, id}))
-
-  );
+  return (submitted?.entries ?? []).flatMap(entry => entry.photoIds.map(id => ({...entry, id})));
 }
 
 /** The server lost some of it after the phone had rightly given up its copy. */

@@ -7,7 +7,9 @@ export function sheetOf(editor: DraftEditor): Sheet {
   const sections = editor.sections();
   return {
     spots: sections.flatMap(({spots}) =>
-      spots.flatMap(spot => (spot ? {id: spot.id, categoryKey: spot.categoryKey, name: spot.name} : [])),
+      spots.flatMap(spot =>
+        spot ? {id: spot.id, categoryKey: spot.categoryKey, name: spot.name} : [],
+      ),
     ),
     entries: sections.flatMap(({category, spots}) =>
       spots.flatMap(spot =>
@@ -40,7 +42,11 @@ export function changeSpots(editor: DraftEditor, random: Random, note: () => voi
         ? {...entry, spotId: entry.spotId ?? listed[0].id}
         : entry;
     demandEqual(listed.length, Math.max(own.length, 1) + 1, 'The spots after adding one');
-    return demandEqual(filled(after), filled(before).map(atFirst), 'The answers after adding a spot');
+    return demandEqual(
+      filled(after),
+      filled(before).map(atFirst),
+      'The answers after adding a spot',
+    );
   }
 
   const {id} = random.pick(own);

@@ -1,5 +1,6 @@
 export type {DraftEditor, DraftHead} from './drafts/DraftEditor';
-export type {AddOutcome, DraftSummary} from './drafts/Drafts';
+export type {DraftSummary} from './drafts/Drafts';
+export type {AddOutcome} from './drafts/PhotoIntake';
 export type {DraftAnswer} from './drafts/shape';
 export type {Signature} from './drafts/freeze';
 export type {OnServer, OwnAudit, OwnLocation} from './ownWork';
