@@ -112,7 +112,7 @@ export class Reads {
         return into ? {id, into} : [];
       }),
     });
-    if (reset) void this.keeper.forgetAll().then(() => queries.refresh());
+    if (reset) void queries.refresh();
     for (const [key, copy] of queries.copies<LocationRecord>(RECORDS))
       if (records.isBehind(copy)) void queries.refresh(key);
 

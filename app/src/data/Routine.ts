@@ -14,14 +14,10 @@ export class Routine {
 
   /** Resolves after a run that began after this call. Never rejects. */
   run(): Promise<void> {
-    return (this.waiting ??= this.between(() => {
-      this.waiting = undefined;
-      return this.task();
-    }));
-  }
-
-  /** Does something else, between two runs. */
-  between(other: () => Promise<void>): Promise<void> {
-    return (this.last = this.last.then(other).catch(() => undefined));
+    return (this.waiting ??= this.last =
+      this.last.then(() => {
+        this.waiting = undefined;
+        return this.task().catch(() => undefined);
+      }));
   }
 }

@@ -76,17 +76,6 @@ export class Keeper {
     await this.catchUp();
   }
 
-  /** After a restore, a change number may be given out again for another change. */
-  forgetAll(): Promise<void> {
-    const {queries} = this.sources;
-    const inMemory = queries.copies(RECORDS).map(([key]) => queries.drop(key));
-    return this.routine.between(async () => {
-      await Promise.all(inMemory);
-      await this.release(Object.keys(this.ledger.stored));
-      this.seen = [];
-    });
-  }
-
   private async round(): Promise<void> {
     const {account, index, queries} = this.sources;
     const {byId, check} = index.state;
@@ -105,7 +94,7 @@ export class Keeper {
     const wanted = new Set(kept.map(({id}) => id));
     await this.release(Object.keys(stored).filter(id => !wanted.has(id)));
 
-    const due = kept.filter(({id, changeNumber}) => (stored[id] ?? 0) < changeNumber);
+    const due = kept.filter(({id, changeNumber}) => stored[id] !== changeNumber);
     // Those that are stored and out of date go first: they may name an account that is gone.
     due.sort((a, b) => Number(!!stored[b.id]) - Number(!!stored[a.id]));
     for (const {id} of due) stored[id] ??= 0;

@@ -32,8 +32,7 @@ export class LocationRecords {
     return {
       key: [...RECORDS, id],
       schema,
-      isCurrent: ({location}) =>
-        location.changeNumber >= (index.state.byId.get(id)?.changeNumber ?? Infinity),
+      isCurrent: ({location}) => location.changeNumber === index.state.byId.get(id)?.changeNumber,
       load: async (api, {learn}) => {
         const record = await api.request({path: `/locations/${id}/record`, schema});
         // A record is no use without its questions, so an older whole one is kept until they arrive.
@@ -50,13 +49,15 @@ export class LocationRecords {
     return index.state.opened && list.listed.get().bare(id)?.auditCount !== 0;
   }
 
-  /** Whether the list of locations knows of a later change than this copy has. */
+  /**
+   * Whether the list of locations shows this copy to be out of date. A copy that is ahead of a
+   * later list is of a location since deleted, or of a server since restored from a backup.
+   */
   isBehind({data: {location}, fetchedAt}: Copy<LocationRecord>): boolean {
     const {byId, check} = this.sources.index.state;
-    const listed = byId.get(location.id);
-    return listed
-      ? location.changeNumber < listed.changeNumber
-      : fetchedAt < (check?.fetchedAt ?? 0);
+    const listed = byId.get(location.id)?.changeNumber ?? 0;
+    if (location.changeNumber > listed) return fetchedAt < (check?.fetchedAt ?? 0);
+    return location.changeNumber < listed;
   }
 
   /** Undefined if neither the list nor a record knows the location. */

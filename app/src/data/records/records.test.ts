@@ -1,8 +1,9 @@
-import type {Location} from '@audit/core';
+import type {Location, QuestionSet} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import {expect, test, vi} from 'vitest';
 import {ok} from '../../../../server/test/client';
 import {serverWithLocation} from '../../../../server/test/setup';
+import {Backup} from '../../../../simulation/Backup';
 import {readerOn} from '../../../test/data/reader';
 import {NEAREST} from './chooseKept';
 import {readStandingBefore} from './read';
@@ -151,4 +152,33 @@ test('an own audit that an admin voided leaves the record, though the device kee
   await phone.sync();
   expect(phone.row(location.id)).toMatchObject({auditCount: 2, latestAuditId: latest.id});
   expect((await phone.record(location.id)).history).toHaveLength(2);
+});
+
+test('after a restore, the record goes back with the server', async () => {
+  const {server, phone, location, latest, binu} = await hospital();
+  const backup = await Backup.take(server.context);
+  await binu.submit(location.id, {value: 'no', at: Date.now() + 2});
+  await phone.sync();
+  await backup.restore('dump');
+  await phone.sync();
+  phone.goOffline();
+  await phone.relaunch();
+
+  const record = await phone.record(location.id);
+  expect(record).toMatchObject({ready: true, history: [{id: latest.id}, {}]});
+  expect(phone.row(location.id)).toEqual(record.location);
+});
+
+test('a record is kept with its question set', async () => {
+  const {server, asha, binu, location} = await serverWithLocation({edition: 'latest'});
+  const set = await ok<QuestionSet>(binu.get('/question-sets/active'));
+  const categories = set.categories.slice(0, 1);
+  await binu.submit(location.id, {categories, questionSetVersion: set.version});
+  const phone = await readerOn(server, asha);
+  await phone.sync();
+  phone.goOffline();
+  await phone.relaunch();
+
+  const {standing} = await phone.record(location.id);
+  expect(standing?.sections.map(({category}) => category)).toEqual(categories);
 });
