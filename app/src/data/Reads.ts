@@ -6,7 +6,7 @@ import type {Engine} from '../sync/Engine';
 import {AUDITS, MY_AUDITS, withoutName} from './audits';
 import {articles, challenges} from './content';
 import {folderOf} from './folder';
-import {LocationIndex, type Change} from './locations/LocationIndex';
+import {LocationIndex, type IndexChange} from './locations/LocationIndex';
 import {LocationList} from './locations/LocationList';
 import {Queries} from './Queries';
 import {activeSet} from './questionSets';
@@ -101,7 +101,7 @@ export class Reads {
   }
 
   /** Passes on what the list has learned, to the outbox and to the copies that it outdates. */
-  private follow({items, deletedIds, merged, reset = false}: Change): void {
+  private follow({items, deletedIds, merged, reset = false}: IndexChange): void {
     const {account, queries, index, records} = this;
     account.learn.locations({
       items,

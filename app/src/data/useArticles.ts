@@ -4,10 +4,10 @@ import {useCallback} from 'react';
 import {articles} from './content';
 import type {Copy} from './resource';
 import {useReads} from './services';
-import {useResource, type Reading, type ReadOptions} from './useResource';
+import {useResource, type Fetched, type ReadOptions} from './useResource';
 
 /** The server's articles, or those that ship in the app until it has been reached once. */
-export function useArticles(options?: ReadOptions): Reading<Article[]> {
+export function useArticles(options?: ReadOptions): Fetched<Article[]> {
   const server = useResource(articles, options);
   const builtIn = useQuery({
     queryKey: ['built-in articles'],

@@ -7,11 +7,11 @@ import {inOpenRecord} from './records/read';
 import {useAccount, useDerived, useReads} from './services';
 import {totals, totalsLayer, type ShownTotals} from './totals';
 import {usePagesCopy, type Pages} from './usePages';
-import {useCopy, useResource, type Reading} from './useResource';
+import {useCopy, useResource, type Fetched} from './useResource';
 
 export type {AuditRow, AuditView} from './overlay';
 
-export function useAudit(id: string | null | undefined): Reading<AuditView> {
+export function useAudit(id: string | null | undefined): Fetched<AuditView> {
   const reads = useReads();
   const {submitted, userId} = reads.account;
   const own = useDerived(submitted).find(audit => audit.id === id);

@@ -3,9 +3,9 @@ import {isRefusal} from '@/api';
 import {useAction, type Action} from '@/hooks/useAction';
 import {challenges} from './content';
 import {useReads} from './services';
-import {useResource, type Reading} from './useResource';
+import {useResource, type Fetched} from './useResource';
 
-export function useChallenges(): Reading<Challenge[]> {
+export function useChallenges(): Fetched<Challenge[]> {
   return useResource(challenges);
 }
 

@@ -4,10 +4,10 @@ import {ApiError} from '@/api';
 import {useOnReturn} from '@/hooks/useScreenFocus';
 import type {IndexState} from './locations/LocationIndex';
 import {useDerived, useReads} from './services';
-import type {Reading} from './useResource';
+import type {Fetched} from './useResource';
 
 /** The state of the list of locations, which is brought up to date at each visit to the screen. */
-export function useLocationIndex(): Omit<Reading<never>, 'data'> & {state: IndexState} {
+export function useLocationIndex(): Omit<Fetched<never>, 'data'> & {state: IndexState} {
   const reads = useReads();
   const {index} = reads;
   const state = useSyncExternalStore(index.changed.subscribe, () => index.state);
@@ -21,7 +21,7 @@ export function useLocationIndex(): Omit<Reading<never>, 'data'> & {state: Index
 }
 
 /** Every known location, with this device's unsent locations and audits already counted. */
-export function useLocations(): Reading<Location[]> {
+export function useLocations(): Fetched<Location[]> {
   const {state, ...reading} = useLocationIndex();
   const all = useDerived(useReads().list.listed).all();
   const known = state.opened && (all.length > 0 || state.check !== null);
@@ -29,7 +29,7 @@ export function useLocations(): Reading<Location[]> {
 }
 
 /** An id that was merged gives the location that was kept. */
-export function useLocation(id: string): Reading<Location> {
+export function useLocation(id: string): Fetched<Location> {
   const {state, ...reading} = useLocationIndex();
   const data = useDerived(useReads().list.listed).find(id);
   if (data) return {...reading, data, loading: false};

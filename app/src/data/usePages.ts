@@ -5,14 +5,14 @@ import {z} from 'zod';
 import {useInView} from '@/hooks/useScreenFocus';
 import {copySchema, fetchCopy, type Copy, type Variant} from './resource';
 import {useReads} from './services';
-import {useProgress, type Reading, type ReadOptions} from './useResource';
+import {useProgress, type Fetched, type ReadOptions} from './useResource';
 
 interface Paged<Item> extends Variant {
   path: string;
   item: z.ZodType<Item>;
 }
 
-export interface Pages<Data> extends Reading<Data> {
+export interface Pages<Data> extends Fetched<Data> {
   /** Null on the last page. */
   loadMore: (() => void) | null;
   loadingMore: boolean;

@@ -3,9 +3,9 @@ import {useMemo} from 'react';
 import {BUILT_IN_VERSION, type SetRef} from '@/sync/drafts/QuestionSets';
 import {activeSet, questionSet, setFinder, setsOf, type SetOf} from './questionSets';
 import {useAccount} from './services';
-import {useEvery, useResource, type Reading} from './useResource';
+import {useEvery, useResource, type Fetched} from './useResource';
 
-interface LoadedSet extends Pick<Reading<never>, 'loading' | 'error' | 'refetch'> {
+interface LoadedSet extends Pick<Fetched<never>, 'loading' | 'error' | 'refetch'> {
   set: QuestionSet | undefined;
 }
 
@@ -19,7 +19,7 @@ export function useQuestionSet(version: number | undefined, id?: string): Loaded
 }
 
 /** The question set of each of these audits, once all are on the device. */
-export function useSetsOf(audits: readonly SetRef[]): Reading<SetOf> {
+export function useSetsOf(audits: readonly SetRef[]): Fetched<SetOf> {
   const {data: sets, ...reading} = useEvery(setsOf(audits));
   return {...reading, data: useMemo(() => sets && setFinder(sets), [sets])};
 }

@@ -4,7 +4,7 @@ import {useInView, useOnReturn} from '@/hooks/useScreenFocus';
 import type {Copy, Resource} from './resource';
 import {useReads} from './services';
 
-export interface Reading<Data> {
+export interface Fetched<Data> {
   data: Data | undefined;
   /** When `data` came from the server, in milliseconds. */
   fetchedAt: number | undefined;
@@ -31,7 +31,7 @@ type Progress = Pick<
 export function useProgress(
   query: Progress,
   shows: boolean,
-): Omit<Reading<never>, 'data' | 'fetchedAt'> {
+): Omit<Fetched<never>, 'data' | 'fetchedAt'> {
   const {isFetching, isPending, isEnabled, error, refetch: fetchAgain} = query;
   const refetch = useCallback(
     async () => void (await fetchAgain({cancelRefetch: false})),
@@ -52,7 +52,7 @@ export function useProgress(
 export function useCopy<Data>(
   resource: Resource<Data>,
   {enabled = true, staleMs = 0}: ReadOptions = {},
-): Reading<Copy<Data>> {
+): Fetched<Copy<Data>> {
   const {queries} = useReads();
   const options = queries.options(resource);
   const meta = {...options.meta, inView: useInView()};
@@ -62,12 +62,12 @@ export function useCopy<Data>(
 }
 
 /** Shows the account's stored copy at once, and replaces it only with a reply that parsed as ours. */
-export function useResource<Data>(resource: Resource<Data>, options?: ReadOptions): Reading<Data> {
+export function useResource<Data>(resource: Resource<Data>, options?: ReadOptions): Fetched<Data> {
   const reading = useCopy(resource, options);
   return {...reading, data: reading.data?.data};
 }
 
-function together<Data>(queries: UseQueryResult<Copy<Data>>[]): Reading<Data[]> {
+function together<Data>(queries: UseQueryResult<Copy<Data>>[]): Fetched<Data[]> {
   const data = queries.flatMap(query => query.data ?? []).map(copy => copy.data);
   const lacking = queries.filter(query => !query.data);
   const loading = lacking.some(({isFetching, error}) => isFetching || !error);
@@ -82,7 +82,7 @@ function together<Data>(queries: UseQueryResult<Copy<Data>>[]): Reading<Data[]> 
 }
 
 /** Several resources that are fetched once. There is no data until all of them are there. */
-export function useEvery<Data>(resources: readonly Resource<Data>[]): Reading<Data[]> {
+export function useEvery<Data>(resources: readonly Resource<Data>[]): Fetched<Data[]> {
   const {queries} = useReads();
   return useQueries({
     queries: resources.map(resource => ({

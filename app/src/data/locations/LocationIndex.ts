@@ -8,7 +8,7 @@ import {Routine} from '../Routine';
 import {Chain, PAGE_SIZE, START, type Changes} from './Chain';
 import {dropFirstRelease, openFirstRelease} from './firstRelease';
 
-export type Change = Omit<Changes, 'syncToken'> & {reset?: boolean};
+export type IndexChange = Omit<Changes, 'syncToken'> & {reset?: boolean};
 
 interface Held {
   /** The least recently changed comes first. */
@@ -35,7 +35,7 @@ class Edit {
     this.mergedInto = new Map(from?.mergedInto);
   }
 
-  readonly apply = ({items, deletedIds, merged}: Change): void => {
+  readonly apply = ({items, deletedIds, merged}: IndexChange): void => {
     for (const id of deletedIds) this.byId.delete(id);
     for (const {id, intoId} of merged) this.mergedInto.set(id, intoId);
     for (const location of items) {
@@ -49,7 +49,7 @@ class Edit {
 export class LocationIndex {
   readonly changed = new Signal();
   /** What the server has reported, once `state` shows it. */
-  readonly learned = new Signal<Change>();
+  readonly learned = new Signal<IndexChange>();
   readonly opened: Promise<void>;
   state: IndexState = {
     byId: new Map(),
@@ -100,7 +100,7 @@ export class LocationIndex {
   }
 
   /** Shows a change that the server has confirmed, even if the next refresh fails. */
-  amend(change: Partial<Change>): void {
+  amend(change: Partial<IndexChange>): void {
     const whole = {items: [], deletedIds: [], merged: [], ...change};
     const edit = new Edit(this.state);
     edit.apply(whole);
@@ -119,7 +119,7 @@ export class LocationIndex {
 
   private async catchUp(): Promise<void> {
     const check = this.now();
-    const pages: Change[] = [];
+    const pages: IndexChange[] = [];
     let edit: Edit | undefined;
     try {
       for (let more = true; more;) {
@@ -146,7 +146,7 @@ export class LocationIndex {
     await this.seal(check);
   }
 
-  private take(edit: Edit, page: Change): void {
+  private take(edit: Edit, page: IndexChange): void {
     edit.apply(page);
     for (const {id} of page.items) this.unconfirmed.delete(id);
   }
@@ -163,7 +163,7 @@ export class LocationIndex {
     this.tidied ||= stored;
   }
 
-  private show({byId, mergedInto}: Held, changes: Change[], more?: Partial<IndexState>): void {
+  private show({byId, mergedInto}: Held, changes: IndexChange[], more?: Partial<IndexState>): void {
     this.publish({byId, mergedInto, ...more});
     for (const change of changes) this.learned.emit(change);
   }

@@ -8,7 +8,7 @@ import {useDerived, useReads} from '../services';
 import {useAudit} from '../useAudits';
 import {useLocationIndex} from '../useLocations';
 import {useSetsOf} from '../useQuestionSet';
-import {useCopy, useEvery, type Reading} from '../useResource';
+import {useCopy, useEvery, type Fetched} from '../useResource';
 import {standingOrNull, stoodBefore, viewOf, type RecordView} from './view';
 
 const NONE: AuditView[] = [];
@@ -16,7 +16,7 @@ const NONE: AuditView[] = [];
 /** Stores the location's current record for offline use. `error` says why that failed. */
 export function useKeeping(
   locationId: string | undefined,
-): Omit<Reading<never>, 'data' | 'fetchedAt'> {
+): Omit<Fetched<never>, 'data' | 'fetchedAt'> {
   const {index, list, records, keeper} = useReads();
   const changeNumber = useDerived(list.listed).bare(locationId ?? '')?.changeNumber;
   const id = index.keptId(locationId ?? '');
@@ -38,7 +38,7 @@ export function useKeeping(
  * A location, its history and what stands there, at one moment and with unsent work laid over.
  * While a first copy is on its way, the record is not `known` and `refreshing` is true.
  */
-export function useLocationRecord(locationId: string | undefined): Reading<RecordView> {
+export function useLocationRecord(locationId: string | undefined): Fetched<RecordView> {
   const {index, list, records} = useReads();
   const {state, ...indexRead} = useLocationIndex();
   const listed = useDerived(list.listed);
@@ -73,7 +73,7 @@ export function useLocationRecord(locationId: string | undefined): Reading<Recor
 /** What stood at the location before an audit, to compare it with. Null for a first audit. */
 export function useStandingBefore(
   auditId: string | null | undefined,
-): Reading<Standing<AuditView> | null> {
+): Fetched<Standing<AuditView> | null> {
   const {userId} = useReads().account;
   const audit = useAudit(auditId);
   const record = useLocationRecord(audit.data?.locationId);
