@@ -163,3 +163,9 @@ test('version 1 never changes', () => {
     '3f64e291d2048a31ed0a0f63671b475042acc1fafbd532b678d6ecae388d3ae0',
   );
 });
+
+test('the second edition never changes', () => {
+  expect(hashOf(secondEdition)).toBe(
+    '54f473eb8cd7a62c899661c444caf34f5857c707294186e10447402024f35f11',
+  );
+});

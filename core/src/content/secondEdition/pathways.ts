@@ -1,5 +1,5 @@
 import {ARTICLE_IDS} from '../articleIds';
-import {CHECKLIST} from '../questions/sources';
+import {keralaRule} from '../questions/sources';
 import {SLOPE} from './phrases';
 import {added, kept, revisedCategory} from './revise';
 
@@ -37,7 +37,7 @@ export const pathways = revisedCategory('pathways', {
       text: {
         en: 'Are the slopes on the path gentle?',
         hi: 'क्या रास्ते की ढलानें हल्की हैं?',
-        ml: 'നടപ്പാതയിലെ ചരിവുകൾ അനായാസം കയറാവുന്നവയാണോ?',
+        ml: 'നടപ്പാതയിലെ കയറ്റങ്ങൾക്ക് അനായാസം കയറാവുന്ന ചരിവ് ഉണ്ടോ?',
       },
       criteria: {
         ...SLOPE.criteria,
@@ -64,7 +64,7 @@ export const pathways = revisedCategory('pathways', {
       },
       needs: ['mobility'],
       articleId: ARTICLE_IDS.pathways,
-      source: CHECKLIST,
+      source: keralaRule(3),
     }),
     kept('pathways.width', {
       criteria: {na: NO_PATH},

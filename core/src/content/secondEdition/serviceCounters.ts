@@ -1,5 +1,4 @@
 import {ARTICLE_IDS} from '../articleIds';
-import {CHECKLIST} from '../questions/sources';
 import {atLeast, atMost} from './phrases';
 import {added, kept, revisedCategory, under} from './revise';
 
@@ -98,7 +97,6 @@ export const serviceCounters = revisedCategory('service_counters', {
       effort: 'repair',
       needs: ['mobility'],
       articleId: ARTICLE_IDS.serviceCounters,
-      source: CHECKLIST,
     }),
     kept('service_counters.drinking_water', {
       criteria: {
