@@ -1,7 +1,7 @@
 import type {ManagedQuestionSet} from '@audit/core';
 import {expect, type Page} from '@playwright/test';
 import {ok} from '../server/test/client';
-import {expectAccessible} from './support/accessibility';
+import {expectAccessible, useLargeText} from './support/accessibility';
 import {test} from './support/AdminPage';
 
 const NEWS = {title: {en: 'New ramp'}, body: {en: 'It opens on Monday.'}};
@@ -109,6 +109,7 @@ test.describe('question sets', () => {
     app,
     admin,
   }) => {
+    await useLargeText(app.page);
     await admin.open('Question sets');
     await admin.press(/^Version 2 \(active\)/, 'Copy this version');
     await expect(app.heading('Edit question set')).toBeVisible();
@@ -122,6 +123,8 @@ test.describe('question sets', () => {
     await expect(admin.sheet).toContainText('whatever is different in version 3.RemovedParking');
     await expectAccessible(app.page);
     expect((await admin.account.get('/question-sets/active')).body.version).toBe(3);
+    await admin.press('Keep editing');
+    await admin.confirm('Publish');
     await admin.press('Publish mine in its place');
     await expect(app.button(/^Version 4 \(active\)/)).toBeVisible();
   });

@@ -108,6 +108,7 @@ test('a published category is in the next audit, and an open draft keeps its ver
   ]);
   await expectAccessible(app.page);
   await admin.press(/Yes: at least/);
+  await expect(app.field('Yes: at least')).toBeFocused();
   await admin.fill({'Question (English)': 'Is the doorway wide enough?', 'Yes: at least': '900'});
   await expectAccessible(app.page);
   await admin.press('Done');

@@ -54,7 +54,7 @@ export function SomeOfField({name, options}: Props): ReactElement {
       chosen.includes(value) ? chosen.filter(other => other !== value) : [...chosen, value],
     );
   return (
-    <View role="group" aria-label={label} className="gap-1">
+    <View ref={field.ref} tabIndex={-1} role="group" aria-label={label} className="gap-1">
       <Text variant="label" color="secondary">
         {label}
       </Text>
@@ -80,7 +80,7 @@ export function OneOrNoneField({name, options}: Props): ReactElement {
   const chosen = field.value as string;
   const listed = [{value: '', label: t('none')}, ...options];
   return (
-    <View className="gap-2">
+    <View ref={field.ref} tabIndex={-1} className="gap-2">
       <Disclosure
         title={useLabel()(name)}
         detail={listed.find(({value}) => value === chosen)?.label ?? t('unavailable')}

@@ -9,6 +9,8 @@ import {
 import {useTranslation} from 'react-i18next';
 import {check, type Rules} from './check';
 
+const PAUSE_MS = 300;
+
 /** A form that submits what its rules make of the typed values. */
 export function useCheckedForm<Values extends FieldValues, Input>(
   rules: Rules<Values, Input>,
@@ -19,6 +21,7 @@ export function useCheckedForm<Values extends FieldValues, Input>(
   const form = useForm<Values, unknown, Input>({
     defaultValues: values as DefaultValues<Values>,
     mode,
+    reValidateMode: 'onSubmit',
     resolver(typed) {
       const {input, problems} = check(rules, typed);
       if (input) return {values: input, errors: {}};
@@ -29,12 +32,21 @@ export function useCheckedForm<Values extends FieldValues, Input>(
     },
   });
 
-  // A change to one field may settle another's problem, and the library checks only the one.
+  // A change to one field may settle another's problem, so the whole form is checked again. That
+  // waits for a pause in typing, since a question set may hold thousands of fields.
   const {watch, trigger} = form;
   const {isSubmitted} = form.formState;
-  useEffect(
-    () => (isSubmitted ? watch(() => void trigger()).unsubscribe : undefined),
-    [isSubmitted, watch, trigger],
-  );
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    let timer: ReturnType<typeof setTimeout>;
+    const {unsubscribe} = watch(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => void trigger(), PAUSE_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isSubmitted, watch, trigger]);
   return form;
 }

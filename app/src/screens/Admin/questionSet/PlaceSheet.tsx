@@ -1,5 +1,5 @@
 import type {Category} from '@audit/core';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
@@ -23,7 +23,7 @@ interface Props {
 /** Edits one category or question. The changes stay in the set's form until that is saved. */
 export function PlaceSheet({place, source, onClose}: Props): ReactElement {
   const {t} = useTranslation('admin');
-  const {getValues, setValue} = useFormContext();
+  const {getValues, setValue, setFocus} = useFormContext();
   const rearrange = useRearrange();
   const {list, index} = listOf(place);
   const name = `${list}.${index}`;
@@ -32,6 +32,12 @@ export function PlaceSheet({place, source, onClose}: Props): ReactElement {
   const last = (getValues(list) as unknown[]).length - 1;
   const part = place.question === undefined ? 'category' : 'question';
   const followUps = part === 'question' ? rearrange.followUpsOf(place.category, openedKey) : [];
+
+  // After the sheet has taken the focus for itself.
+  useEffect(() => {
+    const timer = setTimeout(() => place.field && setFocus(place.field));
+    return () => clearTimeout(timer);
+  }, [place, setFocus]);
 
   function settledKey(): string {
     const english = typed(`${name}.${part === 'category' ? 'title' : 'text'}.en`);

@@ -1,5 +1,5 @@
 import type {ManagedQuestionSet} from '@audit/core';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
@@ -35,6 +35,12 @@ export function SetEditor({set}: {set: ManagedQuestionSet}): ReactElement {
   const [open, setOpen] = useState<Open>(null);
   const close = (): void => setOpen(null);
   const openPlace = (place: Place): void => setOpen({place});
+
+  // Only the publishing was held back, so there is nothing unsaved to warn about.
+  const isHeldBack = editing.choices?.conflict.reason === 'superseded';
+  useEffect(() => {
+    if (isHeldBack) form.reset(form.getValues());
+  }, [isHeldBack, form]);
 
   function checked(rules: typeof SAVE_RULES, use: (input: object) => void): void {
     const {input} = check(rules, form.getValues());

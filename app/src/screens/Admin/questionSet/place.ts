@@ -2,6 +2,8 @@
 export interface Place {
   category: number;
   question?: number;
+  /** The name of the field to start at. */
+  field?: string;
 }
 
 /** Where the field of this name is. Undefined for the set as a whole. */
@@ -11,6 +13,7 @@ export function placeOf(name: string): Place | undefined {
   return {
     category: Number(category),
     question: question === undefined ? undefined : Number(question),
+    field: name,
   };
 }
 

@@ -24,12 +24,12 @@ function guidanceInput(question: QuestionValues): Record<keyof Guidance, unknown
   const own = (field: keyof Guidance, value: unknown, otherwise?: false): unknown =>
     stated.includes(field) || !same(value, inherited[field] ?? otherwise) ? value : undefined;
   // Inherited words cannot be switched off, so blanking them asks for others.
-  const words = inherited.barrier ? textInput(barrier) : optionalText(barrier);
+  const words = critical && inherited.barrier ? textInput(barrier) : optionalText(barrier);
   return {
     always: own('always', always, false),
     hazard: own('hazard', hazard, false),
     effort: own('effort', effort === NONE ? undefined : effort),
-    barrier: critical ? own('barrier', words) : undefined,
+    barrier: critical || stated.includes('barrier') ? own('barrier', words) : undefined,
   };
 }
 

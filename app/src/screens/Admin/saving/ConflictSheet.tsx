@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
@@ -14,7 +14,9 @@ export interface Difference {
   detail: string;
 }
 
-const MOST_SHOWN = 12;
+/** Few enough to leave the choices in view. */
+const FIRST_SHOWN = 3;
+const MORE_SHOWN = 50;
 
 interface Props extends Choices {
   differences: Difference[];
@@ -35,7 +37,8 @@ export function ConflictSheet({
     version: conflict.before.version,
     active: conflict.after.version,
   };
-  const hidden = differences.length - MOST_SHOWN;
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  const hidden = differences.length - shown;
   const choice = (chosen: () => Promise<void>): {disabled: boolean; onPress(): void} => ({
     disabled: action.busy,
     onPress: () => action.run(chosen),
@@ -46,7 +49,7 @@ export function ConflictSheet({
       <Text>{t(`conflict.${conflict.reason}.body`, {...versions})}</Text>
       {differences.length > 0 && (
         <View className="gap-3 rounded-card bg-fill p-3">
-          {differences.slice(0, MOST_SHOWN).map(({title, detail}, index) => (
+          {differences.slice(0, shown).map(({title, detail}, index) => (
             <View key={index}>
               <Text variant="label" color="secondary">
                 {title}
@@ -54,7 +57,13 @@ export function ConflictSheet({
               <Text>{detail}</Text>
             </View>
           ))}
-          {hidden > 0 && <Text variant="hint">{t('conflict.more', {total: hidden})}</Text>}
+          {hidden > 0 && (
+            <Button
+              kind="link"
+              label={t('conflict.more', {total: hidden})}
+              onPress={() => setShown(shown + MORE_SHOWN)}
+            />
+          )}
         </View>
       )}
       <Problem of={action} />
