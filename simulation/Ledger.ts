@@ -117,6 +117,6 @@ export function photosOf({submitted}: Survey): (Entry & {id: string})[] {
 
 /** The server lost some of it after the phone had rightly given up its copy. */
 export function isExcused({id, ownerId, phone, shaken, aged, squeezed}: Survey): boolean {
-  const kept = phone.device.records.has(`account/${ownerId}/audit/${id}`);
+  const kept = phone.device.records.get(`account/${ownerId}/audit/${id}`)?.includes('submission');
   return !!shaken && !kept && !!(aged || squeezed);
 }

@@ -155,6 +155,19 @@ test('copies go after 30 days, but only once the server has confirmed them', asy
   );
 });
 
+test('photos that wait over 30 days for the model still earn their points', async () => {
+  const {world, user, app, device, wait} = await inTheField();
+  world.server.analyser.mode = 'loading';
+  await submitAudit(app, {photos: 2});
+  await wait();
+  await world.sleep(40 * DAY);
+  await wait();
+  expect(device.files.size).toBe(0);
+  world.server.analyser.mode = 'ready';
+  await wait(HOUR);
+  expect(await pointsOf(user)).toBe(14);
+});
+
 test('short of room, the oldest sent copy goes first, and unsent work never does', async () => {
   const {phone, app, device, wait} = await inTheField();
   const location = app.account.createLocation(PLACE);

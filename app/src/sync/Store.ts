@@ -4,7 +4,7 @@ import {KINDS} from './kinds';
 import {auditKind} from './kinds/audit';
 import type {AuditRecord} from './kinds/audit/record';
 import type {Kind} from './kinds/Kind';
-import {locationKind, type LocationRecord} from './kinds/location';
+import {locationKind, type StoredLocation} from './kinds/location';
 import {photoKind} from './kinds/photo';
 import {NEW_PHOTO, type PhotoRecord} from './kinds/photo/record';
 import {Signal} from './Signal';
@@ -15,7 +15,7 @@ export class Store {
   readonly workChanged = new Signal();
   readonly prefix: string;
   readonly photoFolder: string;
-  readonly locations: Collection<LocationRecord>;
+  readonly locations: Collection<StoredLocation>;
   readonly audits: Collection<AuditRecord>;
   readonly photos: Collection<PhotoRecord>;
   private readonly collections = new Map<Kind<unknown>, Collection<unknown>>();

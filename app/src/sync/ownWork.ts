@@ -3,7 +3,7 @@ import type {QuestionSets} from './drafts/QuestionSets';
 import {frozenOf, type Frozen, type QueuedAudit, type SentAudit} from './kinds/audit/record';
 import {refusalOf} from './kinds/audit/status';
 import {fateKind} from './kinds/fate';
-import type {LocationRecord} from './kinds/location';
+import type {StoredLocation} from './kinds/location';
 import type {Workspace} from './Workspace';
 
 /** `lacks` is as far as the device knows: the reply may have been lost. */
@@ -76,7 +76,7 @@ export function ownAudits(workspace: Workspace): OwnAudit[] {
 }
 
 export function ownLocations({store, clock, userId}: Workspace): OwnLocation[] {
-  return store.locations.all().map(({location, queued, receipt, refusal}: LocationRecord) => ({
+  return store.locations.all().map(({location, queued, receipt, refusal}: StoredLocation) => ({
     ...location,
     createdBy: userId,
     latestAuditId: null,

@@ -1,4 +1,4 @@
-import {MAX_ASKED_IDS, SENT_COPY_DAYS, type Holdings} from '@audit/core';
+import {MAX_ASKED_IDS} from '@audit/core';
 import {z} from 'zod';
 import {postHoldings} from '../../api/calls';
 import type {Unsubscribe} from '../../device/types';
@@ -6,15 +6,13 @@ import type {Attempt} from '../Lane';
 import {learnDeleted, learnRemoved, learnVoided} from '../learning';
 import {isConfirmed, photoIdsOf} from '../photoProgress';
 import {declareShape} from '../stored/shape';
-import type {AuditRecord, SentAudit} from './audit/record';
-import {release, sendAuditAgain} from './audit/sentCopy';
+import type {AuditRecord} from './audit/record';
+import {releaseOld, sendAuditAgain} from './audit/sentCopy';
 import {deliver} from './deliver';
 import type {Kind, Post} from './Kind';
-import {sendLocationAgain, type LocationRecord} from './location';
+import {sendLocationAgain, type StoredLocation} from './location';
 
-const HOUR = 3_600_000;
-const CHECK_EVERY_MS = 6 * HOUR;
-const KEPT_MS = SENT_COPY_DAYS * 24 * HOUR;
+const CHECK_EVERY_MS = 6 * 3_600_000;
 /** There is one record, so the prefix is its whole key. */
 const ID = '';
 
@@ -33,7 +31,7 @@ interface Belief {
   reconcile(said: Said): Promise<boolean>;
 }
 
-function aboutLocation(post: Post, {location}: LocationRecord): Belief {
+function aboutLocation(post: Post, {location}: StoredLocation): Belief {
   const {id} = location;
   const reconcile = ({missing, withdrawn}: Said): Promise<boolean> => {
     if (withdrawn.has(id)) learnDeleted(post, [id]);
@@ -78,20 +76,6 @@ function beliefsOf(post: Post): Belief[] {
   ];
 }
 
-/** Age is measured on the server's clock, and only after the server has confirmed that it holds them. */
-async function releaseOld(post: Post, {checkedAt}: Holdings): Promise<void> {
-  const {locations, audits} = post.store;
-  const keptSince = Date.parse(checkedAt) - KEPT_MS;
-  for (const {location, receipt} of locations.all())
-    if (receipt && Date.parse(receipt.createdAt) < keptSince) locations.remove(location.id);
-  const isOld = (audit: AuditRecord | undefined): audit is SentAudit =>
-    audit?.stage === 'sent' && Date.parse(audit.receipt.receivedAt) < keptSince;
-  for (const {id} of audits.all().filter(isOld)) {
-    const audit = audits.read(id);
-    if (isOld(audit)) await release(post, audit);
-  }
-}
-
 /** One request, unless the seal is broken: then a second asks about everything that it covered. */
 async function check(post: Post, attempt: Attempt): Promise<void> {
   const records = post.store.of(checkKind);
@@ -119,7 +103,7 @@ async function check(post: Post, attempt: Attempt): Promise<void> {
     for (const belief of asked) if (await belief.reconcile(said)) confirmed.push(belief);
     seal = holdings.seal;
     records.note(ID, {seal, confirmed: confirmed.map(({mark}) => mark)});
-    if (open.length === 0) return releaseOld(post, holdings);
+    if (open.length === 0) return releaseOld(post, Date.parse(holdings.checkedAt));
   }
 }
 

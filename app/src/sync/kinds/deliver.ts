@@ -4,7 +4,7 @@ import type {Attempt} from '../Lane';
 import type {Refusal} from '../stored/parts';
 import type {Workspace} from '../Workspace';
 
-export type Outcome<Reply> =
+export type Delivery<Reply> =
   {receipt: Reply; refusal?: undefined} | {receipt?: undefined; refusal: Refusal};
 
 /**
@@ -16,7 +16,7 @@ export async function deliver<Reply>(
   call: Call<Reply>,
   {failures, signal}: Attempt,
   sizeOf?: () => number,
-): Promise<Outcome<Reply>> {
+): Promise<Delivery<Reply>> {
   const timeoutMs = (call.timeoutMs ?? TIMEOUT_MS) * (1 + Math.min(failures, 4));
   try {
     return {receipt: await api.request({...call, timeoutMs, signal})};

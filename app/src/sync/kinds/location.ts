@@ -20,7 +20,7 @@ const recordSchema = z.object({
   /** The server once had this location. It may be another auditor's, which an audit here needs. */
   lost: z.object({createdAt: z.string().optional()}).optional(),
 });
-export type LocationRecord = z.infer<typeof recordSchema>;
+export type StoredLocation = z.infer<typeof recordSchema>;
 
 /** Queues a location that the server has lost, unless it is on its way already. */
 export function sendLocationAgain({store, clock}: Workspace, location: NewLocation): void {
@@ -58,7 +58,7 @@ function jobs(post: Post): Job[] {
     .map(({location: {id}}) => ({id, run: attempt => send(post, id, attempt)}));
 }
 
-function describe({clock}: Post, progress: Progress, record: LocationRecord): OutboxItem {
+function describe({clock}: Post, progress: Progress, record: StoredLocation): OutboxItem {
   const {location, queued, receipt, refusal, lost} = record;
   const {id, name} = location;
   const item = {
@@ -79,7 +79,7 @@ function describe({clock}: Post, progress: Progress, record: LocationRecord): Ou
 }
 
 /** A location made on this device. It waits for nothing. */
-export const locationKind: Kind<LocationRecord> = {
+export const locationKind: Kind<StoredLocation> = {
   prefix: 'location/',
   shape: declareShape(recordSchema),
   open: post => ({
@@ -87,3 +87,4 @@ export const locationKind: Kind<LocationRecord> = {
     items: progress => post.store.locations.all().map(record => describe(post, progress, record)),
   }),
 };
+export type LocationRecord = StoredLocation;

@@ -6,7 +6,7 @@ import {dropPhoto} from '../../housekeeping';
 import type {Attempt, Job} from '../../Lane';
 import {isOwed, uploadsOf} from '../../photoProgress';
 import type {Refusal} from '../../stored/parts';
-import {deliver, type Outcome} from '../deliver';
+import {deliver, type Delivery} from '../deliver';
 import {fateKind} from '../fate';
 import type {Kind, Post} from '../Kind';
 import {sendLocationAgain} from '../location';
@@ -33,7 +33,7 @@ async function namesAnotherSet(post: Post, audit: QueuedAudit, attempt: Attempt)
   return !!own && !!receipt && own.id !== receipt.id;
 }
 
-async function offer(post: Post, audit: QueuedAudit, at: Attempt): Promise<Outcome<AuditReceipt>> {
+async function offer(post: Post, audit: QueuedAudit, at: Attempt): Promise<Delivery<AuditReceipt>> {
   const {submission, queued, correctedTime, location} = audit;
   if (await namesAnotherSet(post, audit, at)) return {refusal: refusalOf('unknown_question_set')};
   const call = postAudit(submission, () => post.clock.nowFor(queued), correctedTime);

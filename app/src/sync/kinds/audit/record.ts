@@ -85,7 +85,7 @@ const sentSchema = z.object({
   receipt: receiptSchema,
   /** The photos that the server confirmed. */
   photoIds: z.array(z.string()),
-  /** Kept, with the photos' files, in case the server loses them. Format 1 kept none. */
+  /** Kept, with the photos' files, in case the server loses them. Absent after 30 days, and in format 1. */
   copy: frozenSchema.optional(),
 });
 export type SentAudit = z.infer<typeof sentSchema>;

@@ -1,7 +1,13 @@
+import {SENT_COPY_DAYS} from '@audit/core';
 import {byStamp} from '../../Clock';
-import {isOwed, photoIdsOf} from '../../photoProgress';
+import {isOwed, needsAnalysis, photoIdsOf} from '../../photoProgress';
 import type {Workspace} from '../../Workspace';
 import {frozenOf, receiptOf, type AuditRecord, type QueuedAudit, type SentAudit} from './record';
+
+const DAY = 24 * 3_600_000;
+const KEPT_MS = SENT_COPY_DAYS * DAY;
+/** A photo earns its points only when a device asks for its analysis, so the bare record waits for that. */
+const AWAITS_ANALYSIS_MS = 365 * DAY;
 
 /** Marks an audit as sent, once the server has confirmed all of it. Its answers and files stay. */
 export function settle({store}: Workspace, id: string): void {
@@ -23,6 +29,27 @@ export async function release(
   store.audits.remove(audit.id);
   for (const id of photoIds) store.photos.remove(id);
   for (const id of photoIds) await platform.files.remove(store.photoPath(id));
+}
+
+/** Called only when the server has just confirmed what it holds, with the time on its own clock. */
+export async function releaseOld(workspace: Workspace, now: number): Promise<void> {
+  const {store, platform} = workspace;
+  for (const {location, receipt} of store.locations.all())
+    if (receipt && now - Date.parse(receipt.createdAt) > KEPT_MS)
+      store.locations.remove(location.id);
+
+  const ageOf = (audit: AuditRecord): number =>
+    audit.stage === 'sent' ? now - Date.parse(audit.receipt.receivedAt) : 0;
+  for (const {id} of store.audits.all().filter(audit => ageOf(audit) > KEPT_MS)) {
+    const audit = store.audits.read(id);
+    if (audit?.stage !== 'sent' || ageOf(audit) <= KEPT_MS) continue;
+    const awaited = audit.photoIds.some(one => needsAnalysis(audit, one, store.photo(one)));
+    if (!awaited || ageOf(audit) > AWAITS_ANALYSIS_MS) await release(workspace, audit);
+    else if (audit.copy) {
+      store.audits.note(id, {...audit, copy: undefined});
+      for (const one of audit.photoIds) await platform.files.remove(store.photoPath(one));
+    }
+  }
 }
 
 /** None while a sent copy is itself being rewritten: the server may have lost it, and its fellows. */
