@@ -79,7 +79,7 @@ test('work outlives an account that was deleted elsewhere', async ({
   for (const personal of [auditor.email, 'Asha', '9876543210', 'Token'])
     expect(stored).not.toContain(personal);
 
-  await app.button('Create an account').click();
+  await app.button('Sign up again').click();
   await app.field('Your name').fill('Asha M');
   await app.field('Password').fill(PASSWORD);
   await app.button('Sign up').click();

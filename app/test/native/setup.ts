@@ -42,5 +42,6 @@ Object.assign(NativeModules, {
     removeListeners: jest.fn(),
   },
   FastImageViewModule: {clearMemoryCache: jest.fn(), clearDiskCache: jest.fn()},
+  RNShare: {open: jest.fn(), isBase64File: async () => false, getConstants: () => ({})},
   RNKeychainManager: keychain,
 });

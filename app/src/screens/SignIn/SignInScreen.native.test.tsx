@@ -2,8 +2,10 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {signedInApp} from '../../../test/renderScreen';
 import {SignInScreen} from './SignInScreen';
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', {name}));
+async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
+}
 
 async function signedOut() {
   const app = await signedInApp();

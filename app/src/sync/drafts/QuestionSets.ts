@@ -33,10 +33,6 @@ export function setRefOf(audit: AuditRecord): SetRef | undefined {
   return audit.stage === 'draft' ? audit : frozenOf(audit)?.submission;
 }
 
-function asRef(ref: SetRef | number): SetRef {
-  return typeof ref === 'number' ? {questionSetVersion: ref} : ref;
-}
-
 /**
  * Keeps the sets that this device's work uses, as files that no cache eviction reaches. They go by
  * id, since a restored server can give a version number to another set.
@@ -62,14 +58,12 @@ export class QuestionSets {
   }
 
   /** The set, if it is in memory. */
-  peek(wanted: SetRef | number): QuestionSet | undefined {
-    const ref = asRef(wanted);
+  peek(ref: SetRef): QuestionSet | undefined {
     if (ref.questionSetVersion === BUILT_IN_VERSION) return this.builtIn;
     return this.loaded.get(this.idOf(ref) ?? '');
   }
 
-  async onDevice(wanted: SetRef | number): Promise<QuestionSet | undefined> {
-    const ref = asRef(wanted);
+  async onDevice(ref: SetRef): Promise<QuestionSet | undefined> {
     if (ref.questionSetVersion === BUILT_IN_VERSION)
       return (this.builtIn ??= await this.workspace.platform.builtInSet());
     const id = this.idOf(ref);
@@ -81,8 +75,7 @@ export class QuestionSets {
   }
 
   /** Asks the server only if the device's copy is damaged. */
-  async load(wanted: SetRef | number): Promise<QuestionSet> {
-    const ref = asRef(wanted);
+  async load(ref: SetRef): Promise<QuestionSet> {
     const held = await this.onDevice(ref);
     if (held) return held;
     const {api} = this.workspace;
@@ -120,12 +113,6 @@ export class QuestionSets {
   /** The copy that must travel with a piece of work. */
   async carried(ref: SetRef | undefined): Promise<QuestionSet | undefined> {
     return ref && ref.questionSetVersion !== BUILT_IN_VERSION ? this.onDevice(ref) : undefined;
-  }
-
-  pin(set: QuestionSet): void {
-    if (set.version === BUILT_IN_VERSION) this.builtIn = set;
-    else this.workspace.platform.records.set(this.pinPrefix + set.version, setShape.encode(set));
-    this.loaded.set(set.id, set);
   }
 
   /** Lets go of the sets that no work uses. A failure costs only space, until the next try. */

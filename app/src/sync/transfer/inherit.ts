@@ -7,7 +7,7 @@ import {fateKind} from '../kinds/fate';
 import {photoIdsOf} from '../photoProgress';
 import {Store} from '../Store';
 import type {Workspace} from '../Workspace';
-import {renamePhotos, takeWork, type Unsent} from './work';
+import {forTravel, renamePhotos, takeWork, type Unsent} from './work';
 
 /** A deleted account's audits stay on the server. Those of an account lost in a restore do not. */
 async function isOnServer({api}: Workspace, id: string): Promise<boolean> {
@@ -33,7 +33,7 @@ function queuedAgain(audit: Exclude<AuditRecord, {stage: 'draft'}>): QueuedAudit
 async function takeAudit(heir: Account, former: Former, audit: Unsent): Promise<void> {
   const {files, newId} = heir.platform;
   const sources = new Map<string, string>();
-  const renamed = renamePhotos(audit, id => {
+  const renamed = renamePhotos(forTravel(audit), id => {
     if (former.store.photo(id).upload === 'dropped') return [];
     const fresh = newId();
     sources.set(fresh, former.store.photoPath(id));

@@ -31,6 +31,13 @@ export function stampOf(audit: AuditRecord): Stamp {
   return audit.stage === 'draft' ? audit.edited : audit.queued;
 }
 
+/** Leaves out what was said to this device, or is true only of it. */
+export function forTravel(audit: Unsent): Unsent {
+  return audit.stage === 'draft'
+    ? {...audit, cameraKey: null, intake: undefined, removed: undefined, replaces: undefined}
+    : {...audit, receipt: undefined, refusal: undefined};
+}
+
 /** Gives each photo the id that `rename` returns, or leaves it out. */
 export function renamePhotos(audit: Unsent, rename: (id: string) => string | []): Unsent {
   const renamed = <Answer extends {photoIds?: string[] | undefined}>(answer: Answer): Answer =>

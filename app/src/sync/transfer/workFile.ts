@@ -11,7 +11,15 @@ import {photoIdsOf} from '../photoProgress';
 import type {Stamp} from '../stamp';
 import type {Shape} from '../stored/shape';
 import {ArchiveWriter, MAX_FILE_BYTES, readArchive} from './archive';
-import {renamePhotos, stampOf, takeWork, type Taken, type Unsent, type Work} from './work';
+import {
+  forTravel,
+  renamePhotos,
+  stampOf,
+  takeWork,
+  type Taken,
+  type Unsent,
+  type Work,
+} from './work';
 import {WorkFileError} from './WorkFileError';
 
 const FORMAT = 1;
@@ -41,13 +49,6 @@ function restamped(audit: Unsent, move: (stamp: Stamp) => Stamp): Unsent {
   return audit.stage === 'draft'
     ? {...audit, started: move(audit.started), edited: move(audit.edited)}
     : {...audit, queued: move(audit.queued)};
-}
-
-/** Leaves out what was said to this device, or is true only of it. */
-function forTravel(audit: Unsent): Unsent {
-  return audit.stage === 'draft'
-    ? {...audit, cameraKey: null, replaces: undefined}
-    : {...audit, receipt: undefined, refusal: undefined};
 }
 
 async function photoBytesOf({store, platform}: Account, audit: Unsent): Promise<number> {
