@@ -1,4 +1,5 @@
 import {inflateSync} from 'node:zlib';
+import sharp from 'sharp';
 import {extractText} from 'unpdf';
 import {plainJpeg} from '../server/test/samples';
 import {expect, test} from './support/fixtures';
@@ -92,6 +93,39 @@ test('offline, a location that was never opened prints whole, and one not kept s
   await app.button('Close').click();
   await pins(page, /^Lost/).click();
   expect((await download()).text).toMatch(/\d+ \/ 100 No accessible toilet.*report is incomplete/);
+});
+
+test('a report of 60 photos is made offline, and stays under 8 MB', async ({
+  app,
+  page,
+  auditor,
+}) => {
+  // Noise at the printed size, which no real photo outweighs.
+  const noise = {type: 'gaussian', mean: 128, sigma: 60} as const;
+  const photo = async (number: number) => ({
+    name: `${number}.jpg`,
+    mimeType: 'image/jpeg',
+    buffer: await sharp({create: {width: 480, height: 360, channels: 3, background: 'grey', noise}})
+      .jpeg()
+      .toBuffer(),
+  });
+  await app.waitUntilInstalled();
+  await app.startAudit(await auditor.addLocation(), ['Entrances', 'Parking']);
+  await page.context().setOffline(true);
+  for (const cards of [7, 5]) {
+    await app.survey.answerCategory('Partial');
+    for (let card = 0; card < cards; card++) {
+      await app.survey.attach(card, await Promise.all([1, 2, 3, 4, 5].map(photo)));
+      await app.survey.card(card).getByRole('button', {name: 'View photo 5'}).waitFor();
+    }
+    if (cards === 7) await app.survey.next();
+  }
+  await app.survey.reviewAndSubmit();
+  const {html, bytes} = await printedReport(page, () => app.button('Download PDF').click());
+  expect(html.match(/<img /g)).toHaveLength(60);
+  expect(bytes.length).toBeGreaterThan(2_000_000);
+  expect(bytes.length).toBeLessThan(8_000_000);
+  console.log('BYTES', bytes.length);
 });
 
 test.describe('of the second edition', () => {

@@ -15,9 +15,7 @@ interface Props {
   score: number | null;
   coverage: Coverage | null;
   /** Null where nothing has been audited. */
-  verdict?: Verdict | null;
-  /** @deprecated */
-  criticalBarriers?: number;
+  verdict: Verdict | null;
   /** The number comes from an audit that left out a category. */
   partial?: boolean;
   gaps?: Gaps;

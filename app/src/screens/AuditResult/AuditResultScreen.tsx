@@ -1,7 +1,6 @@
 import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
-import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {Loaded} from '@/components/Loaded';
 import {Screen} from '@/components/Screen';
@@ -9,24 +8,12 @@ import {useAudit} from '@/data/useAudits';
 import {useLocation} from '@/data/useLocations';
 import {useQuestionSet} from '@/data/useQuestionSet';
 import {useRefreshReads} from '@/data/useResource';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {AuditButton} from '@/features/findings/AuditButton';
 import {PdfButton} from '@/features/findings/PdfButton';
 import type {ScreenProps} from '@/navigation/routes';
 import {AuditFindings} from './AuditFindings';
 import {ResultHeading} from './ResultHeading';
 import {VoidAudit} from './VoidAudit';
-
-function Actions({locationId, auditId}: {locationId: string; auditId?: string}): ReactElement {
-  const {t} = useTranslation('result');
-  const navigation = useAppNavigation();
-  const start = (): void => navigation.navigate('AuditSetup', {locationId: locationId});
-  return (
-    <ButtonRow>
-      {!!auditId && <PdfButton locationId={locationId} auditId={auditId} />}
-      <Button label={t('reaudit')} onPress={start} />
-    </ButtonRow>
-  );
-}
 
 export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactElement {
   const {t} = useTranslation('result');
@@ -44,7 +31,12 @@ export function AuditResultScreen({route}: ScreenProps<'AuditResult'>): ReactEle
       scrollRef={page}
       onRefresh={useRefreshReads()}
       footer={
-        location && <Actions locationId={location.id} auditId={counts ? auditId : undefined} />
+        location && (
+          <ButtonRow>
+            {counts && <PdfButton locationId={location.id} auditId={auditId} />}
+            <AuditButton locationId={location.id} audited={location.latestAuditId !== null} />
+          </ButtonRow>
+        )
       }
     >
       <Loaded read={read}>

@@ -2,7 +2,6 @@ import type {Location} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {EmptyState} from '@/components/EmptyState';
 import {Heading} from '@/components/Heading';
@@ -11,7 +10,7 @@ import {Screen} from '@/components/Screen';
 import {Skeleton} from '@/components/Skeleton';
 import {useLocationRecord} from '@/data/records/useLocationRecord';
 import {useRefreshReads} from '@/data/useResource';
-import {useAppNavigation} from '@/navigation/useAppNavigation';
+import {AuditButton} from '@/features/findings/AuditButton';
 import {PdfButton} from '@/features/findings/PdfButton';
 import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
 import {NotReady} from '@/features/readiness/NotReady';
@@ -22,8 +21,6 @@ import {ManageLocation} from './manage/ManageLocation';
 export function LocationPage({location}: {location: Location}): ReactElement {
   const {t} = useTranslation('result');
   const read = useLocationRecord(location.id);
-  const navigation = useAppNavigation();
-  const start = (): void => navigation.navigate('AuditSetup', {locationId: location.id});
   const record = read.data;
   const audited = location.latestAuditId !== null;
   const history = <AuditHistory history={record?.history ?? []} />;
@@ -35,7 +32,7 @@ export function LocationPage({location}: {location: Location}): ReactElement {
       footer={
         <ButtonRow>
           <PdfButton locationId={location.id} />
-          <Button label={t(audited ? 'reaudit' : 'audit')} onPress={start} />
+          <AuditButton locationId={location.id} audited={audited} />
         </ButtonRow>
       }
     >

@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ButtonRow} from '@/components/ButtonRow';
 import {LatestScore, LocationFacts} from '@/features/locations/LocationSummary';
+import {AuditButton} from '@/features/findings/AuditButton';
 import {PdfButton} from '@/features/findings/PdfButton';
 import {NotReady} from '@/features/readiness/NotReady';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
@@ -20,9 +21,9 @@ export function LocationSheet({
   const {t} = useTranslation('places');
   const navigation = useAppNavigation();
   const audited = location.latestAuditId !== null;
-  const open = (screen: 'LocationDetail' | 'AuditSetup'): void => {
+  const view = (): void => {
     onClose();
-    navigation.navigate(screen, {locationId: location.id});
+    navigation.navigate('LocationDetail', {locationId: location.id});
   };
 
   return (
@@ -32,15 +33,15 @@ export function LocationSheet({
       <NotReady locationId={location.id} />
       <View className="gap-2">
         <ButtonRow>
-          <Button
+          <AuditButton
             kind="secondary"
-            icon={audited ? 'repeat' : 'plus'}
-            label={t(audited ? 'reaudit' : 'audit')}
-            onPress={() => open('AuditSetup')}
+            locationId={location.id}
+            audited={audited}
+            onLeave={onClose}
           />
           <PdfButton locationId={location.id} />
         </ButtonRow>
-        <Button label={t('view')} onPress={() => open('LocationDetail')} />
+        <Button label={t('view')} onPress={view} />
       </View>
     </SwipeSheet>
   );

@@ -1,0 +1,29 @@
+import {builtInQuestionSet} from '@audit/core/content';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {convert, share} from '../../../test/native/reportModules';
+import {signedInApp} from '../../../test/renderScreen';
+import {AuditResultScreen} from '../AuditResult/AuditResultScreen';
+import {LocationDetailScreen} from './LocationDetailScreen';
+
+test('offline, a queued audit has its location’s page, its result and a PDF for the share sheet', async () => {
+  const app = await signedInApp(builtInQuestionSet);
+  await app.setMode('offline');
+  const {drafts} = app.account;
+  const editor = await drafts.open(app.startDraft(['entrances']));
+  if (!editor) throw new Error('The draft did not open');
+  for (const {key} of builtInQuestionSet.categories[0].questions) editor.change(key, {value: 'no'});
+  await drafts.submit(editor.id, {name: 'Asha', phone: null});
+  const [{locationId}] = app.account.submitted.get();
+  await app.renderScreen(
+    {LocationDetail: LocationDetailScreen, AuditResult: AuditResultScreen},
+    {locationId},
+  );
+
+  expect(await screen.findAllByText('No step-free way in')).not.toHaveLength(0);
+  fireEvent.press(screen.getByRole('button', {name: 'Download PDF'}));
+  await waitFor(() => expect(share).toHaveBeenCalled(), {timeout: 20_000});
+  expect(convert.mock.calls[0][0].html).toMatch(/No step-free way in.*Every fix.*Every answer/s);
+
+  fireEvent.press(await screen.findByRole('button', {name: /First audit/}));
+  expect(await screen.findByText('How this was calculated')).toBeOnTheScreen();
+});
