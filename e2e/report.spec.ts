@@ -125,7 +125,6 @@ test('a report of 60 photos is made offline, and stays under 8 MB', async ({
   expect(html.match(/<img /g)).toHaveLength(60);
   expect(bytes.length).toBeGreaterThan(2_000_000);
   expect(bytes.length).toBeLessThan(8_000_000);
-  console.log('BYTES', bytes.length);
 });
 
 test.describe('of the second edition', () => {

@@ -3,7 +3,7 @@ import type {Findings, FoundBy} from './facts/findings';
 
 export type HistoryRow = Pick<
   AuditSummary,
-  | 'id'
+  | 'id' | 'status'
   | 'submittedAt'
   | 'auditorId'
   | 'auditorName'

@@ -28,11 +28,9 @@ export async function readReport(
   account: Account,
   {locationId, auditId}: ReportSubject,
 ): Promise<Report> {
-  const record = await readLocationRecord(services, locationId);
+  const [record, one] = await Promise.all([readLocationRecord(services, locationId), auditId ? readOneAudit(services, auditId) : undefined]);
   const {location, history, ready, asOf = Date.now()} = record;
-  const {audit, standing, before} = auditId
-    ? await readOneAudit(services, auditId)
-    : {...record, audit: history[0]};
+  const {audit, standing, before} = one ?? {...record, audit: history[0]};
   const findings = standing ? findingsOf(standing, id => account.holdsPhoto(id)) : undefined;
   const photos = await loadPhotos(account, findings ? photoIdsIn(findings) : []);
   return {location, audit, findings, before, history, current: ready, asOf, photos};

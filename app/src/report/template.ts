@@ -39,6 +39,7 @@ function withFindings(
   return markup`${summary}
 ${notice(standing.length > 0 && [t('stillStanding'), ...standing].join('\n'))}
 ${notice(history.findIndex(({id}) => id === audit.id) > 0 && t('report:notLatest'))}
+${notice(audit.status === 'void' && t('voiding.done'))}
 ${notice(!audit.receivedAt && t('report:unsent'))}
 ${notice(!current && t('report:notCurrent'))}
 ${categoryScores(wording, findings)}

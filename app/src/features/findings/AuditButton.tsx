@@ -11,12 +11,12 @@ interface Props extends Pick<ButtonProps, 'kind'> {
 
 /** Starts an audit of the location, or continues its draft, and says which. */
 export function AuditButton({locationId, audited, kind, onLeave}: Props): ReactElement {
-  const {t} = useTranslation('result');
+  const {t} = useTranslation(['result', 'survey']);
   const {continues, start} = useStartAudit(locationId);
   const fresh = audited ? 'reaudit' : 'audit';
   const press = (): void => {
     onLeave?.();
     start();
   };
-  return <Button kind={kind} label={t(continues ? 'continue' : fresh)} onPress={press} />;
+  return <Button kind={kind} label={t(continues ? 'survey:setup.resume' : fresh)} onPress={press} />;
 }
