@@ -2,6 +2,8 @@ import {localize, type AuditSummary, type Section, type Verdict} from '@audit/co
 import {i18n} from './i18n';
 import {verdictWords, type Gaps, type VerdictWords} from './verdictWords';
 
+type Spots = Pick<Section, 'category' | 'spots'>;
+
 export interface Format {
   date(time: string | number): string;
   dateTime(time: string | number): string;
@@ -11,13 +13,23 @@ export interface Format {
   score(score: number | null, partial?: boolean): string;
   verdict(verdict: Verdict, gaps?: Gaps): VerdictWords;
   /** The spot's own name, or else "Entrance 2". Empty for the one spot of a category that lists none. */
-  spot(section: Pick<Section, 'category' | 'spots'>, spotId: string | undefined): string;
+  spot(section: Spots, spotId: string | undefined): string;
+  /** "Entrances · Casualty", or the category alone where it lists no spots. */
+  place(section: Spots, spotId: string | undefined): string;
   auditor(audit: Pick<AuditSummary, 'auditorId' | 'auditorName'>): string;
 }
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
+
+function spotName(tag: string, {category, spots}: Spots, spotId: string | undefined): string {
+  const index = spots.findIndex(spot => spot?.id === spotId);
+  const spot = spots[index];
+  if (!spot) return '';
+  const noun = localize(category.spots?.noun ?? category.title, tag);
+  return spot.name.trim() || `${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`;
+}
 
 export function formatFor(tag: string): Format {
   const t = i18n.getFixedT(tag, 'common');
@@ -39,13 +51,11 @@ export function formatFor(tag: string): Format {
       return partial ? words('partial.spoken', {score: outOf}) : outOf;
     },
     verdict: (verdict, gaps) => verdictWords(tag, verdict, gaps),
-    spot({category, spots}, spotId) {
-      const index = spots.findIndex(spot => spot?.id === spotId);
-      const spot = spots[index];
-      if (!spot) return '';
-      const noun = localize(category.spots?.noun ?? category.title, tag);
-      return spot.name.trim() || `${noun.charAt(0).toUpperCase()}${noun.slice(1)} ${index + 1}`;
-    },
+    spot: (section, spotId) => spotName(tag, section, spotId),
+    place: (section, spotId) =>
+      [localize(section.category.title, tag), spotName(tag, section, spotId)]
+        .filter(Boolean)
+        .join(' · '),
     auditor: ({auditorId, auditorName}) =>
       auditorId ? auditorName || words('nameless') : t('formerAuditor'),
     ago(elapsed) {

@@ -3,7 +3,8 @@ import type {Findings, FoundBy} from './facts/findings';
 
 export type HistoryRow = Pick<
   AuditSummary,
-  | 'id' | 'status'
+  | 'id'
+  | 'status'
   | 'submittedAt'
   | 'auditorId'
   | 'auditorName'

@@ -28,7 +28,10 @@ export async function readReport(
   account: Account,
   {locationId, auditId}: ReportSubject,
 ): Promise<Report> {
-  const [record, one] = await Promise.all([readLocationRecord(services, locationId), auditId ? readOneAudit(services, auditId) : undefined]);
+  const [record, one] = await Promise.all([
+    readLocationRecord(services, locationId),
+    auditId ? readOneAudit(services, auditId) : undefined,
+  ]);
   const {location, history, ready, asOf = Date.now()} = record;
   const {audit, standing, before} = one ?? {...record, audit: history[0]};
   const findings = standing ? findingsOf(standing, id => account.holdsPhoto(id)) : undefined;

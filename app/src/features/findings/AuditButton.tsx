@@ -18,5 +18,7 @@ export function AuditButton({locationId, audited, kind, onLeave}: Props): ReactE
     onLeave?.();
     start();
   };
-  return <Button kind={kind} label={t(continues ? 'survey:setup.resume' : fresh)} onPress={press} />;
+  return (
+    <Button kind={kind} label={t(continues ? 'survey:setup.resume' : fresh)} onPress={press} />
+  );
 }

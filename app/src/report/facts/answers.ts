@@ -19,11 +19,8 @@ export function spotName(wording: Wording, findings: Findings, finding: Finding)
   return wording.format.spot(findings.sectionOf(finding), finding.spot?.id);
 }
 
-/** "Entrances · Casualty" */
 export function placeOf(wording: Wording, findings: Findings, finding: Finding): string {
-  return [wording.localize(finding.category.title), spotName(wording, findings, finding)]
-    .filter(Boolean)
-    .join(' · ');
+  return wording.format.place(findings.sectionOf(finding), finding.spot?.id);
 }
 
 /** A critical No in a few words. An admin's own question may have none, and then speaks for itself. */

@@ -75,8 +75,7 @@ export function describeChanges(
   ): ChangeList['lines'] =>
     spots.map(({category, spot}) => {
       const section = sections.find(other => other.category === category);
-      const name = section ? format.spot(section, spot.id) : spot.name;
-      return {key: spot.id, place: `${localize(category.title)} · ${name}`};
+      return {key: spot.id, place: section ? format.place(section, spot.id) : spot.name};
     });
   const lists = [
     ...answers,

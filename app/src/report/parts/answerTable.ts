@@ -21,7 +21,7 @@ function answerRow(writing: Writing, finding: Finding, fixNumber: number | undef
 
 export function answerTable(writing: Writing): Markup {
   const {wording, findings} = writing;
-  const {t, format, localize} = wording;
+  const {t, format} = wording;
   const fixNumbers = new Map(
     findings.fixes.flatMap((fix, index) =>
       membersOf(fix).map(member => [keyOf(member), index + 1]),
@@ -31,8 +31,7 @@ export function answerTable(writing: Writing): Markup {
     const {category, spots, audit} = section;
     return spots.map(spot => {
       const title = [
-        localize(category.title),
-        format.spot(section, spot?.id),
+        format.place(section, spot?.id),
         findings.mixed && format.date(audit.submittedAt),
       ];
       const rows = category.questions.map(question => {

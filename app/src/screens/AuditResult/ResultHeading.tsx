@@ -35,7 +35,13 @@ export function ResultHeading({audit, locationId}: Props): ReactElement {
       {audit.status === 'void' ? (
         <VoidNotice audit={audit} correctable={isOwn && !!locationId} />
       ) : (
-        isOwn && <AuditStatus auditId={audit.id} points={audit.points} />
+        isOwn && (
+          <AuditStatus
+            auditId={audit.id}
+            points={audit.points}
+            missingPhotoIds={audit.missingPhotoIds}
+          />
+        )
       )}
       {audit.points === null && (
         <Badge icon="clock" label={t('pointsPending', {points: pointsFor(0)})} />

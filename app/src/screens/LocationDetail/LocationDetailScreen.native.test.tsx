@@ -1,4 +1,3 @@
-import {builtInQuestionSet} from '@audit/core/content';
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {convert, share} from '../../../test/native/reportModules';
 import {signedInApp} from '../../../test/renderScreen';
@@ -6,12 +5,12 @@ import {AuditResultScreen} from '../AuditResult/AuditResultScreen';
 import {LocationDetailScreen} from './LocationDetailScreen';
 
 test('offline, a queued audit has its location’s page, its result and a PDF for the share sheet', async () => {
-  const app = await signedInApp(builtInQuestionSet);
+  const app = await signedInApp();
   await app.setMode('offline');
   const {drafts} = app.account;
   const editor = await drafts.open(app.startDraft(['entrances']));
   if (!editor) throw new Error('The draft did not open');
-  for (const {key} of builtInQuestionSet.categories[0].questions) editor.change(key, {value: 'no'});
+  for (const {key} of app.api.set.categories[0].questions) editor.change(key, {value: 'no'});
   await drafts.submit(editor.id, {name: 'Asha', phone: null});
   const [{locationId}] = app.account.submitted.get();
   await app.renderScreen(
