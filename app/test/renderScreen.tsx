@@ -49,7 +49,7 @@ export async function signedInApp(set?: QuestionSet) {
     setMode: (mode: Mode) => act(async () => services.setMode(mode)),
 
     /** A draft at a new location, with every category unless some are named. */
-    startDraft(categoryKeys = api.set.categories.map(({key}) => key)): string {
+    startDraft(categoryKeys = api.set.categories.map(({key}) => key)): Promise<string> {
       return account.drafts.start(account.createLocation(CLINIC), api.set, categoryKeys);
     },
 

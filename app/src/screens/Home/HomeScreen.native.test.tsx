@@ -21,7 +21,7 @@ test('the status bar is light only while the blue header is in front', async () 
 test('on a phone, Profile names the work that signing out leaves behind', async () => {
   const app = await signedInApp();
   await app.setMode('offline');
-  app.startDraft();
+  await app.startDraft();
   await app.renderScreen({Tabs: ProfileScreen});
   await press('Sign out');
   expect(await screen.findByText(/^1 item not sent yet · 1 draft/)).toBeOnTheScreen();
