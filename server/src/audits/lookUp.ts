@@ -26,45 +26,39 @@ function shared<Row extends {id: string; sentId: string}>(rows: Row[]): Map<stri
 }
 
 export async function lookUp(trx: Database, batch: Arrived[]): Promise<Known> {
-  const authors = await trx
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('allowances', 'allowances.userId', 'users.id')
-    .select(['sessions.id as sentId', 'users.id', 'role', 'displayName', 'phone', 'createdAt'])
-    .select(ALLOWANCE_COLUMNS)
-    .where(
-      'sessions.id',
-      'in',
-      batch.map(({actor}) => actor.sessionId),
-    )
-    .execute();
-  const audits = await trx
-    .selectFrom('audits')
-    .select(['id', 'auditorId', 'contentHash'])
-    .where(
-      'id',
-      'in',
-      batch.map(({submission}) => submission.id),
-    )
-    .execute();
-  const places = await selectKept(
-    trx,
-    batch.map(({submission}) => submission.locationId),
-  )
-    .leftJoin('audits', 'audits.id', 'locations.latestAuditId')
-    .select([
-      'sent.id as sentId',
-      'locations.name',
-      'locations.latestAuditId',
-      'submittedAt as latestAt',
-      'categoryKeys as latestCategoryKeys',
-      'locations.id',
-      'locations.type',
-      'locations.hidden',
-      'locations.auditCount',
-      'locations.standingIds',
-    ])
-    .execute();
+  const sessionIds = batch.map(({actor}) => actor.sessionId);
+  const auditIds = batch.map(({submission}) => submission.id);
+  const locationIds = batch.map(({submission}) => submission.locationId);
+  const [places, authors, audits] = await Promise.all([
+    selectKept(trx, locationIds)
+      .leftJoin('audits', 'audits.id', 'locations.latestAuditId')
+      .select([
+        'sent.id as sentId',
+        'locations.id',
+        'locations.name',
+        'locations.type',
+        'locations.hidden',
+        'locations.auditCount',
+        'locations.standingIds',
+        'locations.latestAuditId',
+        'submittedAt as latestAt',
+        'categoryKeys as latestCategoryKeys',
+      ])
+      .execute(),
+    trx
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('allowances', 'allowances.userId', 'users.id')
+      .select(['sessions.id as sentId', 'users.id', 'role', 'displayName', 'phone', 'createdAt'])
+      .select(ALLOWANCE_COLUMNS)
+      .where('sessions.id', 'in', sessionIds)
+      .execute(),
+    trx
+      .selectFrom('audits')
+      .select(['id', 'auditorId', 'contentHash'])
+      .where('id', 'in', auditIds)
+      .execute(),
+  ]);
   return {
     authorsBySession: shared(authors),
     audits: new Map(audits.map(audit => [audit.id, audit])),

@@ -112,14 +112,15 @@ export async function storeAudits(
   const outcomes = [];
   for (const arrived of batch) outcomes.push(await admit(context, trx, known, added, arrived));
   const fresh = [...added.rowsByPlace.values()].flat();
-  if (fresh.length > 0) {
-    await trx.insertInto('audits').values(fresh).execute();
-    await storeAllowances(trx, [...added.days.values()]);
-  }
-
-  const rows = await summariesOf(trx, added);
-  const candidates = rows.filter(row => row.status === 'submitted');
-  await storeStanding(context, trx, change, [...added.rowsByPlace.keys()], candidates);
+  const [, , rows] = await Promise.all([
+    fresh.length > 0 && trx.insertInto('audits').values(fresh).execute(),
+    fresh.length > 0 && storeAllowances(trx, [...added.days.values()]),
+    summariesOf(trx, added).then(async rows => {
+      const candidates = rows.filter(row => row.status === 'submitted');
+      await storeStanding(context, trx, change, [...added.rowsByPlace.keys()], candidates);
+      return rows;
+    }),
+  ]);
 
   const byId = new Map(rows.map(row => [row.id, row]));
   const backdated = fresh.filter(row => row.arrivedAsReaudit && !byId.get(row.id)?.previousAuditId);

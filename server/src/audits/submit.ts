@@ -2,6 +2,7 @@ import type {AuditReceipt, AuditSubmission} from '@audit/core';
 import {whyEnded} from '../accounts/sessions';
 import type {Context} from '../context';
 import {groupCommit} from '../db/groupCommit';
+import {pipelined} from '../db/pipelined';
 import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
 import {photoGaps} from '../photos/listing';
@@ -21,7 +22,7 @@ type Submit = (
 export function auditSubmitter(context: Context): Submit {
   const {db, questionSets} = context;
   const store = groupCommit<Arrived, Stored | null>(context, (trx, change, batch) =>
-    storeAudits(context, trx, change, batch),
+    pipelined(trx, trx => storeAudits(context, trx, change, batch)),
   );
 
   return async (actor, submission, hints) => {

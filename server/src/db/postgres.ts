@@ -38,7 +38,12 @@ class TimedDialect extends PostgresDialect {
 export function postgresDialect(connectionString: string): Dialect {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({connectionString, types, connectionTimeoutMillis: 10_000});
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+  });
   // A lost connection fails its query and leaves the pool. Unheard, the event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
