@@ -21,10 +21,10 @@ export interface Answered {
 }
 
 export function valuesOf(answers: readonly Answered[]): ValueOf {
-  const values = new Map<string, AnswerValue | null>();
+  const bySpot = new Map<string | undefined, Map<string, AnswerValue | null>>();
   for (const {questionKey, spotId, value} of answers)
-    values.set(answerKey(questionKey, spotId), value);
-  return (questionKey, spotId) => values.get(answerKey(questionKey, spotId));
+    bySpot.set(spotId, (bySpot.get(spotId) ?? new Map()).set(questionKey, value));
+  return (questionKey, spotId) => bySpot.get(spotId)?.get(questionKey);
 }
 
 /** One category as one audit answered it. Scores, verdicts and fixes are all worked out from these. */
