@@ -41,7 +41,7 @@ export function usePhotoAnalysis(photoId: string): PhotoAnalysis {
   const photo = useSyncExternalStore(store.photos.changed.subscribe, () => store.photo(photoId));
   const off = useSyncExternalStore(
     outbox.changed.subscribe,
-    () => outbox.sender.analysis === 'off',
+    () => outbox.analysis.state === 'off',
   );
   const waiting = off ? 'off' : 'pending';
   return {

@@ -9,7 +9,7 @@ import {
 } from '@audit/core';
 import type {DraftEditor} from './DraftEditor';
 import {UNANSWERED} from './edits';
-import type {QueuedAudit} from '../format';
+import type {QueuedAudit} from '../kinds/audit/record';
 import type {Stamp} from '../stamp';
 import {WorkError} from '../WorkError';
 
