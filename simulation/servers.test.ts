@@ -22,7 +22,7 @@ async function threeAddresses() {
     relaunch(phone, ({adapter}) => {
       const routed: AxiosAdapter = config => {
         requests.push({to: config.baseURL, text: `${config.headers} ${config.data}`});
-        return config.baseURL === OTHER ? toOther(config) : adapter!(config);
+        return config.baseURL === OTHER ? toOther(config) : (adapter as AxiosAdapter)(config);
       };
       return {serverUrl, adapter: routed};
     });
@@ -97,7 +97,10 @@ test('a server of another identity that names the same account is refused its wo
   const {world, user, phone, app, device} = await threeAddresses();
   await app.engine.signOut();
   const key = `owner/${user.id}`;
-  device.records.set(key, device.records.get(key)!.replace(/"id":"[^"]+"/, '"id":"another"'));
+  device.records.set(
+    key,
+    String(device.records.get(key)).replace(/"id":"[^"]+"/, '"id":"another"'),
+  );
   app.engine.chooseServer(MOVED);
   phone.setOnline(true);
   await expect(world.finish(app.engine.signIn(credentialsOf(user)))).rejects.toMatchObject({

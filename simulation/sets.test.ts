@@ -59,7 +59,7 @@ async function pinnedByFirstRelease() {
   const {id} = await fillDraft(app, {set});
   const {prefix} = app.account.store;
   phone.kill();
-  const record = JSON.parse(device.records.get(`${prefix}audit/${id}`)!);
+  const record = JSON.parse(device.records.get(`${prefix}audit/${id}`) ?? '');
   delete record.value.questionSetId;
   device.records.set(`${prefix}audit/${id}`, JSON.stringify(record));
   device.records.set(`${prefix}set/2`, JSON.stringify({format: 1, value: set}));

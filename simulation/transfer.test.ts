@@ -139,7 +139,7 @@ test('a changed byte never brings in changed work', async () => {
       submission: (app.account.store.audits.peek(id) as never)['submission'],
     });
     const photo = await atDesk.platform.files.read(store.photoPath(photoIds[0]));
-    expect(photoBytes(photoIds[0]).equals(photo!)).toBe(true);
+    expect(photoBytes(photoIds[0]).equals(photo ?? Buffer.of())).toBe(true);
     store.audits.remove(id);
     desk.device.files.clear();
   }

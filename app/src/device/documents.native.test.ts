@@ -22,7 +22,7 @@ test.each(['android', 'ios'] as const)('on %s a large file is read whole', async
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(os === 'ios' ? BYTES : ''));
   const picked = await pickDocument({types: ['zip']});
   expect(picked).toMatchObject({name: 'work.zip', size: BYTES.length, upload: {uri: LOCAL_URI}});
-  expect(BYTES.equals(await picked!.bytes())).toBe(true);
+  expect(BYTES.equals((await picked?.bytes()) ?? Buffer.of())).toBe(true);
 });
 
 test('closing the picker is not a failure', async () => {

@@ -87,17 +87,17 @@ export class QuestionSets {
     return set;
   }
 
-  /** Stores the set, and then runs `use`, which stores the work that needs it. Rejects with a `WorkError`. */
-  async keep<Result>(set: QuestionSet, use: () => Result | Promise<Result>): Promise<Result> {
-    if (set.version !== BUILT_IN_VERSION) return this.keepAll([{set}], use);
+  /** Stores the set, and then runs `store`, which stores the work that needs it. Rejects with a `WorkError`. */
+  async keep<Result>(set: QuestionSet, store: () => Result | Promise<Result>): Promise<Result> {
+    if (set.version !== BUILT_IN_VERSION) return this.keepAll([{set}], store);
     this.builtIn = set;
-    return use();
+    return store();
   }
 
   /** As `keep`, for work from elsewhere, where a `ref` may name its set by number alone. */
   keepAll<Result>(
     uses: readonly {set: QuestionSet; ref?: SetRef | undefined}[],
-    use: () => Result | Promise<Result>,
+    store: () => Result | Promise<Result>,
   ): Promise<Result> {
     const {exclusive, files} = this.workspace.platform;
     return exclusive(this.folder, async () => {
@@ -106,7 +106,7 @@ export class QuestionSets {
         if (ref && !this.idOf(ref)) this.point(set);
         this.loaded.set(set.id, set);
       }
-      return use();
+      return store();
     });
   }
 

@@ -124,10 +124,10 @@ export class FormerAccounts {
     }
   }
 
-  private withStore<Result>(userId: string, use: (store: Store) => Result): Result {
+  private withStore<Result>(userId: string, task: (store: Store) => Result): Result {
     const store = new Store(this.platform.records, userId);
     try {
-      return use(store);
+      return task(store);
     } finally {
       store.close();
     }

@@ -3,7 +3,7 @@ import type {Account} from '../Account';
 import {setRefOf} from '../drafts/QuestionSets';
 import {photoLock} from '../housekeeping';
 import type {AuditRecord, QueuedAudit} from '../kinds/audit/record';
-import type {LocationRecord} from '../kinds/location';
+import type {StoredLocation} from '../kinds/location';
 import type {Draft} from '../drafts/shape';
 import {photoIdsOf} from '../photoProgress';
 import type {Stamp} from '../stamp';
@@ -13,7 +13,7 @@ export type Unsent = Draft | QueuedAudit;
 
 /** Work on its way from one store to another, with nothing that a server has said about it. */
 export interface Work {
-  locations: LocationRecord[];
+  locations: StoredLocation[];
   /** `set` is absent for the built-in questions. */
   audits: {audit: Unsent; set?: QuestionSet | undefined}[];
   photo(id: string): Promise<Uint8Array | null>;
@@ -86,7 +86,7 @@ export function takeWork(account: Account, work: Work): Promise<Taken> {
 }
 
 /** Without a pause, so that nothing is sent before all is stored. */
-function putRecords({store}: Account, locations: LocationRecord[], audits: Unsent[]): void {
+function putRecords({store}: Account, locations: StoredLocation[], audits: Unsent[]): void {
   const undo: (() => void)[] = [];
   try {
     for (const record of locations) {

@@ -6,7 +6,7 @@ import type {Account} from '../Account';
 import {byStamp} from '../Clock';
 import {setRefOf} from '../drafts/QuestionSets';
 import {auditShape} from '../kinds/audit/record';
-import {locationKind, type LocationRecord} from '../kinds/location';
+import {locationKind, type StoredLocation} from '../kinds/location';
 import {photoIdsOf} from '../photoProgress';
 import type {Stamp} from '../stamp';
 import type {Shape} from '../stored/shape';
@@ -117,7 +117,7 @@ function workIn(entries: Map<string, Uint8Array>, {userId, clock, platform}: Acc
   const manifest = manifestSchema.parse(json);
   if (manifest.userId !== userId) throw new WorkFileError('other_account');
 
-  const locations = manifest.locations.map((text): LocationRecord => {
+  const locations = manifest.locations.map((text): StoredLocation => {
     const {location, queued, lost} = decoded(locationKind.shape, text);
     idSchema.parse(location.id);
     return {location, queued: clock.incoming(queued), lost};
