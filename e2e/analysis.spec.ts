@@ -3,11 +3,13 @@ import {expectAccessible} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 
 // The test server's analyser sees a ramp in every photo.
-const RAMP_QUESTION = 'Is there a ramp';
+const RAMP_QUESTION = /^Is there a ramp/;
 const FOUND = 'Photo 1: ramp (87%)';
 const photo = async () => [
   {name: 'IMG_0042.jpg', mimeType: 'image/jpeg', buffer: await plainJpeg()},
 ];
+
+test.use({edition: 'latest'});
 
 test.beforeEach(async ({app, auditor}) => {
   await app.startAudit(await auditor.addLocation(), ['Entrances']);

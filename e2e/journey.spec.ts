@@ -1,4 +1,5 @@
-import {builtInQuestionSet} from '@audit/core/content';
+import {deriveFollowUps, type AnswerValue} from '@audit/core';
+import {secondEdition} from '@audit/core/second-edition';
 import {parse} from 'csv-parse/sync';
 import {extractText} from 'unpdf';
 import {plainJpeg} from '../server/test/samples';
@@ -11,9 +12,9 @@ import {LANGUAGE_NAMES, stringsIn} from './support/strings';
 const HOSPITAL = 'ജനറൽ ആശുപത്രി 🏥, Ernakulam';
 const NOTE = 'പടികൾ മൂന്ന്';
 const SUGGESTION = 'Build a ramp by the east gate.';
-const categories = builtInQuestionSet.categories.filter(({appliesTo}) =>
-  appliesTo.includes('hospital'),
-);
+const categories = secondEdition.categories.filter(({appliesTo}) => appliesTo.includes('hospital'));
+
+test.use({edition: 'latest'});
 
 test('a hospital is audited offline in Malayalam, re-audited by another user and exported by an admin', async ({
   app,
@@ -46,27 +47,25 @@ test('a hospital is audited offline in Malayalam, re-audited by another user and
     await press('places:form.save');
     await press('survey:setup.start');
 
-    for (const [place, {questions}] of categories.entries()) {
-      for (const [index, {text, measure}] of questions.entries()) {
+    const given = new Map<string, AnswerValue>();
+    for (const [place, category] of categories.entries()) {
+      for (const [index, {key, text, measure}] of category.questions.entries()) {
+        if (deriveFollowUps(category, other => given.get(other)).has(key)) continue;
         const card = app.survey.card(text.ml);
         const button = (name: string) => card.getByRole('button', {name: t(name)});
         const field = (name: string) => card.getByRole('textbox', {name: t(name)});
-        const choose = (value: string) =>
-          card.getByRole('radio', {name: t(`common:answer.${value}`), exact: true}).check();
-        await card.waitFor();
-        if (await card.getByRole('radio', {checked: true}).count()) continue;
+        const usual = index % 3 ? 'yes' : 'partial';
+        given.set(key, index === 0 && place % 4 === 0 ? 'no' : usual);
         if (measure?.unit === 'slope') {
-          await field('survey:measure.rise').fill('൧൦൦');
-          await field('survey:measure.run').fill('1300');
+          await field('survey:measure.field.rise').fill('൧൦൦');
+          await field('survey:measure.field.run').fill('1300');
+          await expect(
+            card.getByRole('radio', {name: t('common:answer.yes'), exact: true}),
+          ).toBeChecked();
+        } else
           await card
-            .getByRole('button', {
-              name: t('survey:measure.confirm').replace('{{answer}}', t('common:answer.yes')),
-            })
-            .click();
-        } else if (index > 0) await choose(index % 3 ? 'yes' : 'partial');
-        else await choose(place % 3 ? 'yes' : 'no');
-        if (await button('survey:followUps.doFill').count())
-          await button('survey:followUps.doFill').click();
+            .getByRole('radio', {name: t(`common:answer.${given.get(key)}`), exact: true})
+            .check();
         if (place > 0 || index > 0) continue;
         await field('survey:suggest').fill(SUGGESTION);
         await button('survey:addNote').click();
@@ -83,7 +82,7 @@ test('a hospital is audited offline in Malayalam, re-audited by another user and
       await press(place < categories.length - 1 ? 'common:next' : 'survey:toReview');
     }
     await press('survey:review.submit');
-    await expect(app.text(t('result:queued'))).toBeVisible();
+    await expect(app.text(t('sync:status.stored'))).toBeVisible();
     const {text} = await printedReport(page, () => press('report:download'));
     expect(text).toContain(SUGGESTION);
   });
@@ -105,7 +104,8 @@ test('a hospital is audited offline in Malayalam, re-audited by another user and
     await app.button(new RegExp(HOSPITAL)).click();
     await app.button('Re-audit').click();
     await app.survey.start(['Entrances']);
-    await expect(app.survey.card(0)).toContainText('Previous audit: No');
+    await expect(app.survey.card(0)).toContainText(NOTE);
+    await app.tab(/^Entrances/).click();
     await app.survey.answerCategory('Yes');
     await app.survey.reviewAndSubmit();
     await expect(app.text('Sent · 10 points')).toBeVisible();

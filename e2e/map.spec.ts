@@ -39,6 +39,7 @@ test('acceptance 9: a re-audit changes the pin, and the detail names the re-audi
   await pin.click();
   await app.button('Re-audit').click();
   await app.survey.start(['Entrances']);
+  await app.tab(/^Entrances/).click();
   await app.survey.answerCategory('Yes');
   await app.survey.reviewAndSubmit();
   await expect.poll(async () => (await auditor.me()).auditCount).toBe(1);
