@@ -4,7 +4,7 @@ import type {PhotoRow} from '../db/tables';
 import {write} from '../db/write';
 import type {Actor} from '../http/access';
 import {found, Refusal} from '../http/errors';
-import {recountPoints} from './listing';
+import {listingChanged} from './listing';
 import {findPhoto, toPhoto, visiblePhoto} from './queries';
 
 /** A failure of the model is a refusal, since a device takes any 5xx to mean "not now". */
@@ -39,14 +39,15 @@ export async function analysePhoto(
   if (photo.analysisStatus === 'done') return toPhoto(photo).detections;
 
   const detections = JSON.stringify(await detect(context, photo));
-  return write(context, async trx => {
+  return write(context, async (trx, change) => {
     await trx
       .updateTable('photos')
       .set({analysisStatus: 'done', detections})
       .where('id', '=', id)
       .where('analysisStatus', '!=', 'done')
       .execute();
-    await recountPoints(trx, photo.auditId);
-    return toPhoto(found(await findPhoto(trx, id))).detections;
+    const analysed = found(await findPhoto(trx, id));
+    if (analysed.listed) await listingChanged(trx, change, analysed.auditId);
+    return toPhoto(analysed).detections;
   });
 }

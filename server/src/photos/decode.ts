@@ -23,10 +23,11 @@ export function unreadable(): never {
   throw new Refusal('invalid_photo');
 }
 
+/** Optimised coding would hold the whole picture once more, to save a few percent. */
 function shrink(image: Sharp, edge: number): Promise<Buffer> {
   return image
     .resize(edge, edge, {fit: 'inside', withoutEnlargement: true})
-    .jpeg({quality: 82})
+    .jpeg({quality: 82, optimiseCoding: false})
     .toBuffer();
 }
 

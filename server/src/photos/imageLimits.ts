@@ -3,7 +3,7 @@ import type {Metadata} from 'sharp';
 import {tooLarge} from '../http/errors';
 
 /** What one decoder may hold. `bench/images.bench.ts` measures the server with images at this limit. */
-const DECODER_BYTES = 150_000_000;
+const DECODER_BYTES = 120_000_000;
 
 /** About as many rows as are in hand at once while an image is shrunk in strips. */
 const STRIP_ROWS = 1600;

@@ -61,30 +61,25 @@ export async function listPhotos(
   return {analysed: held.filter(photo => photo.analysisStatus === 'done').length};
 }
 
-/** Counts afresh, so a photo can never earn its points twice. */
-export async function recountPoints(trx: Database, auditId: string): Promise<void> {
+/**
+ * After a listed photo has arrived, gone or been analysed. Points are counted afresh, so no photo
+ * can earn twice, and devices are made to read the audit's location again.
+ */
+export async function listingChanged(
+  trx: Database,
+  change: number,
+  auditId: string,
+): Promise<void> {
   const {analysed} = await trx
     .selectFrom('photos')
     .select(({fn}) => fn.countAll<number>().as('analysed'))
     .where(where => where.and({auditId, listed: 1, analysisStatus: 'done'}))
     .executeTakeFirstOrThrow();
-  await trx
+  const audits = await trx
     .updateTable('audits')
     .set({points: pointsFor(analysed)})
     .where(where => where.and({id: auditId, status: 'submitted'}))
-    .execute();
-}
-
-/** Has devices read the location again, since what its audit shows has changed. */
-export async function touchAuditLocation(
-  trx: Database,
-  change: number,
-  auditId: string,
-): Promise<void> {
-  const audits = await trx
-    .selectFrom('audits')
-    .select('locationId')
-    .where('id', '=', auditId)
+    .returning('locationId')
     .execute();
   await touchLocations(
     trx,

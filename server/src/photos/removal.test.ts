@@ -82,12 +82,14 @@ describe('taking down', () => {
     ]);
   });
 
-  test('devices hear of a listed photo arriving or going, and of no other', async () => {
+  test('devices hear of a listed photo arriving, earning points or going, and of no other', async () => {
     const {asha, audit, photo, sendPhoto, locationChanged} = await serverWithPhoto();
     expect(await locationChanged()).toBe(true);
     await sendPhoto();
     await asha.delete(`/photos/${(await asha.upload(audit.id)).id}`);
     expect(await locationChanged()).toBe(false);
+    await asha.post(`/photos/${photo.id}/analyze`);
+    expect(await locationChanged()).toBe(true);
     await asha.delete(`/photos/${photo.id}`);
     expect(await locationChanged()).toBe(true);
   });

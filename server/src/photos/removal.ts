@@ -5,7 +5,7 @@ import type {Actor} from '../http/access';
 import {Refusal} from '../http/errors';
 import {recordAction} from '../people/actions';
 import {DAY} from '../time';
-import {recountPoints, touchAuditLocation} from './listing';
+import {listingChanged} from './listing';
 import {findPhoto, visiblePhoto} from './queries';
 import {removeFiles} from './store';
 
@@ -44,10 +44,7 @@ export async function removePhoto(
     const {auditId} = photo;
     await trx.deleteFrom('photos').where('id', '=', id).execute();
     if (photo.listed || !own) await trx.insertInto('removedPhotos').values({id, auditId}).execute();
-    if (photo.listed) {
-      await recountPoints(trx, auditId);
-      await touchAuditLocation(trx, change, auditId);
-    }
+    if (photo.listed) await listingChanged(trx, change, auditId);
     if (!own) {
       const subject = await locationNameOf(trx, photo);
       const action = subject === undefined ? 'take_down_upload' : 'take_down_photo';

@@ -11,7 +11,7 @@ import {checkAllowance, spendAllowance} from '../limits/allowance';
 import {cleanPhoto} from './clean';
 import {contentHashOf} from './contentHash';
 import type {CleanPhoto} from './decode';
-import {touchAuditLocation} from './listing';
+import {listingChanged} from './listing';
 import {findPhoto, toPhoto} from './queries';
 import {holdsFiles, removeFiles, thumbnailPath, type PhotoStore} from './store';
 
@@ -118,7 +118,7 @@ export async function uploadPhoto(
     const row = earlier
       ? await movePhoto(trx, upload.id, storagePath)
       : await insertPhoto(trx, upload, storagePath, now());
-    if (row.listed) await touchAuditLocation(trx, change, row.auditId);
+    if (row.listed) await listingChanged(trx, change, row.auditId);
     return {row, earlier};
   }).catch(async (error: unknown) => {
     // After any other failure the commit may still have happened, so the files stay.
