@@ -1,3 +1,4 @@
+import {builtInQuestionSet} from '@audit/core/content';
 import {ok} from '../server/test/client';
 import {TEXTS} from '../server/test/samples';
 import {expect, test} from './support/fixtures';
@@ -121,4 +122,17 @@ test('the audit of a deleted location keeps its points, and opens from Profile',
   await expect(app.text(/^10 points$/)).toBeVisible();
   await app.button(/^General Hospital, .*Location deleted/s).click();
   await expect(app.text('Entrances').first()).toBeVisible();
+});
+
+test('a deleted article leaves no info button on its question', async ({app, site}) => {
+  const admin = await site.signUpAdmin();
+  const {questions} = builtInQuestionSet.categories[0];
+  await ok(admin.delete(`/admin/articles/${questions[0].articleId}`));
+  await app.signIn(admin);
+  await app.startAudit(await admin.addLocation(), ['Entrances']);
+  const info = (card: number) => app.survey.card(card).getByRole('button', {name: /^Learn more/});
+  await expect(
+    info(questions.findIndex(one => one.articleId !== questions[0].articleId)),
+  ).toBeVisible();
+  await expect(info(0)).toHaveCount(0);
 });
