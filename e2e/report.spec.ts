@@ -143,7 +143,7 @@ test.describe('of the second edition', () => {
 
     const [first] = (await extractText(pdf)).text;
     expect(first.replace(/\s+/g, ' ')).toMatch(
-      /out of order.*Category scores.*What to fix first.*Lifts · Maternity.*What costs nothing/,
+      /out of order.*Category scores.*What to fix first.*Lifts · Maternity.*More that costs nothing/,
     );
     expect(text).toMatch(
       /Entrances · OP block Does the ramp .*? Measured: 1:6 .*? Required: 1:12 or gentler \[\d+\] Building work/,

@@ -80,7 +80,8 @@ header {border-top: 4pt solid ${colors.primary}; padding-top: 8pt}
 .score b {margin-left: 6pt; color: var(--ink)}
 .track {border-top: 6px solid ${colors['grey-tint']}}
 .bar {margin-top: -6px; border-top: 6px solid var(--ink)}
-ol, ul {padding-left: 15pt}
+ol {padding-left: 22pt}
+ul {padding-left: 15pt}
 ol li {margin-bottom: 4pt}
 ol li::marker {font-weight: 700}
 table {width: 100%; border-collapse: collapse; font-size: 0.92em}
