@@ -13,10 +13,10 @@ export const SENTENCE = {multiline: true, maxLength: LIMITS.sentence};
 
 /** What helps an auditor to answer a question, and a manager to put it right. */
 export function GuidanceFields({name}: {name: string}): ReactElement {
-  const {t} = useTranslation('admin');
+  const {t} = useTranslation(['admin', 'result']);
   const localize = useLocalize();
   const articles = useArticles().data ?? [];
-  const efforts = EFFORTS.map(value => ({value, label: t(`effort.${value}`)}));
+  const efforts = EFFORTS.map(value => ({value, label: t(`result:effort.${value}`)}));
   const hasEffortAnyway = !!inheritedBy((useWatch({name: `${name}.key`}) as string).trim()).effort;
 
   return (
@@ -34,7 +34,9 @@ export function GuidanceFields({name}: {name: string}): ReactElement {
         <LocalizedField name={`${name}.fix`} {...SENTENCE} />
         <OneOfField
           name={`${name}.effort`}
-          options={hasEffortAnyway ? efforts : [{value: NONE, label: t('effort.none')}, ...efforts]}
+          options={
+            hasEffortAnyway ? efforts : [{value: NONE, label: t('set.noEffort')}, ...efforts]
+          }
         />
         <SwitchField name={`${name}.hazard`} hint={t('hint.hazard')} />
         <PlainField name={`${name}.source`} multiline maxLength={LIMITS.address} />

@@ -42,9 +42,9 @@ export function SetEditor({set}: {set: ManagedQuestionSet}): ReactElement {
     if (isHeldBack) form.reset(form.getValues());
   }, [isHeldBack, form]);
 
-  function checked(rules: typeof SAVE_RULES, use: (input: object) => void): void {
+  function checked(rules: typeof SAVE_RULES, go: (input: object) => void): void {
     const {input} = check(rules, form.getValues());
-    if (input) return use(input);
+    if (input) return go(input);
     const explain = (): void => setOpen({problemsBy: rules});
     void form.handleSubmit(explain, explain)();
   }
