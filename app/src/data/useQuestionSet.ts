@@ -1,8 +1,10 @@
 import type {QuestionSet} from '@audit/core';
+import {useQuery} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {BUILT_IN_VERSION, type SetRef} from '@/sync/drafts/QuestionSets';
 import {activeSet, questionSet, setFinder, setsOf, type SetOf} from './questionSets';
-import {useAccount} from './services';
+import {briefly} from './Routine';
+import {useAccount, useReads} from './services';
 import {useEvery, useResource, type Fetched} from './useResource';
 
 interface LoadedSet extends Pick<Fetched<never>, 'loading' | 'error' | 'refetch'> {
@@ -25,11 +27,24 @@ export function useSetsOf(audits: readonly SetRef[]): Fetched<SetOf> {
 }
 
 /**
- * The newest set this device has seen. It never waits for the server, since old versions are
- * always accepted: until a first reply, it is the one that ships in the app.
+ * The newest set this device has seen. Old versions are always accepted, so the one that ships in
+ * the app stands in, but only if none is stored and the server has had a moment to answer.
  */
 export function useActiveQuestionSet(): LoadedSet {
+  const {queries} = useReads();
   const {data: set, refetch} = useResource(activeSet);
-  const builtIn = useQuestionSet(set ? undefined : BUILT_IN_VERSION);
-  return set ? {set, loading: false, error: null, refetch} : builtIn;
+  const {data: waited} = useQuery({
+    queryKey: ['wait for the active set'],
+    enabled: !set,
+    staleTime: 'static',
+    gcTime: 0,
+    queryFn: async () => {
+      if (!(await queries.held(activeSet))) await briefly(queries.fetch(activeSet));
+      return true;
+    },
+  });
+  // The query's own result may reach this hook a moment after the wait has ended.
+  const standsIn = waited && !set && !queries.client.getQueryData(activeSet.key);
+  const builtIn = useQuestionSet(standsIn ? BUILT_IN_VERSION : undefined);
+  return standsIn ? builtIn : {set, loading: !set, error: null, refetch};
 }

@@ -3,18 +3,9 @@ import {ApiError} from '../../api/ApiError';
 import {auditOf, bestCopy} from '../audits';
 import type {AuditView} from '../overlay';
 import {readsOf, type Reads, type ReadServices} from '../Reads';
+import {briefly} from '../Routine';
 import {RECORDS} from './LocationRecords';
 import {standingOrNull, stoodBefore, viewOf, type RecordView} from './view';
-
-/** How long a bad link may hold up what the device can do by itself. */
-const PATIENCE_MS = 3000;
-
-async function briefly(task: Promise<unknown>): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeUp = new Promise(resolve => (timer = setTimeout(resolve, PATIENCE_MS)));
-  await Promise.race([task.catch(() => undefined), timeUp]);
-  clearTimeout(timer);
-}
 
 /** The server's record if it answers, else the device's. Rejects only if the location is unknown. */
 export async function readLocationRecord(services: ReadServices, id: string): Promise<RecordView> {
