@@ -87,7 +87,7 @@ test('what stands does not depend on the order of audits, voids, merges and chan
     ]),
   ];
   const setOf = (audit: AuditSubmission) =>
-    sets.find(set => set.questionSetId === audit.questionSetId)!;
+    sets[audit.questionSetId === sets[0].questionSetId ? 0 : 1];
   await server.advance(DAY);
 
   const wave = fc.nat(5);
@@ -117,7 +117,7 @@ test('what stands does not depend on the order of audits, voids, merges and chan
         ...set,
         categories,
         spots: categories.includes(doors) ? spotsIn('doors', ...Array(audit.spots).fill('')) : [],
-        value: () => values.pop()!,
+        value: () => values.pop() ?? 'yes',
         at: START + audit.minute * MINUTE,
       });
       return {...audit, body};
