@@ -17,6 +17,19 @@ test('a double tap on Review does not submit, and one on Submit stays on the res
   expect((await auditor.me()).auditCount).toBe(1);
 });
 
+test('a double tap on Start or Next is one step', async ({
+  app,
+  page,
+  auditor,
+}) => {
+  await app.open(`audit-setup?locationId=${(await auditor.addLocation()).id}`);
+  await app.button('Start').dblclick({delay: 60});
+  await expect(app.tab(/^Entrances/)).toHaveAttribute('aria-selected', 'true');
+  await app.button('Next').dblclick({delay: 60});
+  await expect(app.tab(/^Parking/)).toHaveAttribute('aria-selected', 'true');
+  await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
+});
+
 test('a double tap on Publish does not answer the question that it opens', async ({app, site}) => {
   const admin = await site.signUpAdmin();
   const {id} = await ok<{id: string}>(admin.post('/admin/question-sets'));

@@ -1,6 +1,7 @@
 import {LIMITS} from '@audit/core';
 import {builtInQuestionSet} from '@audit/core/content';
 import {expect, test, vi} from 'vitest';
+import {asking} from '../app/src/sync/drafts/scope';
 import {
   auditsOf,
   fillDraft,
@@ -85,7 +86,7 @@ test('a later version stays beside its draft for opening offline, and goes once 
   const {world, phone, app, device, wait} = await inTheField({online: false});
   const set = await world.publishSmallSet();
   const {id} = await fillDraft(app, {set});
-  const pinned = () => [...device.records.keys()].filter(key => key.includes('/set/'));
+  const pinned = () => [...device.files.keys()].filter(path => path.startsWith('sets/'));
   phone.restart();
   await wait(2 * MINUTE);
 
@@ -103,15 +104,16 @@ test('an app destroyed while the camera is open reopens on that question and ask
   const key = keysOf(editor)[3];
   app.platform.pickPhotos = () => new Promise(() => {});
   void app.account.drafts.addPhotos(editor, key, 'camera');
-  expect(editor.head().retakeKey).toBeNull();
+  expect(editor.photos.interruptedAt(key)).toBeUndefined();
 
   const next = phone.restart();
   expect(next.account.drafts.list.get()).toMatchObject([{cameraWasOpen: true}]);
   const reopened = await openDraft(next, editor.id);
-  expect([reopened.currentKey(), reopened.head().retakeKey]).toEqual([key, key]);
+  expect(reopened.currentKey()).toBe(key);
+  expect(reopened.photos.interruptedAt(key)).toMatchObject({source: 'camera'});
   await next.account.drafts.addPhotos(reopened, key, 'camera');
-  expect(reopened.head().retakeKey).toBeNull();
-  expect((await openDraft(phone.restart(), editor.id)).head().retakeKey).toBeNull();
+  expect(reopened.photos.interruptedAt(key)).toBeUndefined();
+  expect((await openDraft(phone.restart(), editor.id)).photos.interruptedAt(key)).toBeUndefined();
 });
 
 test('with storage full, a change never reads as saved and the earlier draft survives', async () => {
@@ -142,6 +144,44 @@ test('changes that storage refused are all saved by the next write that works', 
   expect(editor.head().saveState).toBe('saved');
   const reopened = await openDraft(phone.restart(), editor.id);
   expect(reopened.answer(first)).toEqual({value: 'no', note: 'Steep'});
+});
+
+test('a note and a photo that storage refused are saved by themselves once there is room', async () => {
+  const {phone, app, device, wait} = await inTheField({online: false});
+  const editor = await fillDraft(app);
+  const [key] = keysOf(editor);
+  device.beforeWrite = () => 'fail';
+  editor.change(key, {note: 'Steep'});
+  await app.account.drafts.addPhotos(editor, key, 'camera');
+  await wait();
+  expect([editor.head().saveState, editor.photos.heldAt(key)]).toEqual(['failed', 1]);
+
+  device.beforeWrite = () => undefined;
+  await wait(5000);
+  expect(editor.head().saveState).toBe('saved');
+  const reopened = await openDraft(phone.restart(), editor.id);
+  const {note, photoIds = []} = reopened.answer(key);
+  expect([note, photoIds.length, reopened.photos.interruptedAt(key)]).toEqual(['Steep', 1, undefined]);
+  expect(device.files.has(app.account.store.photoPath(photoIds[0]))).toBe(true);
+});
+
+test('photos being stored never read as saved, and a kill says how many were kept', async () => {
+  const {phone, app, wait} = await inTheField({online: false});
+  const editor = await fillDraft(app);
+  const [key] = keysOf(editor);
+  const [quick, slow] = [{saveTo: async () => {}}, {saveTo: () => new Promise<void>(() => {})}];
+  app.account.platform.pickPhotos = async () => ({
+    outcome: 'picked',
+    photos: [quick, quick, slow, slow, slow],
+  });
+  void app.account.drafts.addPhotos(editor, key, 'gallery');
+  await wait(1000);
+  const intake = {source: 'gallery', stored: 2, picked: 5};
+  expect([editor.head().saveState, editor.photos.storing(key)]).toEqual(['saving', intake]);
+
+  const reopened = await openDraft(phone.restart(), editor.id);
+  expect(reopened.photos.interruptedAt(key)).toEqual(intake);
+  expect(reopened.answer(key).photoIds).toHaveLength(2);
 });
 
 test('a device with no room left still sends what it has queued', async () => {
@@ -224,13 +264,13 @@ test('Submit refuses an incomplete draft, and leaves out deselected categories a
   const [first, second] = builtInQuestionSet.categories;
   const [key] = keysOf(editor);
   editor.change(key, {suggestion: 'Add a ramp', note: 'x'.repeat(LIMITS.note + 5)});
-  editor.setCategoryKeys([second.key, first.key]);
+  editor.setScope(asking([second.key, first.key]));
   editor.change(second.questions[0].key, {value: 'no'});
   await expect(drafts.submit(editor.id, SIGNATURE)).rejects.toMatchObject({
     code: 'incomplete_audit',
   });
 
-  editor.setCategoryKeys([first.key]);
+  editor.setScope(asking([first.key]));
   await drafts.submit(editor.id, SIGNATURE);
   await wait();
   const {answers} = (await user.get(`/audits/${editor.id}`)).body;

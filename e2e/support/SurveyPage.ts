@@ -10,17 +10,23 @@ export class SurveyPage {
     this.page = page;
   }
 
-  /** From Audit Setup. `only` names the categories to keep. */
-  async start(only: string[] = []) {
+  /** On Audit Setup, leaves out the other categories. `leaveOut` is that choice in the app's language. */
+  async keepOnly(keep: (index: number, label: string) => boolean, leaveOut = 'Not checking today') {
     await this.page.getByRole('checkbox').first().waitFor();
-    for (const box of only.length > 0 ? await this.page.getByRole('checkbox').all() : []) {
-      const label = await box.getAttribute('aria-label');
-      const wanted = only.some(title => label?.startsWith(`${title},`));
+    for (const [index, box] of (await this.page.getByRole('checkbox').all()).entries()) {
+      const wanted = keep(index, (await box.getAttribute('aria-label')) ?? '');
       if (wanted === (await box.isChecked())) continue;
       await box.click();
-      const meaning = this.page.getByRole('button', {name: /^Not checking today/});
+      const meaning = this.page.getByRole('button', {name: leaveOut});
       if (await meaning.isVisible()) await meaning.press('Enter');
     }
+  }
+
+  /** From Audit Setup. `only` names the categories to keep. */
+  async start(only: string[] = []) {
+    if (only.length > 0)
+      await this.keepOnly((_, label) => only.some(title => label.startsWith(`${title},`)));
+    else await this.page.getByRole('checkbox').first().waitFor();
     await this.page.getByRole('button', {name: 'Start', exact: true}).click();
     await this.card(0).waitFor();
   }
@@ -40,19 +46,26 @@ export class SurveyPage {
     await this.option(which, choice).check();
   }
 
-  /** Answers the cards of the open category: all alike, or one choice each. */
+  /** Answers the cards of the open category or spot: all alike, or one choice each. Folded follow-ups have no card. */
   async answerCategory(choices: Choice | Choice[]) {
-    const total = Number(
-      (
-        await this.card(0)
-          .getByText(/^Question 1 of/)
-          .innerText()
-      )
-        .split(' ')
-        .pop(),
-    );
-    const list = Array.isArray(choices) ? choices : Array(total).fill(choices);
-    for (const [index, choice] of list.entries()) await this.answer(index, choice);
+    if (Array.isArray(choices)) {
+      for (const [index, choice] of choices.entries()) await this.answer(index, choice);
+      return;
+    }
+    const open = this.page.getByRole('tab', {selected: true, name: /, \d+ left/});
+    const selected = this.page.getByRole('tab', {selected: true}).last();
+    for (let index = 0; index === 0 || (await selected.and(open).count()) > 0; index++)
+      await this.answer(index, choices);
+  }
+
+  /** Adds a spot to the open category, and opens it. */
+  async addSpot(name: string) {
+    await this.page.getByRole('button', {name: /^Add another/}).click();
+    await this.nameSpot(name);
+  }
+
+  async nameSpot(name: string) {
+    await this.page.getByRole('textbox', {name: /^Name of this/}).fill(name);
   }
 
   async attach(

@@ -54,7 +54,7 @@ test('with the phone’s own controls and no signal, an audit goes from setup to
 
 test('Submit sends the screen reader to the first unanswered question', async () => {
   const app = await signedInApp(SHORT_SET);
-  await app.renderScreen(SCREENS, {draftId: app.startDraft()});
+  await app.renderScreen(SCREENS, {draftId: await app.startDraft()});
   await press('button', 'Next');
   await press('button', 'Review');
   await press('button', 'Submit');
@@ -66,7 +66,7 @@ test('Submit sends the screen reader to the first unanswered question', async ()
 test('a denied permission is explained, with a link to settings', async () => {
   const app = await signedInApp(SHORT_SET);
   app.picker.next = 'denied';
-  await app.renderScreen(SCREENS, {draftId: app.startDraft()});
+  await app.renderScreen(SCREENS, {draftId: await app.startDraft()});
   await press('button', 'Camera');
 
   expect(await screen.findByText(/not allowed to use the camera/)).toBeOnTheScreen();
@@ -75,7 +75,7 @@ test('a denied permission is explained, with a link to settings', async () => {
 
 test('after the app was destroyed behind the camera, the card asks for a retake', async () => {
   const app = await signedInApp(SHORT_SET);
-  const draftId = app.startDraft();
+  const draftId = await app.startDraft();
   const {audits} = app.account.store;
   const {key} = parking.questions[0];
   audits.put(draftId, {...audits.read(draftId), cameraKey: key, currentKey: key});
