@@ -17,11 +17,7 @@ test('a double tap on Review does not submit, and one on Submit stays on the res
   expect((await auditor.me()).auditCount).toBe(1);
 });
 
-test('a double tap on Start or Next is one step', async ({
-  app,
-  page,
-  auditor,
-}) => {
+test('a double tap on Start or Next is one step', async ({app, page, auditor}) => {
   await app.open(`audit-setup?locationId=${(await auditor.addLocation()).id}`);
   await app.button('Start').dblclick({delay: 60});
   await expect(app.tab(/^Entrances/)).toHaveAttribute('aria-selected', 'true');

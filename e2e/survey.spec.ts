@@ -42,8 +42,6 @@ test('a new user signs up, adds a location, surveys it and reads the score, whic
   await expect(page.getByRole('img', {name: 'Parking: Score 50 out of 100'})).toBeVisible();
 });
 
-
-
 test('a suggestion waits in the draft under Yes, and only those under No or Partial are sent', async ({
   app,
   page,
@@ -142,4 +140,3 @@ test('a question takes five photos, shrunk and upright, and one can be viewed an
   await expect(app.text('4 of 5 photos')).toBeVisible();
   await expect(app.text('The others were not added')).toBeHidden();
 });
-

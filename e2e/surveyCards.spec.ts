@@ -46,7 +46,11 @@ test('a measurement selects its answer, selects again when corrected, and can be
   ]);
 });
 
-test('follow-ups fold into one line, and return as they were left', async ({app, page, auditor}) => {
+test('follow-ups fold into one line, and return as they were left', async ({
+  app,
+  page,
+  auditor,
+}) => {
   await app.startAudit(await auditor.addLocation(), ['Restrooms']);
   await app.survey.answer(2, 'Partial');
   await app.survey.answer(0, 'No');

@@ -29,7 +29,12 @@ test('unticking a critical category asks what is meant, and a missing toilet is 
   await expect(app.text('Sent · 10 points')).toBeVisible();
 });
 
-test('unticked categories stay while a new question set arrives', async ({app, page, site, auditor}) => {
+test('unticked categories stay while a new question set arrives', async ({
+  app,
+  page,
+  site,
+  auditor,
+}) => {
   const categories = ['Parking', 'Lawn'].map(title => plainCategory(title, [1]));
   await publishSet(await site.signUpAdmin(), categories);
   let arrive = () => {};
@@ -118,6 +123,10 @@ test('a void audit gives a corrected copy with everything in it, on a device tha
   await expect(app.text(/^Sent/)).toBeVisible();
   const id = new URL(page.url()).searchParams.get('auditId');
   const {answers, isReaudit} = await ok<Audit>(auditor.get(`/audits/${id}`));
-  expect([isReaudit, ...answers.slice(0, 2).map(({value}) => value)]).toEqual([false, 'yes', 'partial']);
+  expect([isReaudit, ...answers.slice(0, 2).map(({value}) => value)]).toEqual([
+    false,
+    'yes',
+    'partial',
+  ]);
   expect((await auditor.get(`/photos/${answers[0].photoIds[0]}`)).status).toBe(200);
 });

@@ -89,7 +89,9 @@ test('a hospital of nine spots is audited offline, restarted midway, submitted a
   await surveyAll(app, 'lifts');
   await app.survey.reviewAndSubmit();
   await expect(
-    page.getByRole('img', {name: `Restrooms: Score ${scoresOf(HOSPITAL).categoryScores.restrooms} `}),
+    page.getByRole('img', {
+      name: `Restrooms: Score ${scoresOf(HOSPITAL).categoryScores.restrooms} `,
+    }),
   ).toBeVisible();
 
   await app.button('Re-audit').click();
@@ -107,10 +109,15 @@ test('a hospital of nine spots is audited offline, restarted midway, submitted a
   await page.context().setOffline(false);
   await expect.poll(async () => (await auditor.me()).auditCount).toBe(2);
   const {audits} = await ok<{audits: Audit[]}>(auditor.get(`/locations/${location.id}/record`));
-  const fixed = {...HOSPITAL, entrances: {...HOSPITAL.entrances, Casualty: {door_handle: 'partial'}}};
+  const fixed = {
+    ...HOSPITAL,
+    entrances: {...HOSPITAL.entrances, Casualty: {door_handle: 'partial'}},
+  };
   expect(audits).toMatchObject([scoresOf(fixed as Site), scoresOf(HOSPITAL)]);
   expect(audits[0].spots).toEqual(audits[1].spots);
-  expect(audits[0].spots.map(({name}) => name)).toEqual(Object.values(HOSPITAL).flatMap(Object.keys));
+  expect(audits[0].spots.map(({name}) => name)).toEqual(
+    Object.values(HOSPITAL).flatMap(Object.keys),
+  );
   expect(audits.map(({verdict}) => verdict.stepFree)).toEqual([true, false]);
 });
 

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {ListRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 import {measurementRemark} from '@/features/drafts/measurementRemark';
-import {usePlaceName} from '@/features/drafts/usePlaceName';
+import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftAnswer, DraftEditor} from '@/sync';
 import {isUnread} from '@/sync/drafts/measuring';
@@ -20,7 +20,7 @@ export function Measurements({editor, onJump}: Props): ReactElement | null {
   const {t} = useTranslation('survey');
   const {t: common} = useTranslation();
   const localize = useLocalize();
-  const placeName = usePlaceName();
+  const format = useFormat();
 
   const remarkOn = (measure: Measure, answer: DraftAnswer): string | undefined => {
     if (answer.value === 'na') return undefined;
@@ -35,7 +35,7 @@ export function Measurements({editor, onJump}: Props): ReactElement | null {
         const key = answerKey(questionKey, spot?.id);
         const remark = remarkOn(measure, editor.answer(key));
         if (!remark) return [];
-        const detail = `${placeName(section, spot?.id)}: ${remark}`;
+        const detail = `${format.place(section, spot?.id)}: ${remark}`;
         return (
           <ListRow key={key} title={localize(text)} detail={detail} onPress={() => onJump(key)} />
         );

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Disclosure} from '@/components/Disclosure';
 import {Heading} from '@/components/Heading';
 import {ListRow} from '@/components/ListRow';
-import {usePlaceName} from '@/features/drafts/usePlaceName';
+import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 
 interface Props {
@@ -20,7 +20,7 @@ const LISTED_IN_FULL = 8;
 export function Unanswered({sections, gaps, onJump}: Props): ReactElement {
   const {t} = useTranslation('survey');
   const localize = useLocalize();
-  const placeName = usePlaceName();
+  const format = useFormat();
   const open = new Set(gaps);
 
   const group = (section: Section, spotId: string | undefined): ReactElement | null => {
@@ -30,7 +30,7 @@ export function Unanswered({sections, gaps, onJump}: Props): ReactElement {
       return <ListRow key={key} title={localize(question.text)} onPress={() => onJump(key)} />;
     });
     if (rows.length === 0) return null;
-    const [key, title] = [spotId ?? section.category.key, placeName(section, spotId)];
+    const [key, title] = [spotId ?? section.category.key, format.place(section, spotId)];
     return gaps.length > LISTED_IN_FULL ? (
       <Disclosure key={key} title={title} detail={t('left', {left: rows.length})}>
         <View>{rows}</View>

@@ -12,7 +12,9 @@ import {categoryOf, openSurvey} from '../../../test/sync/openSurvey';
 import type {DraftEditor} from './DraftEditor';
 import {asking} from './scope';
 
-const [entrances, restrooms, lifts] = ['entrances', 'restrooms', 'lifts'].map(key => categoryOf(key));
+const [entrances, restrooms, lifts] = ['entrances', 'restrooms', 'lifts'].map(key =>
+  categoryOf(key),
+);
 const {questions} = entrances;
 
 function fill(editor: DraftEditor, value: AnswerValue = 'yes') {

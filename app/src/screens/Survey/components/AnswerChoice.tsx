@@ -7,6 +7,7 @@ import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import {useCardFocus} from '../hooks/useCardFocus';
 import type {CardProps} from './card';
+import {FoldedFollowUps} from './FoldedFollowUps';
 import {SuggestionField} from './SuggestionField';
 
 export function AnswerChoice(card: CardProps): ReactElement {
@@ -25,6 +26,7 @@ export function AnswerChoice(card: CardProps): ReactElement {
         value={value}
         onChange={chosen => editor.choose(answerKey, chosen)}
       />
+      {(value === 'no' || value === 'na') && <FoldedFollowUps {...card} parentValue={value} />}
       {needsFixing(value) && <SuggestionField {...card} />}
     </>
   );

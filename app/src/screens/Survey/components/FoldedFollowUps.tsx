@@ -5,7 +5,6 @@ import {View} from 'react-native';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';
-import {useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {CardProps} from './card';
 
@@ -16,18 +15,22 @@ interface Folded {
 
 function foldedUnder({editor, category, spotId, question: parent}: CardProps): Folded[] {
   const {derived} = editor.at(category, spotId);
-  if (derived.size === 0) return [];
   return category.questions.flatMap(question => {
     const {because, value} = derived.get(question.key) ?? {};
     return because === parent && value ? {question, value} : [];
   });
 }
 
-function Fold({parentValue, ...card}: CardProps & {parentValue: Derived['value']}): ReactElement {
+/** One line for the follow-ups that this card's No or Not applicable answers. */
+export function FoldedFollowUps({
+  parentValue,
+  ...card
+}: CardProps & {parentValue: Derived['value']}): ReactElement | null {
   const {t} = useTranslation(['survey', 'common']);
   const localize = useLocalize();
   const [open, setOpen] = useState(false);
   const folded = foldedUnder(card);
+  if (folded.length === 0) return null;
   const nos = folded.filter(({value}) => value === 'no').length;
   const because = t(`common:answer.${parentValue}`);
   const line =
@@ -71,12 +74,4 @@ function Fold({parentValue, ...card}: CardProps & {parentValue: Derived['value']
       )}
     </View>
   );
-}
-
-/** One line for the follow-ups that this card's No or Not applicable answers. */
-export function FoldedFollowUps(card: CardProps): ReactElement | null {
-  const value = useDraftValue(card.editor, editor =>
-    foldedUnder(card).length > 0 ? editor.answer(card.answerKey).value : null,
-  );
-  return value === 'no' || value === 'na' ? <Fold {...card} parentValue={value} /> : null;
 }

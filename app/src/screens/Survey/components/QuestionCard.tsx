@@ -21,7 +21,6 @@ import type {CardProps} from './card';
 import {Criteria} from './Criteria';
 import {EarlierAnswer} from './EarlierAnswer';
 import {Evidence} from './Evidence';
-import {FoldedFollowUps} from './FoldedFollowUps';
 import {MeasureInput} from './MeasureInput';
 
 interface Props extends CardProps {
@@ -42,7 +41,7 @@ function Position({outOfPlace, ...card}: CardProps & {outOfPlace: boolean}): Rea
   });
   return (
     <Text variant="label" color="primary" className="max-w-full">
-      {outOfPlace ? place.whole : [place.spot, position].filter(Boolean).join(' · ')}
+      {outOfPlace ? place.whole : `${place.short} · ${position}`}
     </Text>
   );
 }
@@ -104,7 +103,6 @@ function OpenCard({outOfPlace, landing, scroll, ...card}: Props): ReactElement {
         <EarlierAnswer {...card} />
         {measure && <MeasureInput {...card} measure={measure} />}
         <AnswerChoice {...card} />
-        <FoldedFollowUps {...card} />
         <Evidence {...card} />
       </CardHeading>
     </View>
