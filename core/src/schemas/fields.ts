@@ -13,7 +13,12 @@ export function textSchema(max: number): z.ZodString {
 
 /** A name that is passed on as it was stored, perhaps before names had to be visible. */
 export const storedNameSchema = textSchema(LIMITS.name).min(1);
-export const nameSchema = storedNameSchema;
+
+/** Something that prints: not a space, a control, a mark on its own, or a blank such as U+200B or U+2800. */
+const VISIBLE = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+export const nameSchema = storedNameSchema.refine(name => name === '' || VISIBLE.test(name), {
+  error: 'A name needs at least one visible character',
+});
 export const noteSchema = textSchema(LIMITS.note);
 
 export const idSchema = z.uuid().toLowerCase();
