@@ -15,7 +15,7 @@ import type {Clock} from './Clock';
 import {Drafts} from './drafts/Drafts';
 import {QuestionSets} from './drafts/QuestionSets';
 import {dropPhoto, dropReplaced, sweep} from './housekeeping';
-import {oldestSentCopy, release} from './kinds/audit/sentCopy';
+import {releaseForRoom} from './kinds/audit/sentCopy';
 import {fateKind} from './kinds/fate';
 import type {Post} from './kinds/Kind';
 import {queueLanguage, unsentLanguage} from './kinds/language';
@@ -176,8 +176,8 @@ export class Account implements Post {
 
   /** Makes room by giving up the oldest copy of what was sent. False if there is none. */
   releaseSentCopy(): false | {filesGone: Promise<void>} {
-    const oldest = oldestSentCopy(this);
-    return !!oldest && {filesGone: release(this, oldest).catch(() => undefined)};
+    const released = releaseForRoom(this);
+    return !!released && {filesGone: released.catch(() => undefined)};
   }
 
   /** True while a draft or an unsent audit lists the photo, so that its file belongs on the device. */

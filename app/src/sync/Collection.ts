@@ -103,13 +103,14 @@ export class Collection<Value> {
   }
 
   private store(id: string, text: string, value: Value | undefined): void {
+    const outer = this.writing;
     try {
       this.writing = id;
       this.records.set(this.prefix + id, text);
     } catch (cause) {
       throw new WorkError('storage_full', cause);
     } finally {
-      this.writing = undefined;
+      this.writing = outer;
     }
     this.remember(id, text, value);
   }

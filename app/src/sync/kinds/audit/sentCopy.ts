@@ -31,9 +31,20 @@ export async function release(
   for (const id of photoIds) await platform.files.remove(store.photoPath(id));
 }
 
+function awaitsAnalysis({store}: Workspace, audit: SentAudit): boolean {
+  return audit.photoIds.some(id => needsAnalysis(audit, id, store.photo(id)));
+}
+
+/** Keeps only what is needed to ask for analyses. Removing the record first makes room for that. */
+async function strip({store, platform}: Workspace, audit: SentAudit): Promise<void> {
+  store.audits.remove(audit.id);
+  store.audits.note(audit.id, {...audit, copy: undefined});
+  for (const id of audit.photoIds) await platform.files.remove(store.photoPath(id));
+}
+
 /** Called only when the server has just confirmed what it holds, with the time on its own clock. */
 export async function releaseOld(workspace: Workspace, now: number): Promise<void> {
-  const {store, platform} = workspace;
+  const {store} = workspace;
   for (const {location, receipt} of store.locations.all())
     if (receipt && now - Date.parse(receipt.createdAt) > KEPT_MS)
       store.locations.remove(location.id);
@@ -43,23 +54,29 @@ export async function releaseOld(workspace: Workspace, now: number): Promise<voi
   for (const {id} of store.audits.all().filter(audit => ageOf(audit) > KEPT_MS)) {
     const audit = store.audits.read(id);
     if (audit?.stage !== 'sent' || ageOf(audit) <= KEPT_MS) continue;
-    const awaited = audit.photoIds.some(one => needsAnalysis(audit, one, store.photo(one)));
-    if (!awaited || ageOf(audit) > AWAITS_ANALYSIS_MS) await release(workspace, audit);
-    else if (audit.copy) {
-      store.audits.note(id, {...audit, copy: undefined});
-      for (const one of audit.photoIds) await platform.files.remove(store.photoPath(one));
-    }
+    if (!awaitsAnalysis(workspace, audit) || ageOf(audit) > AWAITS_ANALYSIS_MS)
+      await release(workspace, audit);
+    else if (audit.copy) await strip(workspace, audit);
   }
 }
 
-/** None while a sent copy is itself being rewritten: the server may have lost it, and its fellows. */
-export function oldestSentCopy({store}: Workspace): SentAudit | undefined {
-  if (store.audits.peek(store.audits.writing ?? '')?.stage === 'sent') return undefined;
-  const sent = store.audits.all().filter(audit => audit.stage === 'sent');
+/** Gives up the oldest sent copy. Undefined if there is none to give. */
+export function releaseForRoom(workspace: Workspace): Promise<void> | undefined {
+  const {audits} = workspace.store;
+  const {writing} = audits;
+  const stage = audits.peek(writing ?? '')?.stage;
+  // A sent copy is itself being rewritten: the server may have lost it, and its fellows.
+  if (stage === 'sent') return undefined;
+  const sent = audits.all().filter(audit => audit.stage === 'sent');
+  sent.sort((a, b) => byStamp(a.queued, b.queued));
   // Another tab may have just put one back in the queue.
-  return sent
-    .sort((a, b) => byStamp(a.queued, b.queued))
-    .find(({id}) => store.audits.read(id)?.stage === 'sent');
+  const isSent = ({id}: SentAudit): boolean => audits.read(id)?.stage === 'sent';
+
+  const oldest = sent.find(one => (one.copy || !awaitsAnalysis(workspace, one)) && isSent(one));
+  if (oldest) return (awaitsAnalysis(workspace, oldest) ? strip : release)(workspace, oldest);
+  // The points still to come make way only for a draft.
+  const bare = writing && stage !== 'queued' ? sent.find(isSent) : undefined;
+  return bare && release(workspace, bare);
 }
 
 /**
