@@ -150,3 +150,43 @@ test('a browser and a server folder that release 0.1.0 left in mid-work carry on
   ]);
   expect(await photoStatuses(outsider, photoIds)).toEqual([200]);
 });
+
+test('a device written in format 2 opens whole, sends what it had queued and refills the server', async () => {
+  const {world, user, phone, device, wait} = await inTheField({online: false});
+  const set = await world.publishSmallSet();
+  const text = readFileSync(join(import.meta.dirname, 'test/format-2.json'), 'utf8');
+  const {userId, setId} = JSON.parse(text);
+  const {records, files} = JSON.parse(
+    text
+      .replaceAll(userId, user.id)
+      .replaceAll(setId, set.id)
+      .replaceAll('00000000-0000-4000', 'f0000000-0000-4000'),
+  );
+  phone.kill();
+  device.records = new Map(Object.entries(records));
+  for (const [path, json] of Object.entries<string | null>(files))
+    device.files.set(path, new Blob([json ?? new Uint8Array(photoBytes(path))]));
+
+  const app = phone.launch();
+  expect(app.account.outboxState.get()).toMatchObject({
+    unreadable: [],
+    unsentCount: 3,
+    attentionCount: 1,
+    errands: [{name: 'language'}, {name: 'deletion'}],
+  });
+  expect(app.account.drafts.habits.get()).toMatchObject({sizeUnit: 'cm', withPhone: false});
+  const {draft} = await openDraft(app, app.account.drafts.list.get()[0].id);
+  expect(draft).toMatchObject({spots: [{}, {}], progress: {answered: 3, total: 6}});
+  expect(draft.answers[`doors.0@${draft.spots?.[0].id}`]).toMatchObject({
+    note: 'പടി 2 ',
+    typed: {amount: '2 ft 8'},
+  });
+  expect(Object.values(draft.removed?.answers ?? {})).toEqual([{value: 'no'}]);
+
+  phone.setOnline(true);
+  await world.finish(app.engine.signIn(credentialsOf(user)));
+  await wait();
+  const audits = await auditsOf(user);
+  expect(audits).toMatchObject(Array(2).fill({overallScore: 50, points: 12}));
+  expect((await user.me()).language).toBe('ml');
+});
