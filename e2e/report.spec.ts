@@ -69,16 +69,18 @@ test('offline, a location that was never opened prints whole, and one not kept s
   page,
   auditor,
 }) => {
+  await app.waitUntilInstalled();
+  // With the app closed, so that its next launch is the first to learn of these.
+  await page.goto('about:blank');
   const kept = await auditor.addLocation({name: 'Kept', lat: 9.98});
   const lost = await auditor.addLocation({name: 'Lost', lat: 9.99});
+  await page.context().route(`**/locations/${lost.id}/record`, route => route.abort());
   for (let count = 0; count < 60; count++) await auditor.submit(kept.id, {value: 'partial'});
   const photoIds = newIds(1);
   await submitWalk(auditor, kept.id, {answers: {'lifts.provided': {value: 'no', photoIds}}}, () =>
     plainJpeg(),
   );
   await submitWalk(auditor, lost.id, {answers: {'restrooms.provided': 'no'}});
-  await app.waitUntilInstalled();
-  await page.context().route(`**/locations/${lost.id}/record`, route => route.abort());
   const fetched = page.waitForResponse(`**/locations/${kept.id}/record`);
   await app.open('map');
   await (await fetched).finished();

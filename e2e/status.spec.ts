@@ -33,7 +33,7 @@ test('while uploads fail, no screen says "Sent"; a proxy\'s 413 names the size; 
   }
 
   await context.route('**/photos', route => route.fulfill({status: 413, body: 'Too large'}));
-  await app.button('Send now').click();
+  await page.reload();
   await expect(app.text(/refused 3 photos: A proxy .* an upload of \d+ kB/)).toBeVisible();
   await app.button(/^Send without them/).click();
   await expect(app.heading('Recently sent')).toBeVisible();

@@ -98,11 +98,15 @@ test('a hospital of nine spots is audited offline, restarted midway, submitted a
   await app.survey.start(['Entrances', 'Restrooms', 'Lifts']);
   await expect(app.tab(/^Earlier barriers/)).toHaveAttribute('aria-selected', 'true');
   await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);
+  // Only the barriers show, until one is found to be fixed.
+  await expect(page.getByRole('radiogroup')).toHaveCount(6);
   await app.survey.answer('gentle slope', 'Yes');
-  for (let category = 0; category < 3; category++) {
-    if (category === 0) await app.survey.next();
+  await app.survey.answer(5, 'Yes');
+  await expect(page.getByRole('radiogroup')).toHaveCount(12);
+  await app.survey.answer(5, 'No');
+  await app.survey.next();
+  for (let category = 0; category < 3; category++)
     await app.button(/^The rest are as before/).click();
-  }
   await app.survey.submit();
   await expect(app.heading('Audit complete')).toBeVisible();
 

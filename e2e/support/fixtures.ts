@@ -29,6 +29,8 @@ export const test = base.extend<Fixtures>({
         faults.push(`outside request: ${request.url()}`);
     });
     await provide(new App(page, site.origin));
+    // A route that is still fetching would fail when the server closes.
+    await page.unrouteAll({behavior: 'ignoreErrors'});
     expect(faults).toEqual([]);
   },
   auditor: async ({app, site}, provide) => {

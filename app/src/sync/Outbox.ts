@@ -14,8 +14,6 @@ export class Outbox {
   /** A job has started or ended. */
   readonly changed = new Signal();
   readonly analysis: Post['analysis'];
-  /** @deprecated */
-  readonly sender: {received: Post['received']; readonly analysis: Post['analysis']['state']};
   private readonly lanes: Record<LaneName, Lane>;
   private readonly couriers: Courier[];
   private readonly post: Post;
@@ -25,12 +23,6 @@ export class Outbox {
   constructor(post: Post) {
     this.post = post;
     this.analysis = post.analysis;
-    this.sender = {
-      received: post.received,
-      get analysis() {
-        return post.analysis.state;
-      },
-    };
     this.lanes = {
       records: this.lane('records', 2, 5 * MINUTE),
       photos: this.lane('photos', 2, 5 * MINUTE),

@@ -1,12 +1,12 @@
 import type {Challenge} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Gradually} from '@/components/Gradually';
 import {useChallenges} from '@/data/useChallenges';
 import {useNow} from '@/hooks/useNow';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {Button} from '@/components/Button';
 import {Loaded} from '@/components/Loaded';
-import {Gradually} from '@/features/findings/Gradually';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
 import {ChallengeCard} from './ChallengeCard';

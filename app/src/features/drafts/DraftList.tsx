@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Gradually} from '@/components/Gradually';
 import {useDraftActions, useDrafts} from './useDrafts';
 import {useAction} from '@/hooks/useAction';
 import {useNow} from '@/hooks/useNow';
@@ -11,7 +12,6 @@ import type {DraftSummary} from '@/sync';
 import {IconButton} from '@/components/IconButton';
 import {Problem} from '@/components/Problem';
 import {ProgressBar} from '@/components/ProgressBar';
-import {Gradually} from '@/features/findings/Gradually';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
 import {Touchable} from '@/components/Touchable';

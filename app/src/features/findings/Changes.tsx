@@ -2,13 +2,13 @@ import type {Standing} from '@audit/core';
 import {Fragment, useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Badge} from '@/components/Badge';
+import {Gradually} from '@/components/Gradually';
 import {Heading} from '@/components/Heading';
 import {Section} from '@/components/Section';
 import {Skeleton} from '@/components/Skeleton';
 import {Text} from '@/components/Text';
 import {describeChanges} from '@/report/facts/changes';
 import type {Findings, FoundBy} from '@/report/facts/findings';
-import {Gradually} from './Gradually';
 import {QuestionLine} from './QuestionLine';
 import {useWording} from './useWording';
 

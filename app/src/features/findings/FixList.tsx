@@ -2,12 +2,12 @@ import {EFFORTS, type Effort} from '@audit/core';
 import {Fragment, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Chip} from '@/components/Chip';
+import {Gradually} from '@/components/Gradually';
 import {Heading} from '@/components/Heading';
 import {Section} from '@/components/Section';
 import type {Findings} from '@/report/facts/findings';
 import {groupHeading, keyOf} from '@/report/facts/fixes';
 import {FixCard} from './FixCard';
-import {Gradually} from './Gradually';
 import {useWording} from './useWording';
 
 /** Every critical barrier is shown at once, up to what can be drawn without a pause. */

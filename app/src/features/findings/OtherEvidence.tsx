@@ -1,11 +1,11 @@
 import {useMemo, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {Gradually} from '@/components/Gradually';
 import {Section} from '@/components/Section';
 import {answerWord, evidenceOf, placeOf} from '@/report/facts/answers';
 import {everyFinding, type Findings} from '@/report/facts/findings';
 import {keyOf, membersOf} from '@/report/facts/fixes';
 import {AnswerEvidence} from './AnswerEvidence';
-import {Gradually} from './Gradually';
 import {QuestionLine} from './QuestionLine';
 import {useWording} from './useWording';
 

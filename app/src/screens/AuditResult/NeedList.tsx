@@ -2,12 +2,12 @@ import {fixesByNeed} from '@audit/core';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Disclosure} from '@/components/Disclosure';
+import {Gradually} from '@/components/Gradually';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
 import {answerWord, placeOf} from '@/report/facts/answers';
 import type {Findings} from '@/report/facts/findings';
 import {keyOf} from '@/report/facts/fixes';
-import {Gradually} from '@/features/findings/Gradually';
 import {QuestionLine} from '@/features/findings/QuestionLine';
 import {useWording} from '@/features/findings/useWording';
 

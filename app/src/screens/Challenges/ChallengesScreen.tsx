@@ -1,11 +1,11 @@
 import type {Challenge} from '@audit/core';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Gradually} from '@/components/Gradually';
 import {ChallengeCard} from '@/features/challenges/ChallengeCard';
 import {phaseOf, type Phase} from '@/features/challenges/phase';
 import {EmptyState} from '@/components/EmptyState';
 import {Loaded} from '@/components/Loaded';
-import {Gradually} from '@/features/findings/Gradually';
 import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {useChallenges} from '@/data/useChallenges';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {Gradually} from '@/components/Gradually';
 import {ListRow} from '@/components/ListRow';
 import {Section} from '@/components/Section';
 import type {AuditRow} from '@/data/useAudits';
-import {Gradually} from '@/features/findings/Gradually';
 import {ScoreBadge} from '@/features/findings/ScoreBadge';
 import {useWording} from '@/features/findings/useWording';
 import {VerdictLine} from '@/features/findings/VerdictLine';

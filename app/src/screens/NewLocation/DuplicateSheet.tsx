@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
-import {Gradually} from '@/features/findings/Gradually';
+import {Gradually} from '@/components/Gradually';
 import {Text} from '@/components/Text';
 import {Sheet} from '@/modals/Sheet';
 

@@ -11,6 +11,8 @@ export interface Slot {
   category: Category;
   spotId: string | undefined;
   question: Question;
+  /** Stays folded until this question has an answer. */
+  after?: string | undefined;
 }
 
 export interface SurveyPage {
@@ -47,19 +49,33 @@ export function pagesOf(asked: readonly Section[]): SurveyPage[] {
   );
 }
 
-/** The same cards once more, gathered so that a re-audit can take them first. */
+/**
+ * The same cards once more, gathered so that a re-audit can take them first. A barrier's follow-ups
+ * stay on its page, and show only once it is found to be fixed.
+ */
 export function barrierPages(pages: readonly SurveyPage[], earlier: EarlierAnswers): SurveyPage[] {
-  if (earlier.size === 0) return [];
-  const slots = pages.flatMap(page => page.slots);
-  return paginate(slots.filter(slot => earlier.get(slot.answerKey)?.barrier));
+  const gathered: Slot[][] = [];
+  let barriers = 0;
+  for (const slot of earlier.size > 0 ? pages.flatMap(page => page.slots) : []) {
+    const barrier = earlier.get(slot.answerKey)?.barrier;
+    if (barrier === 'itself' && barriers++ % CARDS_PER_PAGE === 0) gathered.push([]);
+    if (barrier) gathered.at(-1)?.push(barrier === 'itself' ? slot : waiting(slot));
+  }
+  return gathered.map(slots => ({slots, section: undefined, last: false}));
 }
 
-export function isFolded(editor: DraftEditor, {category, spotId, question}: Slot): boolean {
+function waiting(slot: Slot): Slot {
+  return {...slot, after: slot.question.dependsOn?.questionKey};
+}
+
+export function isFolded(editor: DraftEditor, {category, spotId, question, after}: Slot): boolean {
+  if (after && !editor.valueOf(after, spotId)) return true;
   return editor.at(category, spotId).derived.has(question.key);
 }
 
-export function isOpen(editor: DraftEditor, {question, spotId}: Slot): boolean {
-  return !editor.valueOf(question.key, spotId);
+/** It shows, and has no answer. */
+export function isOpen(editor: DraftEditor, slot: Slot): boolean {
+  return !editor.valueOf(slot.question.key, slot.spotId) && !isFolded(editor, slot);
 }
 
 export function firstKeyOf({category, spots}: Section, spotId = spots[0]?.id): string {

@@ -3,8 +3,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TextField} from '@/components/form/TextField';
+import {Gradually} from '@/components/Gradually';
 import {ListRow} from '@/components/ListRow';
-import {Gradually} from '@/features/findings/Gradually';
 import {Sheet} from '@/modals/Sheet';
 import type {Mapping} from './calls';
 

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Disclosure} from '@/components/Disclosure';
+import {Gradually} from '@/components/Gradually';
 import {Text} from '@/components/Text';
-import {Gradually} from '@/features/findings/Gradually';
 
 type Line = Pick<ImportResult['problems'][number], 'row' | 'name'> &
   Partial<ImportResult['problems'][number]>;

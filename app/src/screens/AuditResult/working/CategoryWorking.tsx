@@ -2,7 +2,7 @@ import {scoreCategory, tallyAnswer, type Section, type Spot} from '@audit/core';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Disclosure} from '@/components/Disclosure';
-import {Gradually} from '@/features/findings/Gradually';
+import {Gradually} from '@/components/Gradually';
 import {QuestionLine} from '@/features/findings/QuestionLine';
 import {useWording} from '@/features/findings/useWording';
 

@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from '@/components/Button';
+import {Button} from './Button';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -12,7 +12,7 @@ const STEP = 20;
 
 /** The first few of a long list, and the rest on request. */
 export function Gradually<Item>({items, first, children}: Props<Item>): ReactElement {
-  const {t} = useTranslation('result');
+  const {t} = useTranslation();
   const [shown, setShown] = useState(first);
   const left = items.length - shown;
   return (
@@ -21,7 +21,7 @@ export function Gradually<Item>({items, first, children}: Props<Item>): ReactEle
       {left > 0 && (
         <Button
           kind="secondary"
-          label={t('fixes.more', {left})}
+          label={t('showRest', {left})}
           onPress={() => setShown(shown + STEP)}
         />
       )}
