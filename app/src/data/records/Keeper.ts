@@ -1,4 +1,4 @@
-import {metresBetween, type Point} from '@audit/core';
+import {metresBetween, type Location, type Point} from '@audit/core';
 import {z} from 'zod';
 import {isRefusal} from '../../api/ApiError';
 import type {Cache} from '../../device/types';
@@ -14,6 +14,8 @@ const KEY = 'kept records';
 const MOST_OPENED = 50;
 /** A shorter move hardly changes which locations are nearest. */
 const MOVE_METRES = 200;
+/** One record can fail on its own. This many in a row mean that the link is down. */
+const FAILURES_IN_A_ROW = 2;
 
 const ledgerSchema = z.object({
   /** The `changeNumber` of each stored record. */
@@ -38,6 +40,8 @@ export class Keeper {
   private written = false;
   /** What the last complete round saw, so that a round with nothing new costs nothing. */
   private seen: unknown[] = [];
+  /** These go last, so that they hold up no others. */
+  private readonly failed = new Set<string>();
   private readonly loaded: Promise<void>;
   private readonly routine: Routine;
 
@@ -96,19 +100,25 @@ export class Keeper {
 
     const due = kept.filter(({id, changeNumber}) => stored[id] !== changeNumber);
     // Those that are stored and out of date go first: they may name an account that is gone.
-    due.sort((a, b) => Number(!!stored[b.id]) - Number(!!stored[a.id]));
+    const rank = ({id}: Location): number => (this.failed.has(id) ? 2 : stored[id] ? 0 : 1);
+    due.sort((a, b) => rank(a) - rank(b));
     for (const {id} of due) stored[id] ??= 0;
     await this.save();
+    const whole = await this.storeEach(due);
+    await this.save();
+    if (whole) this.seen = seeing;
+  }
+
+  private async storeEach(due: readonly Location[]): Promise<boolean> {
     const sets = new Set<string>();
-    try {
-      for (const {id} of due)
-        await this.store(id, sets).catch((error: unknown) => {
-          if (!isRefusal(error)) throw error;
-        });
-    } finally {
-      await this.save();
+    let inARow = 0;
+    for (const {id} of due) {
+      const done = await this.store(id, sets).then(() => true, isRefusal);
+      this.failed[done ? 'delete' : 'add'](id);
+      inARow = done ? 0 : inARow + 1;
+      if (inARow === FAILURES_IN_A_ROW) return false;
     }
-    this.seen = seeing;
+    return !due.some(({id}) => this.failed.has(id));
   }
 
   private async store(id: string, setsStored: Set<string>): Promise<void> {
