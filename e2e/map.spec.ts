@@ -49,7 +49,9 @@ test('acceptance 9: a re-audit changes the pin, and the detail names the re-audi
   await expect(pin.locator('span')).toHaveCSS('background-color', GREEN);
   await pin.click();
   await app.button('View').click();
-  await expect(app.button(/^Asha Menon, Re-audit.*\+919876543210, Partly checked, Score 100/)).toBeVisible();
+  await expect(
+    app.button(/^Asha Menon, Re-audit.*\+919876543210, Partly checked, Score 100/),
+  ).toBeVisible();
   await expect(app.button(/^Binu Kurian, First audit.*Score 0/)).toBeVisible();
   await expect(app.text('+919800000002')).toHaveCount(0);
   await expect(app.button('Delete location')).toHaveCount(0);

@@ -20,7 +20,11 @@ for (const [language, large] of [
     site,
   }) => {
     const [places, result, common] = ['places', 'result', 'common'].map(words);
-    const auditor = await site.signUp({language, displayName: 'Asha Menon', phone: '+919800000001'});
+    const auditor = await site.signUp({
+      language,
+      displayName: 'Asha Menon',
+      phone: '+919800000001',
+    });
     const {id} = await auditor.addLocation({
       name: NAME,
       address: 'Hospital Road',

@@ -1,7 +1,7 @@
 import type {Totals} from '@audit/core';
 import {overlay} from '../app/src/data/overlay';
 import {fetchCopy, type Copy} from '../app/src/data/resource';
-import {totals, totalsLayer} from '../app/src/data/totals';
+import {totals, totalsLayer, type ShownTotals} from '../app/src/data/totals';
 import type {Account} from '../app/src/sync/Account';
 import {demand, demandEqual, photosOf, type Ledger, type Survey} from './Ledger';
 import type {World} from './World';
@@ -16,13 +16,18 @@ export async function refreshTotals(account: Account): Promise<void> {
   );
 }
 
-export function shownTotals(account: Account) {
+export function shownTotals(account: Account): ShownTotals | undefined {
   const copy = copies.get(account);
   return copy && overlay(copy, totalsLayer, account.submitted.get());
 }
 
 /** An audit that the outbox does not list is shown as sent. */
-async function checkStatus({server}: World, ledger: Ledger, account: Account, survey: Survey) {
+async function checkStatus(
+  {server}: World,
+  ledger: Ledger,
+  account: Account,
+  survey: Survey,
+): Promise<void> {
   const {db} = server.context;
   const item = account.outboxState.get().items.find(({id}) => id === survey.id);
   if (item && !item.received) return;

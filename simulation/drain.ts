@@ -42,7 +42,12 @@ async function checkFiles(world: World, ledger: Ledger, phone: Phone, app: App):
 }
 
 /** Each account that worked on the phone returns to it. Whoever is signed in gets no push: timers must do. */
-export async function drain(world: World, ledger: Ledger, users: Outsider[], phone: Phone) {
+export async function drain(
+  world: World,
+  ledger: Ledger,
+  users: Outsider[],
+  phone: Phone,
+): Promise<void> {
   let app = phone.running[0] ?? phone.launch();
   const work = [...ledger.surveys, ...ledger.locations, ...ledger.visits];
   const present = (user: Outsider): number => Number(user.id === app.engine.session?.user.id);

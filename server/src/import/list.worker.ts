@@ -5,7 +5,9 @@ import type {Job} from './reader';
 
 const job = workerData as Job;
 try {
-  const reading = job.outline ? outlineList(job.file) : readList(job.file, job.columns ?? {}, job.type);
+  const reading = job.outline
+    ? outlineList(job.file)
+    : readList(job.file, job.columns ?? {}, job.type);
   parentPort?.postMessage({result: await reading});
 } catch (error) {
   if (!(error instanceof ListError)) throw error;

@@ -43,11 +43,17 @@ function readPosition(latText: string, lngText: string, oneColumn: boolean): Poi
 
 /** A cell on one line, without the apostrophe that keeps a spreadsheet from running it. */
 export function cellOf(cells: string[], {columnOf}: Heading, field: ListField): string {
-  const cell = (cells[columnOf[field] ?? -1] ?? '').replace(/\s+/g, ' ').replace(/^'(?=[-=+@\d])/, '');
+  const cell = (cells[columnOf[field] ?? -1] ?? '')
+    .replace(/\s+/g, ' ')
+    .replace(/^'(?=[-=+@\d])/, '');
   return isBlank(cell) ? '' : cell;
 }
 
-export function readRow(cells: string[], heading: Heading, usualType?: LocationType): Place | Fault {
+export function readRow(
+  cells: string[],
+  heading: Heading,
+  usualType?: LocationType,
+): Place | Fault {
   const cell = (field: ListField): string => cellOf(cells, heading, field);
   if (cells.slice(heading.cells.length).some(Boolean)) return {code: 'extra_cells'};
   if (cell('name').length > LIMITS.name) return {code: 'long_name'};
@@ -55,7 +61,11 @@ export function readRow(cells: string[], heading: Heading, usualType?: LocationT
   if (!name) return {code: 'no_name'};
   const address = newLocationSchema.shape.address.safeParse(cell('address')).data;
   if (address === undefined) return {code: 'long_address'};
-  const position = readPosition(cell('lat'), cell('lng'), heading.columnOf.lat === heading.columnOf.lng);
+  const position = readPosition(
+    cell('lat'),
+    cell('lng'),
+    heading.columnOf.lat === heading.columnOf.lng,
+  );
   if ('code' in position) return position;
   const type = cell('type') ? typeNamed(cell('type')) : usualType;
   if (!type) return cell('type') ? {code: 'unknown_type', value: cell('type')} : {code: 'no_type'};

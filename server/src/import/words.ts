@@ -41,7 +41,11 @@ export const HEADINGS: Record<ListField, RegExp[]> = {
     exactly('name, नाम, स्थान का नाम, संस्था का नाम, പേര്, സ്ഥാപനം, സ്ഥാപനത്തിന്റെ പേര്'),
     new RegExp(`^${PLACE}$`),
   ],
-  type: [exactly('type, प्रकार, തരം'), ofPlace('type, category'), exactly('category, kind, श्रेणी, വിഭാഗം')],
+  type: [
+    exactly('type, प्रकार, തരം'),
+    ofPlace('type, category'),
+    exactly('category, kind, श्रेणी, വിഭാഗം'),
+  ],
   address: [
     exactly('address, पता, വിലാസം, മേൽവിലാസം'),
     ofPlace('address'),

@@ -39,10 +39,7 @@ export function usePhotoAnalysis(photoId: string): PhotoAnalysis {
   const account = useAccount();
   const {store, outbox} = account;
   const photo = useSyncExternalStore(store.photos.changed.subscribe, () => store.photo(photoId));
-  const off = useSyncExternalStore(
-    outbox.changed.subscribe,
-    () => outbox.analysis.state === 'off',
-  );
+  const off = useSyncExternalStore(outbox.changed.subscribe, () => outbox.analysis.state === 'off');
   const waiting = off ? 'off' : 'pending';
   return {
     status: photo.analysis !== 'pending' ? photo.analysis : photo.refusal ? 'failed' : waiting,

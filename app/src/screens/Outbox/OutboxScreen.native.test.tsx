@@ -20,7 +20,7 @@ async function withQueuedAudit({loseItsPhoto = false} = {}) {
   await app.setMode('offline');
   const {drafts} = app.account;
   const [{key, questions}] = app.api.set.categories;
-  const editor = await drafts.open(app.startDraft([key]));
+  const editor = await drafts.open(await app.startDraft([key]));
   if (!editor) throw new Error('The draft did not open');
   editor.setMany(Object.fromEntries(questions.map(({key}) => [key, 'yes'])));
   await drafts.addPhotos(editor, questions[0].key, 'camera');

@@ -47,7 +47,7 @@ test('with the phone’s own controls and no signal, an audit goes from setup to
   await press('button', 'Submit');
 
   expect(await screen.findByText('10 points pending')).toBeOnTheScreen();
-  expect(screen.getByRole('img', {name: 'Entrances: Score 0 out of 100'})).toBeOnTheScreen();
+  expect(await screen.findByRole('img', {name: 'Entrances: Score 0 out of 100'})).toBeOnTheScreen();
   expect(screen.getByText('1 critical barrier')).toBeOnTheScreen();
   expect(screen.getByText(/Add a ramp$/)).toBeOnTheScreen();
 });
