@@ -18,14 +18,14 @@ export const NEWS: (NewsInput & {daysAgo: number})[] = [
   {
     daysAgo: 3,
     title: {
-      en: 'Sample: Demo General Hospital has a new ramp',
-      hi: 'नमूना: डेमो जनरल अस्पताल में नया रैंप',
-      ml: 'മാതൃക: ഡെമോ ജനറൽ ആശുപത്രിയിൽ പുതിയ റാമ്പ്',
+      en: 'Sample: Demo General Hospital has a step-free way in',
+      hi: 'नमूना: डेमो जनरल अस्पताल में बिना सीढ़ी का प्रवेश',
+      ml: 'മാതൃക: ഡെമോ ജനറൽ ആശുപത്രിയിൽ പടിയില്ലാത്ത പ്രവേശനം',
     },
     body: {
-      en: 'The first audit of this fictional hospital found four steps at the main door and a locked accessible toilet. A re-audit shows that both are put right.\n\nOpen the hospital on the map to compare the two audits and download its report.',
-      hi: 'इस काल्पनिक अस्पताल के पहले ऑडिट में मुख्य द्वार पर चार सीढ़ियाँ और सुगम शौचालय पर ताला मिला था। दोबारा ऑडिट में दोनों ठीक मिले।\n\nदोनों ऑडिट की तुलना करने और रिपोर्ट डाउनलोड करने के लिए नक्शे पर अस्पताल खोलें।',
-      ml: 'ഈ സാങ്കൽപ്പിക ആശുപത്രിയിലെ ആദ്യ ഓഡിറ്റിൽ പ്രധാന വാതിലിൽ നാല് പടികളും പൂട്ടിയിട്ട ശുചിമുറിയും കണ്ടെത്തിയിരുന്നു. പുനഃഓഡിറ്റിൽ രണ്ടും പരിഹരിച്ചതായി കണ്ടു.\n\nരണ്ട് ഓഡിറ്റുകളും താരതമ്യം ചെയ്യാനും റിപ്പോർട്ട് എടുക്കാനും മാപ്പിൽ ആശുപത്രി തുറക്കുക.',
+      en: 'The first audit of this fictional hospital found the Casualty door half bolted shut and the Maternity lift out of order. A re-audit shows that the door is open and the lift runs again.\n\nOpen the hospital on the map to compare the two audits and download its report.',
+      hi: 'इस काल्पनिक अस्पताल के पहले ऑडिट में आपातकालीन विभाग के दरवाज़े का एक पल्ला बंद और प्रसूति विभाग की लिफ़्ट खराब मिली थी। दोबारा ऑडिट में दरवाज़ा खुला और लिफ़्ट चालू मिली।\n\nदोनों ऑडिट की तुलना करने और रिपोर्ट डाउनलोड करने के लिए नक्शे पर अस्पताल खोलें।',
+      ml: 'ഈ സാങ്കൽപ്പിക ആശുപത്രിയിലെ ആദ്യ ഓഡിറ്റിൽ അത്യാഹിത വിഭാഗത്തിന്റെ വാതിൽ പകുതി അടച്ചിട്ടതായും പ്രസവ വിഭാഗത്തിലെ ലിഫ്റ്റ് കേടായതായും കണ്ടെത്തിയിരുന്നു. പുനഃഓഡിറ്റിൽ വാതിൽ തുറന്നതായും ലിഫ്റ്റ് പ്രവർത്തിക്കുന്നതായും കണ്ടു.\n\nരണ്ട് ഓഡിറ്റുകളും താരതമ്യം ചെയ്യാനും റിപ്പോർട്ട് എടുക്കാനും മാപ്പിൽ ആശുപത്രി തുറക്കുക.',
     },
   },
 ];

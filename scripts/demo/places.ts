@@ -22,7 +22,7 @@ export interface Visit {
 const STEPS_ONLY: Findings = {
   'entrances.step_free': {
     value: 'no',
-    note: 'Four steps at the main door, and no other way in.',
+    note: 'Four steps at the door, with no ramp beside them.',
     suggestion: 'There is room for a ramp along the left wall.',
   },
 };
