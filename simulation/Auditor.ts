@@ -115,12 +115,14 @@ export class Auditor {
     this.note(survey, editor);
   }
 
-  /** The outcome of a void whose reply is lost stays unknown. */
+  /** The outcome of a void whose reply is lost, or comes after a sign-out, stays unknown. */
   voidAudit(survey: Survey): void {
     if (survey.voided === 'no') survey.voided = 'perhaps';
-    this.app.account.voidAudit(survey.id).then(
+    const {account, engine, process} = this.app;
+    account.voidAudit(survey.id).then(
       () => {
-        if (survey.voided === 'perhaps' && this.app.process.alive) survey.voided = 'yes';
+        const seen = process.alive && engine.session?.account === account;
+        if (survey.voided === 'perhaps' && seen) survey.voided = 'yes';
       },
       () => undefined,
     );

@@ -92,12 +92,13 @@ export class Schedule {
     phone.network.online = random.chance(0.7);
     phone.network.faultFor = () => (random.chance(linkFaults) ? random.pick(FAULTS) : undefined);
     // The app makes room and tries again, so a disk that is full stays so for a few writes.
-    let fullFor = 0;
+    let [fullFor, faultsInARow] = [0, 0];
     phone.device.beforeWrite = key => {
-      if (fullFor === 0 && !random.chance(writeFaults)) return undefined;
+      faultsInARow = fullFor > 0 || random.chance(writeFaults) ? faultsInARow + 1 : 0;
+      if (faultsInARow === 0) return undefined;
       if (key.includes('drift')) this.loseClock(phone);
       const fault = fullFor > 0 ? 'fail' : random.pick(['fail', 'kill'] as const);
-      if (fullFor > 0)
+      if (faultsInARow > 1)
         for (const survey of this.ledger.surveys)
           survey.squeezed ||= survey.phone === phone && !!survey.submitted;
       if (fault === 'fail') fullFor = fullFor > 0 ? fullFor - 1 : random.pick([0, 1, 1, 3]);

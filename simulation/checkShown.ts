@@ -3,6 +3,7 @@ import {overlay} from '../app/src/data/overlay';
 import {fetchCopy, type Copy} from '../app/src/data/resource';
 import {totals, totalsLayer, type ShownTotals} from '../app/src/data/totals';
 import type {Account} from '../app/src/sync/Account';
+import {frozenOf} from '../app/src/sync/kinds/audit/record';
 import {demand, demandEqual, photosOf, type Ledger, type Survey} from './Ledger';
 import type {World} from './World';
 
@@ -67,7 +68,9 @@ export async function checkShown(
   const all = ledger.surveys.filter(
     ({ownerId, submitted}) => ownerId === account.userId && submitted,
   );
-  const kept = standing.filter(({id}) => account.store.audits.peek(id));
+  // A copy that has made way for a save is counted by the next reply.
+  const copied = account.store.audits.all().filter(frozenOf);
+  const kept = standing.filter(({id}) => copied.some(audit => audit.id === id));
   // Until the next reply, a device cannot know whether an audit from a file was counted already.
   const opened = all.filter(survey => survey.carried && !own.includes(survey));
   demand(counted <= all.length + opened.length, 'The totals count an audit twice');

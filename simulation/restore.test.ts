@@ -107,6 +107,31 @@ test("an audit brings back another auditor's location, whose creator is not then
   expect(await auditsOf(user)).toMatchObject([{isReaudit: true}]);
 });
 
+test('a creator who never got the receipt is not refused either', async () => {
+  const {world, user, phone, app, wait} = await inTheField();
+  const [creator, other] = [await world.addUser(), world.addPhone()];
+  const first = other.launch();
+  await world.finish(first.engine.signIn(credentialsOf(creator)));
+  const backup = await world.backUp();
+  other.network.faultFor = () => 'lose_reply';
+  const {location} = await submitAudit(first);
+  await wait();
+  await submitAudit(app, {location});
+  await wait();
+
+  other.kill();
+  await world.restore(backup, 'dump');
+  phone.restart();
+  await wait();
+  other.network.faultFor = () => undefined;
+  const returned = other.launch();
+  await wait();
+  expect(returned.account.outboxState.get().unsentCount).toBe(0);
+  expect([...(await auditsOf(creator)), ...(await auditsOf(user))]).toMatchObject(
+    Array(2).fill({locationId: location.id}),
+  );
+});
+
 test('what the device knows was voided, deleted or taken down is not revived', async () => {
   const {world, user, phone, app, wait} = await inTheField();
   const admin = await world.server.signUpAdmin();

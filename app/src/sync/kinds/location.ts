@@ -40,13 +40,13 @@ async function send(post: Post, id: string, attempt: Attempt): Promise<void> {
   const {location, queued, lost} = record;
   const {receipt, refusal} = await deliver(post, postLocation(location, lost?.createdAt), attempt);
   if (!locations.read(id)) return;
-  // Another auditor's device has put it back first.
-  if (lost && refusal?.code === 'id_conflict') return locations.remove(id);
-  if (!receipt) return locations.note(id, {...record, refusal});
-  locations.note(id, {location, queued, receipt: {createdAt: receipt.createdAt}});
-  if (receipt.mergedInto)
+  if (receipt) locations.note(id, {location, queued, receipt: {createdAt: receipt.createdAt}});
+  // Ids are random, so the server has this very location: another device put it back after a restore.
+  else if (refusal.code === 'id_conflict') locations.remove(id);
+  else return locations.note(id, {...record, refusal});
+  if (receipt?.mergedInto)
     learnLocations(post, {merged: [{id, into: {...receipt, id: receipt.mergedInto}}]});
-  else if (receipt.deleted) learnLocations(post, {deletedIds: [id]});
+  else if (receipt?.deleted) learnLocations(post, {deletedIds: [id]});
   post.received.emit(undefined);
 }
 
@@ -87,4 +87,3 @@ export const locationKind: Kind<StoredLocation> = {
     items: progress => post.store.locations.all().map(record => describe(post, progress, record)),
   }),
 };
-export type LocationRecord = StoredLocation;
