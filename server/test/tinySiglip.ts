@@ -1,5 +1,9 @@
+import {once} from 'node:events';
 import {mkdirSync, writeFileSync} from 'node:fs';
-import {join} from 'node:path';
+import {createServer, type ServerResponse} from 'node:http';
+import type {AddressInfo} from 'node:net';
+import {basename, join} from 'node:path';
+import {onTestFinished} from 'vitest';
 
 const WIDTH = 8;
 const WORDS = ['</s>', '<unk>', 'ramp', 'stairs', 'lawn', 'wall', 'elevator', 'sign', 'handrail'];
@@ -98,4 +102,29 @@ export function writeTinySiglip(folder: string, changes: Record<string, Buffer> 
   for (const [file, bytes] of Object.entries({...tinySiglipFiles(), ...changes}))
     writeFileSync(join(folder, file), bytes);
   return folder;
+}
+
+export type HubFault = (response: ServerResponse, bytes: Buffer) => void;
+
+/** A model hub that has `test/tiny`. Each fault answers one download of the weights, in turn. */
+export async function tinySiglipHub(...faults: HubFault[]) {
+  const files = tinySiglipFiles();
+  const requests: string[] = [];
+  const ranges: (string | undefined)[] = [];
+  const server = createServer(({method, url = '', headers: {range}}, response) => {
+    requests.push(`${method} ${url} ${range}`);
+    const whole = url.startsWith('/test/tiny/resolve/') && files[basename(url)];
+    if (!whole) return response.writeHead(404).end();
+    const [first = 0, last = Infinity] = range?.match(/\d+/g)?.map(Number) ?? [];
+    const bytes = whole.subarray(first, last + 1);
+    response.statusCode = range ? 206 : 200;
+    response.setHeader('content-length', bytes.length);
+    const isWeights = method === 'GET' && url.endsWith('.safetensors');
+    if (isWeights) ranges.push(range);
+    const fault = isWeights && faults.shift();
+    return fault ? fault(response, bytes) : response.end(bytes);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => server.close().closeAllConnections());
+  return {requests, ranges, hubUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`};
 }

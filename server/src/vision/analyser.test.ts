@@ -1,16 +1,14 @@
-import {once} from 'node:events';
 import {readdirSync, readFileSync} from 'node:fs';
-import {createServer, type ServerResponse} from 'node:http';
-import type {AddressInfo} from 'node:net';
-import {basename, join} from 'node:path';
+import {join} from 'node:path';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {plainJpeg} from '../../test/samples';
 import {folderStorage} from '../../test/storage';
-import {tinySiglipFiles, writeTinySiglip} from '../../test/tinySiglip';
-import {CAPTIONS, detect} from './detect';
+import {tinySiglipFiles, tinySiglipHub as hub, writeTinySiglip} from '../../test/tinySiglip';
+import {CAPTIONS, detect, VIEWS} from './detect';
 import {QUEUE_LIMIT, startAnalyser, type AnalyserOptions} from './index';
 import {loadRuntime} from './runtime';
-import {loadSiglip} from './siglip';
+import {startMatching} from './siglip';
+import {readWholeModel} from './wholeModel';
 
 const FILES = tinySiglipFiles();
 
@@ -31,25 +29,6 @@ function start(options: Partial<AnalyserOptions>) {
   return {analyser, lines};
 }
 
-/** A model hub. Each fault answers one download of the weights, in turn. */
-async function hub(...faults: ((response: ServerResponse, bytes: Buffer) => void)[]) {
-  const ranges: (string | undefined)[] = [];
-  const server = createServer(({method, url = '', headers: {range}}, response) => {
-    const whole = url.startsWith('/test/tiny/resolve/main/') && FILES[basename(url)];
-    if (!whole) return response.writeHead(404).end();
-    const bytes = whole.subarray(Number(range?.match(/\d+/) ?? 0));
-    response.statusCode = range ? 206 : 200;
-    response.setHeader('content-length', bytes.length);
-    const isWeights = method === 'GET' && url.endsWith('.safetensors');
-    if (isWeights) ranges.push(range);
-    const fault = isWeights && faults.shift();
-    return fault ? fault(response, bytes) : response.end(bytes);
-  }).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
-  return {ranges, hubUrl: `http://127.0.0.1:${(server.address() as AddressInfo).port}`};
-}
-
 test('each of many photos gets its own result, and an unreadable one fails alone', async () => {
   const model = writeTinySiglip(dataFolder());
   const {analyser} = start({model});
@@ -59,8 +38,8 @@ test('each of many photos gets its own result, and an unreadable one fails alone
     [Buffer.from('no picture'), ...photos].map(photo => analyser.analyse(photo)),
   );
 
-  const match = await loadSiglip(model, CAPTIONS, 1);
-  const expected = await Promise.all(photos.map(async photo => detect(await match(photo))));
+  const match = await startMatching(await readWholeModel(model, CAPTIONS, 1), 1);
+  const expected = await Promise.all(photos.map(async photo => detect(await match(photo, VIEWS))));
   expect(new Set(expected.map(found => JSON.stringify(found))).size).toBeGreaterThan(1);
   expect(results).toEqual([
     {status: 'rejected', reason: expect.not.objectContaining({code: expect.anything()})},
@@ -105,7 +84,8 @@ test('a download that breaks off carries on from where it stopped', async () => 
   const {analyser, lines} = start({model: 'test/tiny', hubUrl, dataDir});
   await analyser.settled;
 
-  expect(ranges).toEqual([undefined, 'bytes=5000-', 'bytes=5000-']);
+  const last = FILES['model.safetensors'].length - 1;
+  expect(ranges).toEqual([0, 5000, 5000].map(first => `bytes=${first}-${last}`));
   expect(lines.filter(line => line.includes('Trying again'))).toHaveLength(2);
   const folder = join(dataDir, 'models/test/tiny');
   expect(readdirSync(folder).sort()).toEqual(Object.keys(FILES).sort());
@@ -138,6 +118,14 @@ test.each([
   await analyser.settled;
   expect(analyser.state()).toBe('off');
   expect(lines.at(-1)).toMatch(reason);
+});
+
+test('the default model is asked for at its pinned revision, and only its image tower', async () => {
+  const {hubUrl, requests} = await hub();
+  await start({hubUrl}).analyser.settled;
+  expect(requests).toEqual([
+    'GET /google/siglip2-base-patch16-224/resolve/75de2d55ec2d0b4efc50b3e9ad70dba96a7b2fa2/model.safetensors bytes=1129264008-1500800903',
+  ]);
 });
 
 test.each(['off', 'OFF'])('VISION_MODEL=%s starts nothing', model => {

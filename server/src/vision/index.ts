@@ -4,7 +4,7 @@ import {Refusal} from '../http/errors';
 import type {Analyser} from '../photos/analyser';
 import {startWorker} from '../startWorker';
 import type {ModelJob, ModelMessage} from './model.worker';
-import {DEFAULT_MODEL, HUB_URL} from './modelFiles';
+import {DEFAULT_MODEL, HUB_URL} from './modelSource';
 
 export interface AnalyserOptions {
   /** A model's name, a folder, `off`, or empty for the default model. */

@@ -1,10 +1,15 @@
 import {on} from 'node:events';
+import {existsSync} from 'node:fs';
 import {parentPort, workerData, type MessagePort} from 'node:worker_threads';
 import type {Detection} from '@audit/core';
-import {CAPTIONS, detect} from './detect';
-import {obtainModel, type ModelSource} from './modelFiles';
+import defaultPin from './defaultModel.json';
+import {CAPTIONS, detect, VIEWS} from './detect';
+import {obtainModel} from './modelFiles';
+import {DEFAULT_MODEL, type ModelSource} from './modelSource';
+import {obtainPinnedModel} from './pinnedModel';
 import {loadRuntime} from './runtime';
-import {loadSiglip} from './siglip';
+import {startMatching} from './siglip';
+import {readWholeModel} from './wholeModel';
 
 export interface ModelJob extends ModelSource {
   threads: number;
@@ -30,15 +35,19 @@ port.once('message', quit);
 
 // Before the download, which would be wasted without it.
 await loadRuntime();
-const folder = await obtainModel(job, line => post({kind: 'log', line}));
-const match = await loadSiglip(folder, CAPTIONS, job.threads);
+const log = (line: string): void => post({kind: 'log', line});
+const siglip =
+  job.model === DEFAULT_MODEL && !existsSync(job.model)
+    ? await obtainPinnedModel(job, defaultPin, log)
+    : await readWholeModel(await obtainModel(job, log), CAPTIONS, job.threads);
+const match = await startMatching(siglip, job.threads);
 port.off('message', quit);
 post({kind: 'ready'});
 
 for await (const [image] of on(port, 'message')) {
   if (image === null) quit();
   try {
-    post({kind: 'found', detections: detect(await match(image as Uint8Array))});
+    post({kind: 'found', detections: detect(await match(image as Uint8Array, VIEWS))});
   } catch (error) {
     post({kind: 'failed', reason: (error as Error).message});
   }

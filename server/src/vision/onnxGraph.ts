@@ -53,7 +53,7 @@ export function buildModel(
   const result = describe({
     weights,
     weight(name) {
-      const {shape, offset, length} = weights.get(name);
+      const {shape, start: offset, length} = weights.get(name);
       const place = {location: basename(weights.path), offset, length};
       return constant(name, {
         dataType: DataType.FLOAT,

@@ -4,7 +4,9 @@ import {join} from 'node:path';
 import sharp from 'sharp';
 import {afterAll, expect, test} from 'vitest';
 import {tinySiglipFiles, writeTinySiglip} from '../../test/tinySiglip';
-import {loadSiglip} from './siglip';
+import {VIEWS} from './detect';
+import {startMatching} from './siglip';
+import {readWholeModel} from './wholeModel';
 
 process.env.ORT_DISABLE_TELEMETRY = '1';
 const root = mkdtempSync(join(tmpdir(), 'siglip-'));
@@ -12,6 +14,11 @@ afterAll(() => rmSync(root, {recursive: true}));
 
 const pixels = Uint8Array.from({length: 192}, (_, n) => (n * 37) % 256);
 const picture = () => sharp(pixels, {raw: {width: 8, height: 8, channels: 3}});
+
+async function loadSiglip(folder: string, sentences: string[], threads: number) {
+  const match = await startMatching(await readWholeModel(folder, sentences, threads), threads);
+  return async (image: Buffer, views = VIEWS) => (await match(image, views))[0];
+}
 
 test("the graph gives the log-odds that PyTorch's SiglipModel gives for the same weights", async () => {
   const expected = {ramp: -3.0883644, 'lawn wall': -2.9424767, 'stairs handrail sign': -3.0723679};
@@ -26,9 +33,18 @@ test('grey, transparent and CMYK pictures of any shape are read', async () => {
   for (const image of [
     picture().toColourspace('b-w').jpeg(),
     picture().ensureAlpha().png(),
+    picture().toColourspace('b-w').ensureAlpha().resize(1, 1).png(),
     picture().toColourspace('cmyk').resize(1, 300, {fit: 'fill'}).jpeg(),
   ])
     expect((await match(await image.toBuffer())).get('ramp')).toBeLessThan(20);
+});
+
+test('a view sees its own part of the photo, as the photo is held', async () => {
+  const match = await loadSiglip(writeTinySiglip(join(root, 'views')), ['ramp'], 1);
+  const upright = await picture().extend({left: 8, top: 8}).png().toBuffer();
+  const turned = await sharp(upright).rotate(270).withMetadata({orientation: 6}).toBuffer();
+  for (const photo of [upright, turned])
+    expect((await match(photo, [[0.5, 0.5, 0.5, 0.5]])).get('ramp')).toBeCloseTo(-3.0883644, 4);
 });
 
 test("weights behind a link, as in Hugging Face's cache, are read", async () => {

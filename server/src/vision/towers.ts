@@ -50,7 +50,11 @@ function attend({graph, width, heads}: Layout, query: string, key: string, value
 function encode(layout: Layout, tower: string, tokens: string): string {
   const {graph} = layout;
   let x = graph.op('Add', [tokens, graph.weight(`${tower}.embeddings.position_embedding.weight`)]);
-  for (let n = 0; graph.weights.has(`${tower}.encoder.layers.${n}.layer_norm1.bias`); n++) {
+  for (
+    let n = 0;
+    graph.weights.names.includes(`${tower}.encoder.layers.${n}.layer_norm1.bias`);
+    n++
+  ) {
     const layer = `${tower}.encoder.layers.${n}`;
     const normed = norm(graph, `${layer}.layer_norm1`, x);
     const project = (part: string): string =>
