@@ -12,6 +12,7 @@ import {
   type Ledger,
   type Survey,
 } from './Ledger';
+import {DUPLICATE_DELAY_MS} from './Network';
 import {photoBytes} from './Phone';
 import {SECOND} from './VirtualTime';
 import type {World} from './World';
@@ -57,7 +58,7 @@ async function checkPhotos({server}: World, ledger: Ledger, survey: Survey): Pro
   return rows.filter(({analysisStatus}) => analysisStatus === 'done').length;
 }
 
-function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
+function checkAudit({phones}: World, survey: Survey, audit: Audit, startedAt: number): void {
   const {submitted} = survey;
   demand(submitted, 'An audit that was never submitted is on the server');
   demandEqual(audit.locationId, survey.location.id, "An audit's location");
@@ -73,9 +74,15 @@ function checkAudit(survey: Survey, audit: Audit, startedAt: number): void {
     'An audit has an impossible time',
   );
   // A file's time passes through the clocks of both devices, each known to within a reply's time.
+  const slack = (survey.carried ? 4 : 1) * MAX_LATENCY_MS;
+  // An audit is late by its request's time on the way, and a late duplicate may be the one that is stored.
+  const duplicated = phones.some(({network}) =>
+    network.sent.some(({id, fault}) => id === survey.id && fault === 'duplicate'),
+  );
+  const delays = duplicated ? [0, DUPLICATE_DELAY_MS] : [0];
   if (!survey.clockLost)
     demand(
-      Math.abs(time - submitted.at) <= (survey.carried ? 4 : 1) * MAX_LATENCY_MS,
+      delays.some(delay => Math.abs(time - delay - submitted.at) <= slack),
       `An audit's time is out by ${time - submitted.at} ms`,
     );
 }
@@ -123,7 +130,7 @@ export async function checkServer(
     const earned = {points: 0, auditCount: 0};
     for (const survey of surveys) {
       const audit = await ok<Audit>(user.get(`/audits/${survey.id}`));
-      checkAudit(survey, audit, startedAt);
+      checkAudit(world, survey, audit, startedAt);
       const analysed = await checkPhotos(world, ledger, survey);
       if (audit.status === 'void') continue;
       standing.push(audit);

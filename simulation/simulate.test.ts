@@ -27,6 +27,13 @@ test('random schedules of faults lose nothing and double nothing', async () => {
     expect(tally[name], name).toBeGreaterThan(0);
 });
 
+test.each([
+  [4774, 'a reply that waited out a sleep sets no clock'],
+  [5808, 'a void that is confirmed after a sign-out removes no files'],
+])('schedule %i: %s', async seed => {
+  expect((await simulate(seed, 1)).failure).toBeUndefined();
+});
+
 test('a seed gives the same schedule alone as in a series', async () => {
   const [series, first, second] = [
     await simulate(7, 2),

@@ -10,7 +10,7 @@ async function transportTo(listener: RequestListener) {
   await once(server, 'listening');
   onTestFinished(() => void server.close().closeAllConnections());
   const serverUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return createTransport({serverUrl, onServerTime: () => {}});
+  return createTransport({serverUrl, awaitServerTime: () => () => {}});
 }
 
 const call = {method: 'POST', path: '/photos', body: {}, schema: z.unknown()} as const;

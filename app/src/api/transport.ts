@@ -27,7 +27,8 @@ const WAIT_STATUSES = [408, 429];
 interface TransportOptions {
   serverUrl: string;
   adapter?: AxiosAdapter;
-  onServerTime(time: number): void;
+  /** Called as a request starts. What it returns is given the reply's time. */
+  awaitServerTime(): (time: number) => void;
 }
 
 function retryAfterMs(header: unknown, serverTime: number): number | undefined {
@@ -59,10 +60,11 @@ function failureOf({status, data, headers}: AxiosResponse, serverTime: number): 
 }
 
 /** A reply is ours only if it carries the server's time and has the expected shape. */
-export function createTransport({serverUrl, adapter, onServerTime}: TransportOptions): Request {
+export function createTransport({serverUrl, adapter, awaitServerTime}: TransportOptions): Request {
   const http = axios.create({baseURL: serverUrl, validateStatus: null, ...(adapter && {adapter})});
 
   return async call => {
+    const onServerTime = awaitServerTime();
     const response = await http
       .request({
         method: call.method ?? 'GET',

@@ -60,11 +60,17 @@ export class Clock {
     return this.sample.drift;
   }
 
-  sawServerTime(time: number): void {
-    const offset = time - (this.time.wall() - this.observe());
-    this.save(SERVER_TIME_KEY, time);
-    if (Math.abs(offset - (this.load(OFFSET_KEY) ?? Infinity)) > OFFSET_NOISE_MS)
-      this.save(OFFSET_KEY, offset);
+  /** Call this as a request starts, and what it returns with the reply's time. */
+  awaitServerTime(): (time: number) => void {
+    const gap = this.gap();
+    return time => {
+      const offset = time - (this.time.wall() - this.observe());
+      this.save(SERVER_TIME_KEY, time);
+      // A reply that waited out a sleep tells a time that is long past.
+      if (Math.abs(this.gap() - gap) > JUMP_MS) return;
+      if (Math.abs(offset - (this.load(OFFSET_KEY) ?? Infinity)) > OFFSET_NOISE_MS)
+        this.save(OFFSET_KEY, offset);
+    };
   }
 
   stamp(): Stamp {

@@ -79,8 +79,9 @@ export class Collection<Value> {
     }
   }
 
+  /** Throws once closed, as `put` does, so that nobody goes on to remove the record's files. */
   remove(id: string): void {
-    if (this.closed) return;
+    if (this.closed) throw new WorkError('gone');
     this.records.remove(this.prefix + id);
     this.remember(id, undefined, undefined);
   }

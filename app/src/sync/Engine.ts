@@ -62,7 +62,11 @@ export class Engine {
 
   transportTo(serverUrl: string): Request {
     const {adapter} = this.platform;
-    return createTransport({serverUrl, adapter, onServerTime: at => this.clock.sawServerTime(at)});
+    return createTransport({
+      serverUrl,
+      adapter,
+      awaitServerTime: () => this.clock.awaitServerTime(),
+    });
   }
 
   /** Where the next sign-in goes. A session keeps its server. */
