@@ -1,7 +1,21 @@
 import {clsx} from 'clsx';
-import {useId, type ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {Text} from '../Text';
 import type {RadioOptionsProps} from './RadioOptions';
+
+const Caption = memo(function Caption({
+  label,
+  checked,
+}: {
+  label: string;
+  checked: boolean;
+}): ReactElement {
+  return (
+    <Text variant="strong" color={checked ? 'primary' : 'body'} className="min-w-0">
+      {label}
+    </Text>
+  );
+});
 
 /** Real radio inputs: under react-native-web the phone's library has no checked state, Space or arrow keys. */
 export function RadioOptions<Value extends string>({
@@ -30,9 +44,7 @@ export function RadioOptions<Value extends string>({
               onChange={() => onChange(option.value)}
               className="m-0 size-5 shrink-0 accent-primary !outline-none"
             />
-            <Text variant="strong" color={checked ? 'primary' : 'body'} className="min-w-0">
-              {option.label}
-            </Text>
+            <Caption label={option.label} checked={checked} />
           </label>
         );
       })}

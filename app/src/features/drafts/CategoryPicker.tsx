@@ -1,5 +1,5 @@
 import type {Category, LocationType} from '@audit/core';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Disclosure} from '@/components/Disclosure';
@@ -19,7 +19,12 @@ interface Props {
 }
 
 /** The categories that apply to this type of location, and the rest folded away under them. */
-export function CategoryPicker({categories, type, scope, onChange}: Props): ReactElement {
+export const CategoryPicker = memo(function CategoryPicker({
+  categories,
+  type,
+  scope,
+  onChange,
+}: Props): ReactElement {
   const {t} = useTranslation('survey');
   const localize = useLocalize();
   const [unticking, setUnticking] = useState<Category>();
@@ -68,4 +73,4 @@ export function CategoryPicker({categories, type, scope, onChange}: Props): Reac
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {defaultCategoryKeys, type Location, type QuestionSet} from '@audit/core';
-import {useState, type ReactElement} from 'react';
+import {useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/Button';
@@ -17,7 +17,7 @@ import {NotReady} from '@/features/readiness/NotReady';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {spotsIn} from '@/sync/drafts/edits';
-import {asking, type Scope} from '@/sync/drafts/scope';
+import {asking, type Inclusion, type Scope} from '@/sync/drafts/scope';
 
 export function SetupForm({location, set}: {location: Location; set: QuestionSet}): ReactElement {
   const {t} = useTranslation(['survey', 'common']);
@@ -27,7 +27,15 @@ export function SetupForm({location, set}: {location: Location; set: QuestionSet
   const [afresh, setAfresh] = useState(false);
   // Only what the auditor changed is kept, so it holds for a question set that arrives meanwhile.
   const [changes, setChanges] = useState<Scope>(new Map());
-  const scope = new Map([...asking(defaultCategoryKeys(set, location.type)), ...changes]);
+  const scope = useMemo(
+    () => new Map([...asking(defaultCategoryKeys(set, location.type)), ...changes]),
+    [set, location.type, changes],
+  );
+  const change = useCallback(
+    (key: string, inclusion: Inclusion) =>
+      setChanges(before => new Map(before).set(key, inclusion)),
+    [],
+  );
   const standing = useLocationRecord(location.id).data?.standing;
   const spots = standing ? spotsOf(standing) : undefined;
 
@@ -84,7 +92,7 @@ export function SetupForm({location, set}: {location: Location; set: QuestionSet
               categories={set.categories}
               type={location.type}
               scope={scope}
-              onChange={(key, inclusion) => setChanges(new Map(changes).set(key, inclusion))}
+              onChange={change}
             />
           </Section>
         </>

@@ -57,7 +57,6 @@ export class Reckoning {
     return category && this.at(category, spotId).values.get(questionKey);
   };
 
-  /** Takes a question's key or an answer's. */
   categoryOf(key: string): Category | undefined {
     return this.categories.get(splitAnswerKey(key).questionKey);
   }

@@ -60,7 +60,7 @@ export function Tab({title, unanswered, score = null, selected, onPress}: TabPro
       aria-selected={selected}
       onPress={onPress}
       className={clsx(
-        'max-w-64 justify-center border-b-2 px-3 py-2 !-outline-offset-2',
+        'max-w-64 justify-center border-b-2 px-3 py-2 !-outline-offset-2 web:[contain:content]',
         selected ? 'border-primary' : 'border-transparent',
       )}
     >
