@@ -52,10 +52,16 @@ export class SurveyPage {
       for (const [index, choice] of choices.entries()) await this.answer(index, choice);
       return;
     }
-    const open = this.page.getByRole('tab', {selected: true, name: /, \d+ left/});
-    const selected = this.page.getByRole('tab', {selected: true}).last();
-    for (let index = 0; index === 0 || (await selected.and(open).count()) > 0; index++)
+    const tab = this.page.getByRole('tab', {selected: true}).last();
+    const left = async () =>
+      Number(/, (\d+) left/.exec(await tab.getAttribute('aria-label'))?.[1] ?? 0);
+    for (let index = 0; index === 0 || (await left()) > 0; index++) {
       await this.answer(index, choices);
+      // The counts follow a frame after the answer.
+      await this.page.evaluate(
+        () => new Promise(done => requestAnimationFrame(() => setTimeout(done))),
+      );
+    }
   }
 
   /** Adds a spot to the open category, and opens it. */

@@ -1,7 +1,7 @@
-import type {Category, CategoryResult} from '@audit/core';
 import {useQuery} from '@tanstack/react-query';
-import {useSyncExternalStore} from 'react';
+import {useCallback, useSyncExternalStore} from 'react';
 import {useAccount} from '@/data/services';
+import {afterPaint} from '@/hooks/afterPaint';
 import type {DraftEditor, DraftHead} from '@/sync';
 import type {Choices} from '@/sync/drafts/Habits';
 
@@ -35,20 +35,21 @@ export function useDraftHead(editor: DraftEditor): DraftHead {
   return useSyncExternalStore(editor.subscribe, editor.head);
 }
 
-export function useDraftProgress(editor: DraftEditor): {answered: number; total: number} {
-  return useSyncExternalStore(editor.subscribe, editor.progress);
-}
-
-export function useCategoryResult(editor: DraftEditor, category: Category): CategoryResult {
-  return useSyncExternalStore(editor.subscribe, () => editor.categoryResult(category));
-}
-
 /** Renders again when the selected value changes, so `select` must return a primitive or a kept object. */
 export function useDraftValue<Value>(
   editor: DraftEditor,
   select: (editor: DraftEditor) => Value,
 ): Value {
   return useSyncExternalStore(editor.subscribe, () => select(editor));
+}
+
+/** As `useDraftValue`, for counts and scores. They follow a frame later, so that the answer is drawn first. */
+export function useDraftTally<Value>(editor: DraftEditor, select: () => Value): Value {
+  const subscribe = useCallback(
+    (follow: () => void) => editor.subscribe(() => afterPaint(follow)),
+    [editor],
+  );
+  return useSyncExternalStore(subscribe, select);
 }
 
 export function useHabits(): [Choices, (change: Partial<Choices>) => void] {

@@ -1,9 +1,9 @@
 import {ANSWER_VALUES, needsFixing} from '@audit/core';
-import {useMemo, type ReactElement} from 'react';
+import {Activity, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RadioOptions} from '@/components/form/RadioOptions';
 import {IconButton} from '@/components/IconButton';
-import {useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useDraftTally, useDraftValue} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import {useCardFocus} from '../hooks/useCardFocus';
 import type {CardProps} from './card';
@@ -27,7 +27,10 @@ export function AnswerChoice(card: CardProps): ReactElement {
         onChange={chosen => editor.choose(answerKey, chosen)}
       />
       {(value === 'no' || value === 'na') && <FoldedFollowUps {...card} parentValue={value} />}
-      {needsFixing(value) && <SuggestionField {...card} />}
+      {/* Built in idle time, so that a tap has only to show it. */}
+      <Activity mode={needsFixing(value) ? 'visible' : 'hidden'}>
+        <SuggestionField {...card} />
+      </Activity>
     </>
   );
 }
@@ -37,7 +40,7 @@ export function ClearAnswer({editor, answerKey, question}: CardProps): ReactElem
   const {t} = useTranslation('survey');
   const text = useLocalize()(question.text);
   const settle = useCardFocus();
-  const answered = useDraftValue(editor, () => !!editor.answer(answerKey).value);
+  const answered = useDraftTally(editor, () => !!editor.answer(answerKey).value);
   if (!answered) return null;
   const clear = (): void => {
     editor.choose(answerKey, null);

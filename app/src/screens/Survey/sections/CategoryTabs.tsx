@@ -2,7 +2,7 @@ import type {Section} from '@audit/core';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useCategoryResult, useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useDraftTally} from '@/features/drafts/useDraftEditor';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftEditor} from '@/sync';
 import {Tab, TabStrip} from '../components/TabStrip';
@@ -21,7 +21,7 @@ const CategoryTab = memo(function CategoryTab({
   selected,
   goTo,
 }: TabProps & {section: Section}): ReactElement {
-  const {unanswered, score} = useCategoryResult(editor, section.category);
+  const {unanswered, score} = useDraftTally(editor, () => editor.categoryResult(section.category));
   return (
     <Tab
       title={useLocalize()(section.category.title)}
@@ -44,7 +44,7 @@ function BarriersTab({
   return (
     <Tab
       title={t('earlier.barriers')}
-      unanswered={useDraftValue(editor, () => slots.filter(slot => isOpen(editor, slot)).length)}
+      unanswered={useDraftTally(editor, () => slots.filter(slot => isOpen(editor, slot)).length)}
       selected={selected}
       onPress={() => slots[0] && goTo(slots[0].answerKey, {amongBarriers: true})}
     />

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {TextField} from '@/components/form/TextField';
 import {IconButton} from '@/components/IconButton';
-import {useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useDraftTally} from '@/features/drafts/useDraftEditor';
 import {useFormat} from '@/i18n/useFormat';
 import {useLocalize} from '@/i18n/useLanguage';
 import type {DraftEditor} from '@/sync';
@@ -28,7 +28,7 @@ interface TabProps extends Omit<SpotProps, 'section'> {
 
 const SpotTab = memo(function SpotTab(props: TabProps): ReactElement {
   const {editor, category, spotId, title, firstKey, selected, goTo} = props;
-  const unanswered = useDraftValue(editor, () => editor.at(category, spotId).unanswered);
+  const unanswered = useDraftTally(editor, () => editor.at(category, spotId).unanswered);
   return (
     <Tab title={title} unanswered={unanswered} selected={selected} onPress={() => goTo(firstKey)} />
   );

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Button} from '@/components/Button';
 import {ProgressBar} from '@/components/ProgressBar';
 import {Text} from '@/components/Text';
-import {useDraftProgress, useDraftValue} from '@/features/drafts/useDraftEditor';
+import {useDraftTally} from '@/features/drafts/useDraftEditor';
 import type {DraftEditor} from '@/sync';
 import type {Steps} from '../hooks/useSteps';
 
@@ -12,14 +12,14 @@ function Count({editor}: {editor: DraftEditor}): ReactElement {
   const {t} = useTranslation('survey');
   return (
     <Text variant="hint" color="secondary" aria-hidden className="max-w-full">
-      {t('progress', useDraftProgress(editor))}
+      {t('progress', useDraftTally(editor, editor.progress))}
     </Text>
   );
 }
 
 function Bar({editor}: {editor: DraftEditor}): ReactElement {
   const {t} = useTranslation('survey');
-  const {answered, total} = useDraftProgress(editor);
+  const {answered, total} = useDraftTally(editor, editor.progress);
   return <ProgressBar label={t('progress', {answered, total})} value={answered} max={total} />;
 }
 
@@ -31,7 +31,7 @@ export const SurveyProgress = memo(function SurveyProgress({
   steps: Steps;
 }): ReactElement {
   const {t} = useTranslation('survey');
-  const done = useDraftValue(editor, () => editor.progress().answered === editor.progress().total);
+  const done = useDraftTally(editor, () => editor.progress().answered === editor.progress().total);
   return (
     <View className="bg-white px-5">
       <View className="-mt-2 flex-row flex-wrap items-center justify-between gap-x-3">
