@@ -32,3 +32,19 @@ test('acceptance 6: a ramp photo lists "ramp", and only confirming sets the answ
   await app.survey.reviewAndSubmit();
   await expect.poll(async () => (await auditor.me()).points).toBe(12);
 });
+
+test.describe('when the model fails', () => {
+  test.use({failedAnalyses: 1});
+
+  test('the photo says so, also after a restart, and Try again analyses it', async ({
+    app,
+    page,
+  }) => {
+    await app.survey.attach(RAMP_QUESTION, await photo());
+    await expect(app.text('Photo 1: analysis failed')).toBeVisible();
+    await page.reload();
+    await expect(app.text('Photo 1: analysis failed')).toBeVisible();
+    await app.button(/^Try again/).click();
+    await expect(app.text(FOUND)).toBeVisible();
+  });
+});

@@ -1,7 +1,7 @@
 import {builtInQuestionSet} from '@audit/core/content';
 import {ok} from '../server/test/client';
 import {plainJpeg} from '../server/test/samples';
-import {expectAccessible, useLargeText} from './support/accessibility';
+import {expectAccessible, tabTo, useLargeText} from './support/accessibility';
 import {expect, test} from './support/fixtures';
 import {PASSWORD} from './support/site';
 import {LANGUAGE_NAMES, stringsIn} from './support/strings';
@@ -95,16 +95,6 @@ test('the whole survey can be done by keyboard, and Next moves the focus to the 
   auditor,
 }) => {
   const {keyboard} = page;
-  const tabTo = async (target: ReturnType<typeof app.button>) => {
-    await target.waitFor();
-    for (
-      let presses = 0;
-      presses < 60 && !(await target.evaluate(node => node === document.activeElement));
-      presses++
-    )
-      await keyboard.press('Tab');
-    await expect(target).toBeFocused();
-  };
   await app.open(`audit-setup?locationId=${(await auditor.addLocation()).id}`);
   await page.getByRole('checkbox').first().waitFor();
   for (const box of (await page.getByRole('checkbox').all()).slice(2)) {

@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import axe from 'axe-core';
 
 /** axe-core finds nothing, every control is 48 px or more, and nothing sticks out sideways. */
@@ -45,4 +45,13 @@ export async function useLargeText(page: Page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Page.enable');
   await session.send('Page.setFontSizes', {fontSizes: {standard: 32, fixed: 26}});
+}
+
+/** Presses Tab until the target has the focus. */
+export async function tabTo(target: Locator) {
+  await target.waitFor();
+  const focused = () => target.evaluate(node => node === document.activeElement);
+  for (let presses = 0; presses < 150 && !(await focused()); presses++)
+    await target.page().keyboard.press('Tab');
+  await expect(target).toBeFocused();
 }

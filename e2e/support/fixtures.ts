@@ -6,6 +6,8 @@ import {startSite, type Site} from './site';
 interface Fixtures {
   /** The built-in questions that are active. A real server has the latest. */
   edition: 'first' | 'latest';
+  /** How many of the server's first analyses fail. */
+  failedAnalyses: number;
   /** A server of this test's own. */
   site: Site;
   /** Not yet opened or signed in. */
@@ -16,8 +18,9 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   edition: ['first', {option: true}],
-  site: async ({edition}, provide) => {
-    const site = await startSite({EDITION: edition});
+  failedAnalyses: [0, {option: true}],
+  site: async ({edition, failedAnalyses}, provide) => {
+    const site = await startSite({EDITION: edition, FAILED_ANALYSES: String(failedAnalyses)});
     await provide(site);
     await site.close();
   },

@@ -6,7 +6,7 @@ import {fakeAnalyser} from '../../server/test/fakes';
 const settings = readSettings(process.env);
 const {api} = await createServer({
   settings,
-  analyser: fakeAnalyser(),
+  analyser: fakeAnalyser(Number(process.env.FAILED_ANALYSES ?? 0)),
   edition: process.env.EDITION === 'latest' ? 'latest' : 'first',
 });
 console.log(`running at ${await api.listen({host: settings.HOST, port: settings.PORT})}`);

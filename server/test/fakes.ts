@@ -9,15 +9,16 @@ export interface FakeAnalyser extends Analyser {
   calls: number;
 }
 
-/** Sees a ramp in every photo. */
-export function fakeAnalyser(): FakeAnalyser {
+/** Sees a ramp in every photo, after failing on the first few calls. */
+export function fakeAnalyser(failures = 0): FakeAnalyser {
   const analyser: FakeAnalyser = {
     mode: 'ready',
     calls: 0,
     state: () => (analyser.mode === 'failing' ? 'ready' : analyser.mode),
     async analyse() {
       analyser.calls += 1;
-      if (analyser.mode === 'failing') throw new Error('The model failed');
+      if (analyser.mode === 'failing' || analyser.calls <= failures)
+        throw new Error('The model failed');
       return [RAMP];
     },
     close: async () => {},
