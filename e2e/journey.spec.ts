@@ -36,6 +36,12 @@ test('a hospital is audited offline in Malayalam, re-audited by another user and
     await press('account:signUpSubmit');
     await expect(app.heading(t('home:start.first'))).toBeVisible();
     await app.waitUntilInstalled();
+    // Until a device has the active questions, it offers version 1.
+    await page.goto('about:blank');
+    const fetched = page.waitForResponse('**/question-sets/active');
+    await app.open();
+    await (await fetched).finished();
+    await expect(app.heading(t('home:start.first'))).toBeVisible();
   });
 
   await test.step('audit with no connection', async () => {

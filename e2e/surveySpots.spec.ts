@@ -77,9 +77,9 @@ test('a hospital of nine spots is audited offline, restarted midway, submitted a
 }) => {
   test.slow();
   const location = await auditor.addLocation();
+  await app.waitUntilInstalled();
   await app.open(`audit-setup?locationId=${location.id}`);
   await page.getByRole('checkbox', {name: 'Restrooms, 15 questions'}).waitFor();
-  await app.waitUntilInstalled();
   await page.context().setOffline(true);
   await app.survey.start(['Entrances', 'Restrooms', 'Lifts']);
   await surveyAll(app, 'entrances');
