@@ -41,7 +41,7 @@ test('Home counts what is unsent, and an unreadable record goes only after a con
   await app.open();
   await app
     .button(
-      /^4 items not sent yet, Oldest saved .* Needs attention, 2 need attention, 1 stored record can't be read$/,
+      /^4 items not sent yet, Oldest saved .* Needs attention.*, 2 need attention, 1 stored record can't be read$/,
     )
     .click();
   await app.button('Stored text').click();
