@@ -27,6 +27,21 @@ test('a blocked site and a partial audit say so on the pin, in the list and in t
   await expect(rows).toHaveText([/Unseen/]);
 });
 
+test('a first look at the map takes in locations that arrive after the stored ones', async ({
+  app,
+  page,
+  auditor,
+}) => {
+  await auditor.addLocation({name: 'Stored', lat: 9});
+  await app.open('map');
+  await expect(pins(page, 'Stored')).toBeInViewport();
+  await auditor.addLocation({name: 'Later', lat: 11});
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(pins(page, 'Later')).toBeInViewport();
+  await expect(pins(page, 'Stored')).toBeInViewport();
+});
+
 test("a filter's results and a new pin are brought into view, whatever was searched", async ({
   app,
   page,

@@ -42,7 +42,10 @@ export function useCamera(
   const {fix, find, refresh, problem, searching} = useOwnPosition();
   /** The user has chosen what to look at, so a late fix must not move the map. */
   const steered = useRef(false);
+  /** Nothing better is known to look at, so the map follows the locations as they arrive. */
+  const overview = useRef(region === DEFAULT_REGION);
   const shown = useRef(region);
+  const reported = useRef(region);
 
   const show = (next: Region): void => {
     shown.current = next;
@@ -54,6 +57,7 @@ export function useCamera(
   };
   const findUser = (): void =>
     find(here => {
+      overview.current = false;
       if (!steered.current) show({lat: here.lat, lng: here.lng, zoom: NEIGHBOURHOOD_ZOOM});
     });
 
@@ -72,13 +76,16 @@ export function useCamera(
   }, [newPin, focused]);
 
   const any = found.length > 0;
-  const frameFound = useEffectEvent(() => {
-    if (!isOpen(filter)) moveTo(regionAround(found, window));
-    else if (region === DEFAULT_REGION && !steered.current) show(regionAround(found, window));
+  const frameResults = useEffectEvent(() => moveTo(regionAround(found, window)));
+  useEffect(() => {
+    if (any && !isOpen(filter)) frameResults();
+  }, [filter, any]);
+  const frameAll = useEffectEvent(() => {
+    if (overview.current && !steered.current) show(regionAround(found, window));
   });
   useEffect(() => {
-    if (any) frameFound();
-  }, [filter, any]);
+    if (found.length > 0) frameAll();
+  }, [found.length]);
 
   return {
     region,
@@ -92,7 +99,13 @@ export function useCamera(
     },
     moveTo,
     saw(now) {
-      if (!sameView(shown.current, now)) steered.current = true;
+      const moved = !sameView(reported.current, now);
+      reported.current = now;
+      if (!sameView(shown.current, now)) {
+        // A resize reports the old view while the map has yet to go where it was sent.
+        if (!moved) return;
+        steered.current = true;
+      }
       shown.current = now;
       if (!steered.current && region === DEFAULT_REGION) return;
       last.write(now);
