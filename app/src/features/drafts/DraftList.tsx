@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gradually} from '@/components/Gradually';
@@ -72,7 +72,8 @@ function DraftRow({draft}: {draft: DraftSummary}): ReactElement {
 /** The drafts on this device. Absent when there are none. */
 export function DraftList({banded}: {banded?: boolean}): ReactElement | null {
   const {t} = useTranslation('home');
-  const drafts = useDrafts();
+  // A new draft's survey is drawn before its row underneath.
+  const drafts = useDeferredValue(useDrafts());
   if (drafts.length === 0) return null;
   return (
     <Section banded={banded} title={t('drafts.title')}>

@@ -28,19 +28,19 @@ export function presentKey(draft: Draft, key: string, category: Category | undef
 
 /** A change that arrives late for a removed spot, such as a slow photo, goes where that spot went. */
 export function withAnswers(draft: Draft, changes: [string, Partial<DraftAnswer>][]): Draft {
-  const answers = {...draft.answers};
+  const edited: Draft['answers'] = {};
   let {removed} = draft;
   for (const [key, change] of changes) {
     const {spotId} = splitAnswerKey(key);
     if (!spotId || draft.spots?.some(({id}) => id === spotId))
-      answers[key] = changed(answers[key], change);
+      edited[key] = changed(edited[key] ?? draft.answers[key], change);
     else if (removed?.spot.id === spotId)
       removed = {
         ...removed,
         answers: {...removed.answers, [key]: changed(removed.answers[key], change)},
       };
   }
-  return {...draft, answers, removed};
+  return {...draft, answers: {...draft.answers, ...edited}, removed};
 }
 
 /** Lists more spots of a category. If it listed none, what was entered belongs to the first of them. */

@@ -1,5 +1,5 @@
 import type {Section} from '@audit/core';
-import {memo, type ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDraftTally} from '@/features/drafts/useDraftEditor';
@@ -8,6 +8,8 @@ import type {DraftEditor} from '@/sync';
 import {Tab, TabStrip} from '../components/TabStrip';
 import type {GoTo} from '../hooks/useSurveyPosition';
 import {firstKeyOf, isOpen, type SurveyPage} from '../pages';
+
+const TABS_IN_SIGHT = 5;
 
 interface TabProps {
   editor: DraftEditor;
@@ -60,13 +62,16 @@ interface Props extends Omit<TabProps, 'selected'> {
 export function CategoryTabs({asked, pages, current, ...shared}: Props): ReactElement {
   const {t} = useTranslation('survey');
   const barriers = pages.filter(({section}) => !section);
+  // The tabs that are out of sight are drawn after the question.
+  const inSight = asked.findIndex(section => section === current?.section) + TABS_IN_SIGHT;
+  const drawn = useDeferredValue(Infinity, inSight);
   return (
     <View className="bg-white">
       <TabStrip label={t('categories')}>
         {barriers.length > 0 && (
           <BarriersTab pages={barriers} selected={!current?.section} {...shared} />
         )}
-        {asked.map(section => (
+        {asked.slice(0, drawn).map(section => (
           <CategoryTab
             key={section.category.key}
             section={section}

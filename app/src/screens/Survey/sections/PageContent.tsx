@@ -1,4 +1,11 @@
-import {useEffect, useRef, useState, type ReactElement, type RefObject} from 'react';
+import {
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, type ScrollView} from 'react-native';
 import {Notice} from '@/components/Notice';
@@ -29,14 +36,14 @@ interface Props {
 /** Enough to fill a phone's screen. */
 const FIRST_CARDS = 2;
 
-/** Paints the cards in view first, then adds one a frame, so that a tap never waits behind the whole page. */
+/** Paints the cards in view first, then adds one a frame, giving way to any tap. */
 function useShownCards(editor: DraftEditor, {slots}: SurveyPage, target: number): number {
   const [grown, setGrown] = useState(0);
   const unfolded = slots.flatMap((slot, at) => (at >= target && !isFolded(editor, slot) ? at : []));
   const shown = Math.max(grown, unfolded[FIRST_CARDS] ?? slots.length);
   useEffect(() => {
     if (grown > slots.length) return;
-    const frame = requestAnimationFrame(() => setGrown(shown + 1));
+    const frame = requestAnimationFrame(() => startTransition(() => setGrown(shown + 1)));
     return () => cancelAnimationFrame(frame);
   }, [grown, shown, slots.length]);
   return shown;
@@ -60,7 +67,8 @@ export function PageContent(props: Props): ReactElement {
   }, [fromTop, landing, scroll]);
 
   return (
-    <View ref={top} className="gap-3">
+    // In a browser's flex column, a card that grows has all the others laid out again.
+    <View ref={top} className="gap-3 web:grid web:grid-cols-1">
       <MoveNotice editor={editor} />
       {section ? (
         <>
