@@ -17,13 +17,12 @@ export function selectCategories(set: QuestionSet, keys: readonly string[]): Cat
 
 /** The `answerKey` of every answer that is missing, in the order of asking. */
 export function unansweredKeys(sections: readonly Section[]): string[] {
-  return sections.flatMap(({category, spots, valueOf}) =>
-    spots.flatMap(spot =>
-      category.questions
-        .filter(({key}) => !valueOf(key, spot?.id))
-        .map(({key}) => answerKey(key, spot?.id)),
-    ),
-  );
+  const keys: string[] = [];
+  for (const {category, spots, valueOf} of sections)
+    for (const spot of spots)
+      for (const {key} of category.questions)
+        if (!valueOf(key, spot?.id)) keys.push(answerKey(key, spot?.id));
+  return keys;
 }
 
 /** A draft's answer as it is submitted: no empty fields, and a suggestion only where something needs fixing. */

@@ -76,8 +76,17 @@ function judgeNeed(
   const score = divideRounded(earned * 100, possible);
   const byScore = 2 * leftOutWeight > weight ? 'unchecked' : BY_BAND[bandOf(score)];
   const status = worse(byCriticalQuestions, byScore);
-  const tally = {earned, possible, score, weight, leftOutWeight};
-  return {need, status, byCriticalQuestions, byScore, ...tally};
+  return {
+    need,
+    status,
+    byCriticalQuestions,
+    byScore,
+    earned,
+    possible,
+    score,
+    weight,
+    leftOutWeight,
+  };
 }
 
 /** Several needs may name one finding, and in any order. */

@@ -11,7 +11,7 @@ export interface TimeHints {
   correctedTime?: number;
 }
 
-interface Arrival extends TimeHints {
+interface Arrival {
   receivedAt: number;
   accountCreatedAt: number;
 }
@@ -30,12 +30,13 @@ export function clamp(time: number, earliest: number, latest: number): number {
 /** Shifts a device's times by its clock's error, then keeps them within what the server knows is possible. */
 export function correctTimes(
   {startedAt, submittedAt, notBefore}: DeviceTimes,
-  {receivedAt, deviceTime = receivedAt, correctedTime, accountCreatedAt}: Arrival,
-): Pick<AuditRow, 'startedAt' | 'submittedAt' | 'stampedAt' | 'receivedAt'> {
+  {deviceTime, correctedTime}: TimeHints,
+  {receivedAt, accountCreatedAt}: Arrival,
+): Pick<AuditRow, 'startedAt' | 'submittedAt' | 'stampedAt'> {
   const stampedAt = Date.parse(submittedAt);
   const earliest = Math.max(accountCreatedAt, notBefore ? Date.parse(notBefore) : 0);
   const corrected = clamp(
-    correctedTime ?? stampedAt + receivedAt - deviceTime,
+    correctedTime ?? stampedAt + receivedAt - (deviceTime ?? receivedAt),
     earliest,
     receivedAt,
   );
@@ -44,6 +45,5 @@ export function correctTimes(
     startedAt: clamp(corrected - duration, accountCreatedAt, corrected),
     submittedAt: corrected,
     stampedAt,
-    receivedAt,
   };
 }

@@ -19,13 +19,24 @@ export interface Arrived {
 
 /** Scores an audit, as the newest of its location. */
 export function auditRow(
-  {actor, submission, set, sections, receivedAt, hints, ...arrived}: Arrived,
+  {
+    actor,
+    submission,
+    set,
+    sections,
+    answersJson,
+    contentHash,
+    photoIds,
+    receivedAt,
+    hints,
+  }: Arrived,
   author: Pick<UserRow, 'displayName' | 'phone' | 'createdAt'>,
   location: Pick<LocationRow, 'id' | 'type' | 'auditCount'>,
   analysedPhotos: number,
 ): AuditRow {
   const appraisal = appraise(set.categories, location.type, sections);
   const {auditorName, auditorPhone} = submission;
+  const times = correctTimes(submission, hints, {receivedAt, accountCreatedAt: author.createdAt});
   return {
     id: submission.id,
     locationId: location.id,
@@ -47,12 +58,15 @@ export function auditRow(
     points: pointsFor(analysedPhotos),
     voidedAt: null,
     voidReason: null,
-    contentHash: arrived.contentHash,
+    contentHash,
     categoryKeys: JSON.stringify(submission.categoryKeys),
     categoryScores: JSON.stringify(appraisal.categoryScores),
-    photoIds: JSON.stringify(arrived.photoIds),
+    photoIds: JSON.stringify(photoIds),
     spots: JSON.stringify(submission.spots ?? []),
-    answers: arrived.answersJson,
-    ...correctTimes(submission, {...hints, receivedAt, accountCreatedAt: author.createdAt}),
+    answers: answersJson,
+    startedAt: times.startedAt,
+    submittedAt: times.submittedAt,
+    stampedAt: times.stampedAt,
+    receivedAt,
   };
 }

@@ -18,6 +18,12 @@ type Submit = (
   hints: TimeHints,
 ) => Promise<{created: boolean; receipt: AuditReceipt}>;
 
+function photoIdsIn(answers: AuditSubmission['answers']): string[] {
+  const ids = new Set<string>();
+  for (const {photoIds} of answers) photoIds?.forEach(id => ids.add(id));
+  return [...ids];
+}
+
 /** Checks each audit outside the write lock, then commits those that arrive together. */
 export function auditSubmitter(context: Context): Submit {
   const {db, questionSets} = context;
@@ -32,19 +38,22 @@ export function auditSubmitter(context: Context): Submit {
       ? questionSets.byId(questionSetId)
       : questionSets.get(questionSetVersion));
     if (!set) throw new Refusal('unknown_question_set');
-    const photoIds = [...new Set(answers.flatMap(answer => answer.photoIds ?? []))];
+    const sections = assess(submission, set);
+    const {answersJson, contentHash} = fingerprint(submission);
+    const photoIds = photoIdsIn(answers);
     const stored = await store({
       actor,
       submission,
       set,
-      sections: assess(submission, set),
-      ...fingerprint(submission),
+      sections,
+      answersJson,
+      contentHash,
       photoIds,
       receivedAt,
       hints,
     });
     if (!stored) throw await whyEnded(db, actor.id);
     const gaps = await photoGaps(context, {id, photoIds});
-    return {created: stored.created, receipt: {...stored.summary, ...gaps}};
+    return {created: stored.created, receipt: Object.assign(stored.summary, gaps)};
   };
 }
