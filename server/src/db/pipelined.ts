@@ -5,11 +5,13 @@ import {
   type DatabaseConnection,
   type QueryResult,
 } from 'kysely';
+import {frequent} from './prepared';
 import type {Database} from './tables';
 
 /**
  * Kysely makes each statement of a transaction wait for the answer to the one before. Here they are
- * sent as they are made, so PostgreSQL runs one while the next is built. They still run in order.
+ * sent as they are made, so PostgreSQL runs one while the next is built. They still run in order,
+ * and their plans are kept.
  */
 export function pipelined<Result>(
   trx: Database,
@@ -23,7 +25,7 @@ export function pipelined<Result>(
       async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
         if (!open) throw new Error('The transaction has ended');
         try {
-          return await connection.executeQuery<Row>(query);
+          return await connection.executeQuery<Row>(frequent(query));
         } catch (error) {
           open = false;
           throw error;

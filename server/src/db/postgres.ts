@@ -5,9 +5,11 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type PostgresPool,
   type TransactionSettings,
 } from 'kysely';
 import pg from 'pg';
+import {preparing} from './prepared';
 
 /**
  * A process that vanishes mid-write must not hold the write lock for ever. The limit is set in each
@@ -26,7 +28,7 @@ class TimedDriver extends PostgresDriver {
 }
 
 class TimedDialect extends PostgresDialect {
-  constructor(private readonly pool: pg.Pool) {
+  constructor(private readonly pool: PostgresPool) {
     super({pool});
   }
 
@@ -43,9 +45,11 @@ export function postgresDialect(connectionString: string): Dialect {
     types,
     connectionTimeoutMillis: 10_000,
     pipeline: true,
+    // Ends the plans that a busy connection made while the tables were small.
+    maxLifetimeSeconds: 60,
   });
   // A lost connection fails its query and leaves the pool. Unheard, the event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', client => client.on('error', ignore));
-  return new TimedDialect(pool);
+  return new TimedDialect(preparing(pool));
 }
