@@ -5,13 +5,13 @@ import {Screen} from '@/components/Screen';
 import {useLocation} from '@/data/useLocations';
 import {useActiveQuestionSet} from '@/data/useQuestionSet';
 import type {ScreenProps} from '@/navigation/routes';
-import {SetupForm} from './SetupForm';
+import {ResumeOrStart} from './ResumeOrStart';
 
 export function AuditSetupScreen({route}: ScreenProps<'AuditSetup'>): ReactElement {
   const {t} = useTranslation('survey');
   const location = useLocation(route.params.locationId);
   const {set, ...setRead} = useActiveQuestionSet();
-  if (location.data && set) return <SetupForm location={location.data} set={set} />;
+  if (location.data && set) return <ResumeOrStart location={location.data} set={set} />;
   return (
     <Screen title={t('setup.title')}>
       <Loaded read={{...(set ? location : setRead), data: undefined}}>{() => null}</Loaded>

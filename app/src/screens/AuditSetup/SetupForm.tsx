@@ -1,30 +1,47 @@
 import {defaultCategoryKeys, type Location, type QuestionSet} from '@audit/core';
-import {useCallback, useMemo, useState, type ReactElement} from 'react';
+import {memo, useCallback, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Button} from '@/components/Button';
-import {Heading} from '@/components/Heading';
 import {Notice} from '@/components/Notice';
 import {Problem} from '@/components/Problem';
-import {Screen} from '@/components/Screen';
 import {Section} from '@/components/Section';
 import {Text} from '@/components/Text';
 import {useLocationRecord} from '@/data/records/useLocationRecord';
 import {CategoryPicker} from '@/features/drafts/CategoryPicker';
 import {spotsOf} from '@/features/drafts/earlier';
-import {useDraftActions, useDraftAt} from '@/features/drafts/useDrafts';
+import {useDraftActions} from '@/features/drafts/useDrafts';
 import {NotReady} from '@/features/readiness/NotReady';
 import {useAction} from '@/hooks/useAction';
 import {useAppNavigation} from '@/navigation/useAppNavigation';
 import {spotsIn} from '@/sync/drafts/edits';
 import {asking, type Inclusion, type Scope} from '@/sync/drafts/scope';
+import {SetupFrame} from './SetupFrame';
 
-export function SetupForm({location, set}: {location: Location; set: QuestionSet}): ReactElement {
-  const {t} = useTranslation(['survey', 'common']);
+function Start({count, begin}: {count: number; begin: () => Promise<void>}): ReactElement {
+  const {t} = useTranslation('survey');
+  const action = useAction(begin);
+  return (
+    <>
+      <Problem of={action} />
+      <Text variant="hint" color="secondary" aria-live="polite" className="text-center">
+        {count > 0 ? t('setup.questions', {count}) : t('setup.none')}
+      </Text>
+      <Button label={t('setup.start')} disabled={count === 0} onPress={action.run} />
+    </>
+  );
+}
+
+interface Props {
+  location: Location;
+  set: QuestionSet;
+  /** Called before the draft is made. */
+  onStart: () => void;
+}
+
+export const SetupForm = memo(function SetupForm({location, set, onStart}: Props): ReactElement {
+  const {t} = useTranslation('survey');
   const navigation = useAppNavigation();
   const drafts = useDraftActions();
-  const draft = useDraftAt(location.id);
-  const [afresh, setAfresh] = useState(false);
   // Only what the auditor changed is kept, so it holds for a question set that arrives meanwhile.
   const [changes, setChanges] = useState<Scope>(new Map());
   const scope = useMemo(
@@ -39,12 +56,12 @@ export function SetupForm({location, set}: {location: Location; set: QuestionSet
   const standing = useLocationRecord(location.id).data?.standing;
   const spots = standing ? spotsOf(standing) : undefined;
 
-  const open = (draftId: string): void => navigation.replace('Survey', {draftId});
-  const begin = useAction(async () => {
-    setAfresh(true);
+  const begin = async (): Promise<void> => {
+    onStart();
     const auditId = location.latestAuditId;
-    open(await drafts.start(location, set, scope, auditId ? {auditId, spots} : undefined));
-  });
+    const earlier = auditId ? {auditId, spots} : undefined;
+    navigation.replace('Survey', {draftId: await drafts.start(location, set, scope, earlier)});
+  };
   const count = set.categories
     .filter(({key}) => scope.get(key) === 'asked')
     .reduce(
@@ -52,51 +69,19 @@ export function SetupForm({location, set}: {location: Location; set: QuestionSet
         sum + questions.length * ((repeats && spotsIn({spots}, key).length) || 1),
       0,
     );
-  const waiting = afresh ? undefined : draft;
 
   return (
-    <Screen
-      title={t('setup.title')}
-      footer={
-        waiting ? (
-          <Button label={t('setup.resume')} onPress={() => open(waiting.id)} />
-        ) : (
-          <>
-            <Problem of={begin} />
-            <Text variant="hint" color="secondary" aria-live="polite" className="text-center">
-              {count > 0 ? t('setup.questions', {count}) : t('setup.none')}
-            </Text>
-            <Button label={t('setup.start')} disabled={count === 0} onPress={begin.run} />
-          </>
-        )
-      }
-    >
-      <View className="gap-1">
-        <Heading variant="title">{location.name}</Heading>
-        <Text variant="hint" color="secondary">
-          {[t(`common:locationType.${location.type}`), location.address]
-            .filter(Boolean)
-            .join(' · ')}
-        </Text>
-      </View>
-      {waiting ? (
-        <Notice message={t('setup.hasDraft', {answered: waiting.answered, total: waiting.total})}>
-          <Button kind="link" label={t('setup.afresh')} onPress={() => setAfresh(true)} />
-        </Notice>
-      ) : (
-        <>
-          {!!location.latestAuditId && <Notice message={t('setup.reaudit')} />}
-          <NotReady locationId={location.id} />
-          <Section banded title={t('setup.categories')} hint={t('setup.hint')}>
-            <CategoryPicker
-              categories={set.categories}
-              type={location.type}
-              scope={scope}
-              onChange={change}
-            />
-          </Section>
-        </>
-      )}
-    </Screen>
+    <SetupFrame location={location} footer={<Start count={count} begin={begin} />}>
+      {!!location.latestAuditId && <Notice message={t('setup.reaudit')} />}
+      <NotReady locationId={location.id} />
+      <Section banded title={t('setup.categories')} hint={t('setup.hint')}>
+        <CategoryPicker
+          categories={set.categories}
+          type={location.type}
+          scope={scope}
+          onChange={change}
+        />
+      </Section>
+    </SetupFrame>
   );
-}
+});

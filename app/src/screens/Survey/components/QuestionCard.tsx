@@ -84,7 +84,7 @@ function OpenCard({outOfPlace, landing, scroll, ...card}: Props): ReactElement {
       ref={frame}
       role="group"
       aria-label={text}
-      className="gap-3 rounded-card bg-white px-4 pb-1 pt-4 web:[contain:content]"
+      className="gap-3 rounded-card bg-white px-4 pb-1 pt-4 web:will-change-transform web:[contain:content]"
     >
       <CardHeading value={heading}>
         {landing?.missing && <Required {...card} />}
