@@ -33,14 +33,12 @@ interface Props {
   steps: Steps;
 }
 
-/** Enough to fill a phone's screen. */
-const FIRST_CARDS = 2;
-
-/** Paints the cards in view first, then adds one a frame, giving way to any tap. */
+/** Paints the card to be answered first, then adds one a frame, giving way to any tap. */
 function useShownCards(editor: DraftEditor, {slots}: SurveyPage, target: number): number {
   const [grown, setGrown] = useState(0);
   const unfolded = slots.flatMap((slot, at) => (at >= target && !isFolded(editor, slot) ? at : []));
-  const shown = Math.max(grown, unfolded[FIRST_CARDS] ?? slots.length);
+  // A card further down can be scrolled to the top only if there is one below it.
+  const shown = Math.max(grown, unfolded[target > 0 ? 2 : 1] ?? slots.length);
   useEffect(() => {
     if (grown > slots.length) return;
     const frame = requestAnimationFrame(() => startTransition(() => setGrown(shown + 1)));
