@@ -1,36 +1,11 @@
 import {readFileSync} from 'node:fs';
-import {join} from 'node:path';
 import {FEATURES} from '@audit/core';
-import {parse} from 'csv-parse/sync';
-import {z} from 'zod';
 import {median} from '../bench/figure';
 import {startAnalyser} from '../server/src/vision';
 import {outcomeOf, tally, type Verdict} from '../server/src/vision/tally';
+import {fail, readLabelledPhotos} from './labelledPhotos';
 
-const labelsSchema = z
-  .string()
-  .default('')
-  .transform((cell): string[] => cell.toLowerCase().match(/[^;,\s]+/g) ?? [])
-  .pipe(z.array(z.enum(FEATURES)));
-const indexSchema = z.array(
-  z.object({file: z.string(), features: labelsSchema, uncertain: labelsSchema}),
-);
-
-function fail(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
-
-const folder =
-  process.argv[2] ?? fail('Name a folder of photos that has an index.csv: file,features,uncertain');
-const index = indexSchema.safeParse(
-  parse(readFileSync(join(folder, 'index.csv')), {
-    columns: true,
-    bom: true,
-    skip_empty_lines: true,
-  }),
-);
-const photos = index.data ?? fail(`index.csv:\n${z.prettifyError(index.error)}`);
+const photos = readLabelledPhotos(process.argv[2]);
 
 const analyser = startAnalyser({
   model: process.env.VISION_MODEL,
@@ -42,8 +17,8 @@ if (analyser.state() !== 'ready') fail('There is no model to score.');
 
 const verdicts: Verdict[] = [];
 const times: number[] = [];
-for (const {file, ...labels} of photos) {
-  const image = readFileSync(join(folder, file));
+for (const {file, path, ...labels} of photos) {
+  const image = readFileSync(path);
   const start = performance.now();
   const verdict = {...labels, detections: await analyser.analyse(image)};
   times.push(performance.now() - start);

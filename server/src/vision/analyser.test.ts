@@ -5,6 +5,7 @@ import {plainJpeg} from '../../test/samples';
 import {folderStorage} from '../../test/storage';
 import {tinySiglipFiles, tinySiglipHub as hub, writeTinySiglip} from '../../test/tinySiglip';
 import {CAPTIONS, detect, VIEWS} from './detect';
+import fitted from './heads.json';
 import {QUEUE_LIMIT, startAnalyser, type AnalyserOptions} from './index';
 import {loadRuntime} from './runtime';
 import {startMatching} from './siglip';
@@ -39,7 +40,9 @@ test('each of many photos gets its own result, and an unreadable one fails alone
   );
 
   const match = await startMatching(await readWholeModel(model, CAPTIONS, 1), 1);
-  const expected = await Promise.all(photos.map(async photo => detect(await match(photo, VIEWS))));
+  const expected = await Promise.all(
+    photos.map(async photo => detect(await match(photo, VIEWS), fitted.otherModels)),
+  );
   expect(new Set(expected.map(found => JSON.stringify(found))).size).toBeGreaterThan(1);
   expect(results).toEqual([
     {status: 'rejected', reason: expect.not.objectContaining({code: expect.anything()})},

@@ -1,6 +1,6 @@
-import {FEATURES, type Detection} from '@audit/core';
+import {FEATURES, type Detection, type Feature} from '@audit/core';
 import {BACKGROUNDS, FEATURE_PROMPTS} from './prompts';
-import type {LogOdds, View} from './siglip';
+import {dot, type Sight, type View} from './siglip';
 
 /** The whole frame comes first. Each view costs a run of the model. */
 export const VIEWS: readonly View[] = [
@@ -12,11 +12,17 @@ export const VIEWS: readonly View[] = [
   [0.25, 0.65, 0.5, 0.35],
 ];
 
-/**
- * The model's log-odds are those of an exact caption, and far too low for "this is in the picture".
- * These and each feature's threshold turn them into that; docs/photo-analysis.md says on what they were fitted.
- */
+/** What `scripts/fit-photos.ts` learns about one feature from labelled photos. */
+export interface Head {
+  bias: number;
+  /** Over a view's embedding. With none, the captions decide alone. */
+  weights: readonly number[];
+}
+export type Heads = Record<Feature, Head>;
+
+/** These add up to 1, so that a view which suits every caption gains nothing by it. */
 const RIVAL_WEIGHT = 0.7;
+const BACKGROUND_WEIGHT = 0.3;
 const SLOPE = 1.3;
 
 /** Below this a feature is not worth mentioning, even as possible. */
@@ -33,25 +39,41 @@ function mean(values: number[]): number {
   return values.reduce((sum, value) => sum + value) / values.length;
 }
 
-function fitOf(view: LogOdds, subjects: string[], rivals: string[]): number {
-  const logOdds = (subject: string): number => view.get(captionOf(subject)) ?? NaN;
-  const fits = subjects.map(logOdds);
+/** What the captions say of a feature in one view, as log-odds that lack a head's bias. */
+export function captionEvidence(feature: Feature, {logOdds}: Sight): number {
+  const {subjects, lookAlikes} = FEATURE_PROMPTS[feature];
+  const fitOf = (subject: string): number => logOdds.get(captionOf(subject)) ?? NaN;
+  const fits = subjects.map(fitOf);
+  const backgrounds = BACKGROUNDS.map(fitOf);
+  const rival = Math.max(...lookAlikes.map(fitOf), ...backgrounds);
   // With the mean in it, one lucky caption is not enough.
-  return mean([Math.max(...fits), mean(fits)]) - RIVAL_WEIGHT * Math.max(...rivals.map(logOdds));
+  const fit = mean([Math.max(...fits), mean(fits)]);
+  return SLOPE * (fit - RIVAL_WEIGHT * rival - BACKGROUND_WEIGHT * mean(backgrounds));
 }
 
-/** Takes the log-odds of `CAPTIONS` in each of `VIEWS`, and lists the features with the likeliest first. */
-export function detect(views: readonly LogOdds[]): Detection[] {
+/** Each view's share in the photo's evidence, given its own. */
+export function sharesOf(feature: Feature, evidence: readonly number[]): number[] {
+  // Out of context a slab looks like a ramp and a fence like a handrail, so the whole frame has a say.
+  const whole = FEATURE_PROMPTS[feature].onTheGround ? 0 : 0.5;
+  const best = evidence.indexOf(Math.max(...evidence));
+  return evidence.map((_, n) => (n === 0 ? whole : 0) + (n === best ? 1 - whole : 0));
+}
+
+export function sigmoid(logOdds: number): number {
+  return 1 / (1 + Math.exp(-logOdds));
+}
+
+/** Takes each of `VIEWS` as matched with `CAPTIONS`, and lists the features with the likeliest first. */
+export function detect(views: readonly Sight[], heads: Heads): Detection[] {
   return FEATURES.map(feature => {
-    const {description, subjects, lookAlikes, threshold, onTheGround} = FEATURE_PROMPTS[feature];
-    const fits = views.map(view => fitOf(view, subjects, [...lookAlikes, ...BACKGROUNDS]));
-    const [whole = NaN] = fits;
-    const best = Math.max(...fits);
-    // Out of context a slab looks like a ramp and a fence like a handrail, so the whole frame has a say.
-    const evidence = onTheGround ? best : mean([whole, best]);
-    const oddsAgainst = Math.exp(SLOPE * (threshold - evidence));
+    const {description, caution = 0} = FEATURE_PROMPTS[feature];
+    const {bias, weights} = heads[feature];
+    const evidence = views.map(
+      view => captionEvidence(feature, view) + dot(weights, view.embedding),
+    );
+    const chance = sigmoid(dot(sharesOf(feature, evidence), evidence) + bias - caution);
     // Rounded down, so that rounding never lifts a guess over a threshold or shows it as certain.
-    const confidence = Math.min(99, Math.floor(100 / (1 + oddsAgainst))) / 100;
+    const confidence = Math.min(99, Math.floor(100 * chance)) / 100;
     return {feature, confidence, description};
   })
     .filter(({confidence}) => confidence >= REPORTED)

@@ -7,13 +7,13 @@ interface Prompts {
   subjects: string[];
   /** What is easily taken for it. These count against this feature alone, so a photo can show several. */
   lookAlikes: string[];
-  /** The evidence at which the confidence is one half. */
-  threshold: number;
+  /** Log-odds taken off, where a wrong detection does more harm than a missed one. */
+  caution?: number;
   /** It is usually a small patch of the photo, so one close-up is enough. */
   onTheGround?: true;
 }
 
-// After changing a caption, run scripts/embed-captions.ts.
+// After changing a caption, run scripts/embed-captions.ts and then scripts/fit-photos.ts.
 export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
   ramp: {
     description: 'A ramp or a sloped kerb',
@@ -23,6 +23,8 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a curb ramp sloping down from the sidewalk to the street',
       'a long sloping ramp with handrails',
       'a portable ramp over a step',
+      'a wheelchair ramp beside steps',
+      'a curb cut at a street corner',
     ],
     lookAlikes: [
       'a flight of stairs',
@@ -44,7 +46,7 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a gate',
       'an escalator',
     ],
-    threshold: -0.5,
+    caution: 0.75,
   },
   handrail: {
     description: 'A handrail beside a ramp, steps or a corridor',
@@ -54,6 +56,7 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a ramp with handrails',
       'a handrail along a corridor wall',
       'a metal handrail beside steps',
+      'a staircase with a banister',
     ],
     lookAlikes: [
       'bare steps',
@@ -65,7 +68,6 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a grab bar on a bathroom wall',
       'a flight of stairs without a railing',
     ],
-    threshold: -0.8,
   },
   tactile_paving: {
     description: 'Tactile paving with raised dots or bars',
@@ -74,6 +76,10 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'yellow tactile paving with raised dots',
       'a strip of yellow tactile tiles in front of a door',
       'a tactile guiding path with raised bars on the floor',
+      'a curb ramp with a detectable warning surface of truncated domes',
+      'tactile paving at a pedestrian crossing',
+      'a sidewalk with a line of tactile paving',
+      'yellow braille blocks on the floor',
     ],
     lookAlikes: [
       'a manhole cover',
@@ -88,8 +94,10 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a wheelchair ramp',
       'anti-slip strips on stairs',
       'a green mat on brick paving',
+      'a braille sign',
+      'a brick pavement',
+      'a drain grate',
     ],
-    threshold: -0.6,
     onTheGround: true,
   },
   high_contrast_signage: {
@@ -103,6 +111,7 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a shop front with its name in large letters',
       'a toilet sign on a wall',
       'a room name sign',
+      'a building with its name in large letters',
     ],
     lookAlikes: [
       'a person in a wheelchair',
@@ -111,8 +120,9 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a painting on a wall',
       'a bookshelf',
       'a glass door',
+      'a wheelchair symbol painted on asphalt',
+      'road markings',
     ],
-    threshold: -2.1,
   },
   stairs: {
     description: 'Stairs or steps',
@@ -124,6 +134,9 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'stairs seen from the top',
       'a close-up of stair treads',
       'a few steps in front of a door',
+      'a wheelchair ramp beside steps',
+      'a staircase in a hall',
+      'a doorstep',
     ],
     lookAlikes: [
       'a threshold ramp',
@@ -133,8 +146,8 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a ramp with handrails',
       'rows of seats',
       'a level entrance with glass doors',
+      'a balcony railing',
     ],
-    threshold: -1.5,
   },
   accessible_parking: {
     description: 'A parking space marked for disabled people',
@@ -144,6 +157,7 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a van parked in a handicap parking space',
       'a blue disabled parking bay in a parking garage',
       'a wheelchair symbol painted on asphalt',
+      'handicap parking spaces in a parking lot',
     ],
     lookAlikes: [
       'a car park',
@@ -154,8 +168,9 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a person in a wheelchair',
       'road markings',
       'a pedestrian crossing',
+      'yellow hatched lines on a road',
+      'a wheelchair symbol on a sign',
     ],
-    threshold: -1.1,
     onTheGround: true,
   },
   grab_bar: {
@@ -172,8 +187,9 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a door handle',
       'a handrail',
       'a toilet door',
+      'a person in a wheelchair',
+      'a bathroom',
     ],
-    threshold: -0.7,
   },
   lift: {
     description: 'A lift',
@@ -182,6 +198,8 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'the inside of an elevator',
       'an elevator button panel',
       'a lobby with an elevator',
+      'a glass elevator',
+      'people at an elevator',
     ],
     lookAlikes: [
       'a door',
@@ -191,8 +209,8 @@ export const FEATURE_PROMPTS: Record<Feature, Prompts> = {
       'a glass door',
       'a toilet door',
       'double doors',
+      'an open doorway',
     ],
-    threshold: 0.5,
   },
 };
 

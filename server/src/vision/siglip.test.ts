@@ -17,7 +17,7 @@ const picture = () => sharp(pixels, {raw: {width: 8, height: 8, channels: 3}});
 
 async function loadSiglip(folder: string, sentences: string[], threads: number) {
   const match = await startMatching(await readWholeModel(folder, sentences, threads), threads);
-  return async (image: Buffer, views = VIEWS) => (await match(image, views))[0];
+  return async (image: Buffer, views = VIEWS) => (await match(image, views))[0].logOdds;
 }
 
 test("the graph gives the log-odds that PyTorch's SiglipModel gives for the same weights", async () => {

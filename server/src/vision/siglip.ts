@@ -14,16 +14,22 @@ export interface Siglip {
 /** A part of the frame: left, top, width and height, as shares of it. */
 export type View = readonly [number, number, number, number];
 
-/** The model's own log-odds that each sentence is a view's caption. */
-export type LogOdds = ReadonlyMap<string, number>;
+/** What the model makes of one view. */
+export interface Sight {
+  embedding: Float32Array;
+  /** The model's own log-odds that each sentence is the view's caption. */
+  logOdds: ReadonlyMap<string, number>;
+}
 
-export type MatchImage = (image: Uint8Array, views: readonly View[]) => Promise<LogOdds[]>;
+export type MatchImage = (image: Uint8Array, views: readonly View[]) => Promise<Sight[]>;
 
 /** Pillow's number for the filter. */
 const BILINEAR = 2;
 
-function dot(a: Float32Array, b: Float32Array): number {
-  return a.reduce((sum, value, n) => sum + value * (b[n] ?? 0), 0);
+export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  let sum = 0;
+  for (let n = 0; n < a.length; n++) sum += (a[n] ?? 0) * (b[n] ?? 0);
+  return sum;
 }
 
 /** Rounded outwards, so that no view of a tiny picture is empty. */
@@ -46,7 +52,7 @@ export async function startMatching(
       .removeAlpha()
       .raw()
       .toBuffer({resolveWithObject: true});
-    const matches: LogOdds[] = [];
+    const sights: Sight[] = [];
     for (const [x, y, across, down] of views) {
       const [left, width] = span(x, across, info.width);
       const [top, height] = span(y, down, info.height);
@@ -56,13 +62,12 @@ export async function startMatching(
         .resize(edge, edge, {fit: 'fill', kernel: resample === BILINEAR ? 'linear' : 'cubic'})
         .raw()
         .toBuffer();
-      const seen = await image.embed(new Float32Array(pixels));
-      matches.push(
-        new Map(
-          [...captions].map(([sentence, said]) => [sentence, scale * dot(seen, said) + bias]),
-        ),
+      const embedding = await image.embed(new Float32Array(pixels));
+      const logOdds = new Map(
+        [...captions].map(([sentence, said]) => [sentence, scale * dot(embedding, said) + bias]),
       );
+      sights.push({embedding, logOdds});
     }
-    return matches;
+    return sights;
   };
 }
