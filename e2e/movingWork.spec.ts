@@ -116,39 +116,44 @@ test('a browser that will not promise to keep work says so, and offers a way', a
   await expectAccessible(page);
 });
 
-/** Writes 4 MB that cannot be compressed into the app's cache, or says whether it is still there. */
-function bigCacheEntry(page: Page, write: boolean): Promise<boolean> {
-  return page.evaluate(async write => {
+/**
+ * Adds pieces of 100 kB that cannot be compressed to the app's cache, and counts those that it holds.
+ * Each has its own transaction, since Chromium may count a write twice against the quota.
+ */
+function cachedPieces(page: Page, added = 0): Promise<number> {
+  return page.evaluate(async added => {
     const done = <T>(request: IDBRequest<T>) =>
       new Promise<T>(resolve => (request.onsuccess = () => resolve(request.result)));
     const db = await done(indexedDB.open('cache'));
-    const values = db.transaction('values', 'readwrite').objectStore('values');
-    if (write)
-      values.put(
-        new Uint8Array(4e6).map(() => Math.random() * 256),
-        'big',
-      );
-    const count = values.count('big');
-    await new Promise(resolve => (values.transaction.oncomplete = resolve));
-    return count.result === 1;
-  }, write);
+    for (let piece = 0; piece < added; piece++) {
+      const transaction = db.transaction('values', 'readwrite');
+      const bytes = new Uint8Array(1e5).map(() => Math.random() * 256);
+      transaction.objectStore('values').put(bytes, `piece/${piece}`);
+      await new Promise((resolve, reject) => {
+        transaction.oncomplete = resolve;
+        transaction.onabort = () => reject(transaction.error);
+      });
+    }
+    const pieces = IDBKeyRange.bound('piece/', 'piece/~');
+    return done(db.transaction('values').objectStore('values').count(pieces));
+  }, added);
 }
 
 test('with little quota, a 4 MB cache makes way for a photo', async ({app, site, page}) => {
   // Chromium keeps its reading of the free space for a while, so the quota is set before any write.
   await page.addInitScript(() => (navigator.serviceWorker.register = () => new Promise(() => {})));
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Storage.overrideQuotaForOrigin', {origin: site.origin, quotaSize: 4.4e6});
+  await devtools.send('Storage.overrideQuotaForOrigin', {origin: site.origin, quotaSize: 4.9e6});
   const auditor = await site.signUp();
   await app.signIn(auditor);
   await app.startAudit(await auditor.addLocation(), ['Entrances']);
-  await bigCacheEntry(page, true);
+  expect(await cachedPieces(page, 40)).toBe(40);
 
-  const raw = {width: 1000, height: 750, channels: 3} as const;
-  const noise = await sharp(randomBytes(1000 * 750 * 3), {raw})
+  const raw = {width: 1600, height: 1200, channels: 3} as const;
+  const noise = await sharp(randomBytes(1600 * 1200 * 3), {raw})
     .jpeg()
     .toBuffer();
   await app.survey.attach(0, asPhoto(noise));
   await expect(app.survey.card(0).getByRole('button', {name: /^Remove/})).toBeVisible();
-  expect(await bigCacheEntry(page, false)).toBe(false);
+  expect(await cachedPieces(page)).toBe(0);
 });
