@@ -1,21 +1,24 @@
 import {sql} from 'kysely';
 import type {Database, Tables} from './tables';
 
-/** Gives each row its own values in one statement. All rows name the same columns. */
+/** Gives each row its own values in one statement. All rows, at most 499, name the same columns. */
 export async function updateEach<Table extends 'audits' | 'locations'>(
   trx: Database,
   table: Table,
   rows: (Partial<Tables[Table]> & {id: string})[],
 ): Promise<void> {
   if (!rows[0]) return;
-  const columns = Object.keys(rows[0]).filter(column => column !== 'id');
-  const assignments = columns.map(column => {
-    const cases = rows.map(
-      row => sql`when ${row.id} then ${(row as Record<string, unknown>)[column]}`,
-    );
-    // The `else` is never taken. It tells PostgreSQL the type of the values.
-    return sql`${sql.ref(column)} = case id ${sql.join(cases, sql` `)} else ${sql.ref(column)} end`;
-  });
-  await sql`update ${sql.table(table)} set ${sql.join(assignments)}
-    where id in (${sql.join(rows.map(({id}) => id))})`.execute(trx);
+  const columns = Object.keys(rows[0]);
+  const target = sql.table(table);
+  // This select gives no row. It tells PostgreSQL the types of the values.
+  const types = sql`select ${sql.join(columns.map(name => sql.ref(name)))} from ${target} where false`;
+  const given = rows.map(
+    row => sql`select ${sql.join(columns.map(name => (row as Record<string, unknown>)[name]))}`,
+  );
+  const assignments = columns
+    .filter(name => name !== 'id')
+    .map(name => sql`${sql.ref(name)} = given.${sql.ref(name)}`);
+  await sql`update ${target} set ${sql.join(assignments)}
+    from (${sql.join([types, ...given], sql` union all `)}) as given
+    where ${target}.id = given.id`.execute(trx);
 }
