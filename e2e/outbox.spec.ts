@@ -39,9 +39,10 @@ test('Home counts what is unsent, and an unreadable record goes only after a con
   page,
 }) => {
   await app.open();
+  // Stamps in the future all show as now, so any of the fixture's audits may be named as the oldest.
   await app
     .button(
-      /^4 items not sent yet, Oldest saved .* Needs attention.*, 2 need attention, 1 stored record can't be read$/,
+      /^4 items not sent yet, Oldest saved .+, 2 need attention, 1 stored record can't be read$/,
     )
     .click();
   await app.button('Stored text').click();
