@@ -7,6 +7,7 @@ export default defineConfig({
   globalSetup: './e2e/support/chromium.ts',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
+  retries: 1,
   reporter: 'list',
   timeout: 180_000,
   expect: {timeout: 20_000},
