@@ -19,21 +19,12 @@ export interface Arrived {
 
 /** Scores an audit, as the newest of its location. */
 export function auditRow(
-  {
-    actor,
-    submission,
-    set,
-    sections,
-    answersJson,
-    contentHash,
-    photoIds,
-    receivedAt,
-    hints,
-  }: Arrived,
+  arrived: Arrived,
   author: Pick<UserRow, 'displayName' | 'phone' | 'createdAt'>,
   location: Pick<LocationRow, 'id' | 'type' | 'auditCount'>,
   analysedPhotos: number,
 ): AuditRow {
+  const {actor, submission, set, sections, receivedAt, hints} = arrived;
   const appraisal = appraise(set.categories, location.type, sections);
   const {auditorName, auditorPhone} = submission;
   const times = correctTimes(submission, hints, {receivedAt, accountCreatedAt: author.createdAt});
@@ -58,12 +49,12 @@ export function auditRow(
     points: pointsFor(analysedPhotos),
     voidedAt: null,
     voidReason: null,
-    contentHash,
+    contentHash: arrived.contentHash,
     categoryKeys: JSON.stringify(submission.categoryKeys),
     categoryScores: JSON.stringify(appraisal.categoryScores),
-    photoIds: JSON.stringify(photoIds),
+    photoIds: JSON.stringify(arrived.photoIds),
     spots: JSON.stringify(submission.spots ?? []),
-    answers: answersJson,
+    answers: arrived.answersJson,
     startedAt: times.startedAt,
     submittedAt: times.submittedAt,
     stampedAt: times.stampedAt,
