@@ -38,11 +38,14 @@ test('Home counts what is unsent, and an unreadable record goes only after a con
   app,
   page,
 }) => {
+  // After the fixture's stamps, which would otherwise all show as now and tie.
+  // An open app would take the change for a jump of its clock, and correct the stamps by it.
+  await page.goto('about:blank');
+  await page.clock.install({time: '2027-03-02T09:00:00Z'});
   await app.open();
-  // Stamps in the future all show as now, so any of the fixture's audits may be named as the oldest.
   await app
     .button(
-      /^4 items not sent yet, Oldest saved .+, 2 need attention, 1 stored record can't be read$/,
+      /^4 items not sent yet, Oldest saved .* Needs attention.*, 2 need attention, 1 stored record can't be read$/,
     )
     .click();
   await app.button('Stored text').click();
